@@ -1,0 +1,23 @@
+const shared = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@dev/(.*)$': '<rootDir>/dev/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nanoid|standard-navigation))',
+  ],
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'app',
+      preset: 'jest-expo',
+      testEnvironment: '<rootDir>/test/environment.js',
+      testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
+      testPathIgnorePatterns: ['<rootDir>/test/phone/'],
+    },
+  ],
+}
