@@ -1,0 +1,1 @@
+export { createGuideClient } from './guideClient'

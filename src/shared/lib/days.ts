@@ -1,0 +1,63 @@
+import moment from 'moment'
+
+// A day is `YYYY-MM-DD`, a time of day is `HH:mm`, both local. An instant is an ISO string in UTC, or milliseconds.
+
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+export const DAY = 24 * HOUR
+
+const DAY_FORMAT = 'YYYY-MM-DD'
+
+export type Instant = string | number | Date
+
+const twoDigits = (value: number) => String(value).padStart(2, '0')
+
+// Arithmetic on bare days has no zone, so no clock change can shift it.
+const bareDay = (day: string) => moment.utc(day, DAY_FORMAT, true)
+
+export function isoOf(instant: Instant): string {
+  return new Date(instant).toISOString()
+}
+
+export function dayOf(instant: Instant): string {
+  const date = new Date(instant)
+  return `${String(date.getFullYear()).padStart(4, '0')}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`
+}
+
+export function timeOf(instant: Instant): string {
+  const date = new Date(instant)
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`
+}
+
+/** A time that a clock change skips moves on by the gap; one that it repeats is the first of the two. */
+export function instantAt(day: string, time = '00:00'): number {
+  return moment(`${day} ${time}`, `${DAY_FORMAT} HH:mm`, true).valueOf()
+}
+
+export function addDays(day: string, days: number): string {
+  return bareDay(day).add(days, 'days').format(DAY_FORMAT)
+}
+
+export function addMonths(day: string, months: number): string {
+  return bareDay(day).add(months, 'months').format(DAY_FORMAT)
+}
+
+export function daysBetween(from: string, to: string): number {
+  return bareDay(to).diff(bareDay(from), 'days')
+}
+
+/** 1 is Monday and 7 is Sunday. */
+export function weekdayOf(day: string): number {
+  return bareDay(day).isoWeekday()
+}
+
+/** Local days, both ends included. */
+export interface DayRange {
+  from: string
+  to: string
+}
+
+/** The first and last instants of a range of days. */
+export function instantsOf({ from, to }: DayRange) {
+  return { from: isoOf(instantAt(from)), to: isoOf(instantAt(addDays(to, 1)) - 1) }
+}

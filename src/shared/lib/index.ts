@@ -1,0 +1,25 @@
+export {
+  addDays,
+  addMonths,
+  DAY,
+  dayOf,
+  daysBetween,
+  HOUR,
+  instantAt,
+  instantsOf,
+  isoOf,
+  MINUTE,
+  timeOf,
+  weekdayOf,
+} from './days'
+export type { DayRange } from './days'
+export { explain, ExplainedError } from './ExplainedError'
+export { groupBy, numbersFrom, sortBy, toggled } from './lists'
+export { numberToText, readNumber } from './numbers'
+export { dialUrlOf } from './phoneNumber'
+export { createQueue } from './queue'
+export { formatDay, formatInstant, formatNearDay, formatNearInstant, formatNumber, formatTime, REGION } from './region'
+export { newId, stored } from './storedFields'
+export { countOf, fold, joinParts, listInWords, tidy } from './text'
+export { PHONE_LIMIT, typed } from './typedFields'
+export { useProvided } from './useProvided'

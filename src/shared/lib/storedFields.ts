@@ -1,0 +1,14 @@
+import { nanoid } from 'nanoid'
+import * as z from 'zod'
+
+export const newId = (): string => nanoid()
+
+/** Building blocks of stored schemas. They hold no rule that depends on the clock. */
+export const stored = {
+  id: z.string().regex(/^[\w:.-]{1,100}$/),
+  /** Always as `toISOString` writes it, so that instants sort as text. */
+  instant: z.iso.datetime({ precision: 3 }),
+  day: z.iso.date(),
+  time: z.iso.time({ precision: -1 }),
+  text: (limit: number) => z.string().min(1).max(limit),
+}

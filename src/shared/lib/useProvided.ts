@@ -1,0 +1,9 @@
+import { use, type Context } from 'react'
+
+export function useProvided<T>(context: Context<T | undefined>): T {
+  const value = use(context)
+  if (value === undefined) {
+    throw new Error('A provider is missing above this component')
+  }
+  return value
+}
