@@ -1,0 +1,108 @@
+import type { StoragePort } from '@/shared/device'
+import { newId } from '@/shared/lib'
+import { PAGE_CHARACTERS } from './pages'
+
+/** New values by key. `null` removes the key. */
+export type Writes = Map<string, string | null>
+
+const INTENT_KEY = 'intent'
+const PIECE_PREFIX = 'intent/'
+export const ASIDE_KEY = 'damaged'
+
+interface Intent {
+  /** Keys that hold the start of the text, when it is too long for one value. */
+  pieces: string[]
+  tail: string
+}
+
+/**
+ * Makes a change to several keys all or nothing. The change is first written whole under `intent`, and counts as
+ * saved from then on. One that is cut short is finished before the next change, or at the next start.
+ */
+export class Journal {
+  private unfinished: Writes | undefined
+  private pieces: string[] = []
+  /** The intent's own text was damaged, so a change may be incomplete. */
+  lostChange = false
+
+  constructor(private readonly storage: StoragePort) {}
+
+  /** Gives the keys as they stand once any unfinished change is counted. */
+  async open(): Promise<string[]> {
+    const keys = new Set(await this.storage.listKeys())
+    this.pieces = [...keys].filter(key => key.startsWith(PIECE_PREFIX))
+    this.unfinished = keys.has(INTENT_KEY) ? await this.readIntent() : undefined
+    this.unfinished?.forEach((value, key) => (value === null ? keys.delete(key) : keys.add(key)))
+    await this.finish().catch(() => undefined)
+    return [...keys]
+  }
+
+  read(key: string): Promise<string | null> {
+    const unwritten = this.unfinished?.get(key)
+    return unwritten === undefined ? this.storage.read(key) : Promise.resolve(unwritten)
+  }
+
+  async commit(writes: Writes): Promise<void> {
+    await this.finish()
+    if (writes.size <= 1) {
+      return this.apply(writes)
+    }
+    await this.writeIntent(writes)
+    this.unfinished = writes
+    await this.finish().catch(() => undefined)
+  }
+
+  /** Rejects while a saved change is still not in its own keys. */
+  async finish(): Promise<void> {
+    if (this.unfinished) {
+      await this.apply(this.unfinished)
+      await this.storage.remove(INTENT_KEY)
+      this.unfinished = undefined
+    }
+    for (const key of this.pieces) {
+      await this.storage.remove(key)
+    }
+    this.pieces = []
+  }
+
+  private async apply(writes: Writes) {
+    for (const [key, value] of writes) {
+      await (value === null ? this.storage.remove(key) : this.storage.write(key, value))
+    }
+  }
+
+  private async writeIntent(writes: Writes) {
+    const text = JSON.stringify([...writes])
+    let start = 0
+    while (text.length - start > PAGE_CHARACTERS) {
+      // Half an emoji does not survive being stored as UTF-8.
+      const splitsPair = /[\udc00-\udfff]/.test(text.charAt(start + PAGE_CHARACTERS))
+      const end = start + PAGE_CHARACTERS - Number(splitsPair)
+      const key = `${PIECE_PREFIX}${this.pieces.length + 1}`
+      this.pieces.push(key)
+      await this.storage.write(key, text.slice(start, end))
+      start = end
+    }
+    const intent: Intent = { pieces: this.pieces, tail: text.slice(start) }
+    await this.storage.write(INTENT_KEY, JSON.stringify(intent))
+  }
+
+  private async readIntent(): Promise<Writes> {
+    const texts = new Map<string, string>()
+    for (const key of [INTENT_KEY, ...this.pieces]) {
+      texts.set(key, (await this.storage.read(key)) ?? '')
+    }
+    try {
+      const { pieces, tail } = JSON.parse(texts.get(INTENT_KEY) ?? '') as Intent
+      return new Map(JSON.parse(pieces.map(key => texts.get(key)).join('') + tail) as [string, string | null][])
+    } catch {
+      this.lostChange = true
+      return new Map([...texts].map(([key, text]) => [asideKeyOf(key), text]))
+    }
+  }
+}
+
+/** Where text that cannot be parsed is kept, once its own key is needed again. */
+export function asideKeyOf(key: string): string {
+  return `${ASIDE_KEY}/${newId()}/${key}`
+}

@@ -1,0 +1,196 @@
+import { createStore } from 'zustand'
+import type { StoragePort } from '@/shared/device'
+import { createQueue, ExplainedError, groupBy, sortBy } from '@/shared/lib'
+import { Change } from './change'
+import { Collection } from './collection'
+import { ASIDE_KEY, Journal, type Writes } from './journal'
+import type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
+import { answerLogQuery, type LogQuery } from './logQuery'
+import { partKeyOfPage } from './pages'
+import type { DamageCause } from './part'
+
+export interface Damage {
+  key: string
+  /** What the user calls the records. */
+  label: string
+  cause: DamageCause
+}
+
+const kindKeyOf = (key: string) => key.split(/[/#]/, 1)[0]
+
+/** Every stored record. Reads and changes pass through one queue: validate, write, and only then show. */
+export class Records {
+  readonly status = createStore(() => ({ opened: false, damage: [] as Damage[] }))
+  private readonly enqueue = createQueue()
+  private readonly journal: Journal
+  private readonly collections: Map<string, Collection>
+  private asideKeys: string[] = []
+  private keysKnown = false
+
+  constructor(
+    storage: StoragePort,
+    readonly kinds: readonly RecordKind[],
+  ) {
+    this.journal = new Journal(storage)
+    this.collections = new Map(kinds.map(kind => [kind.key, new Collection(kind, this.journal)]))
+  }
+
+  /** Reads what start-up needs, and never rejects: faults become `status.damage`. A second call retries them. */
+  open(): Promise<void> {
+    return this.run(async () => {
+      await Promise.all([...this.collections.values()].map(each => each.reread([...each.damage.keys()])))
+      await this.readEagerKinds()
+      this.collections.forEach(collection => collection.announceWrite())
+      this.status.setState({ opened: true, damage: this.listDamage() })
+    })
+  }
+
+  /** For a lazy kind, only the records already read. */
+  all<T extends Stored>(kind: RecordKind<T>): readonly T[] {
+    return this.collection<T>(kind.key).all()
+  }
+
+  /** For a lazy kind, only among the records already read. */
+  get<T extends Stored>(kind: RecordKind<T>, id: string | undefined): T | undefined {
+    return id === undefined ? undefined : this.collection<T>(kind.key).get(id)
+  }
+
+  single<T extends Stored>(kind: SingleKind<T>): T {
+    return this.get(kind, kind.initial.id) ?? kind.initial
+  }
+
+  /** The names of a kind's stored parts, known without reading them. */
+  partNames(kind: RecordKind): string[] {
+    return this.collection(kind.key)
+      .partKeys()
+      .map(partKey => partKey.slice(kind.key.length + 1))
+  }
+
+  /** The sound records of one part, or of the whole kind. */
+  read<T extends Stored>(kind: RecordKind<T>, partName?: string): Promise<T[]> {
+    return this.run(async () => {
+      const collection = this.collection<T>(kind.key)
+      const partKeys = partName === undefined ? collection.partKeys() : [`${kind.key}/${partName}`]
+      await collection.read(partKeys)
+      return partKeys.flatMap(partKey => collection.part(partKey)?.records ?? [])
+    })
+  }
+
+  readLog<T extends Stored>(log: LogKind<T>, query: LogQuery): Promise<T[]> {
+    const collection = this.collection<T>(log.key)
+    const answer = async (): Promise<T[]> => {
+      const { records, unread } = answerLogQuery(log, collection, query)
+      await collection.read(unread)
+      return unread.length > 0 ? answer() : records
+    }
+    return this.run(answer)
+  }
+
+  /** The answer if it needs no reading. */
+  peekLog<T extends Stored>(log: LogKind<T>, query: LogQuery): T[] | undefined {
+    const { records, unread } = answerLogQuery(log, this.collection<T>(log.key), query)
+    return unread.length > 0 ? undefined : records
+  }
+
+  /** Resolves once the edits are safe in storage. Inside `edit`, read through the change: the queue is busy. */
+  change<R>(edit: (change: Change) => R | Promise<R>): Promise<R> {
+    return this.run(async () => {
+      await this.readEagerKinds()
+      if (!this.keysKnown) {
+        throw new ExplainedError('Not saved. Your records could not be read, and saving now could lose them.')
+      }
+      const change = new Change(this.kinds, kindKey => this.collection(kindKey))
+      const result = await edit(change)
+      await this.commit(change)
+      return result
+    })
+  }
+
+  /** Rejects while a saved change still has old values left in storage. */
+  flush(): Promise<void> {
+    return this.run(() => this.journal.finish())
+  }
+
+  storeOf(kind: RecordKind) {
+    return this.collection(kind.key).store
+  }
+
+  private async commit(change: Change) {
+    const drafts = change.settle()
+    const writes: Writes = new Map()
+    const shows = []
+    for (const draft of drafts) {
+      shows.push(await draft.stage(writes))
+    }
+    const asideKeys = [...this.asideKeys, ...[...writes.keys()].filter(key => kindKeyOf(key) === ASIDE_KEY)]
+    if (change.discardsDamaged) {
+      asideKeys.forEach(key => writes.set(key, null))
+    }
+    await this.journal.commit(writes).catch((cause: unknown) => {
+      throw new ExplainedError('Not saved. The phone’s storage may be full. Free some space and try again.', { cause })
+    })
+    this.asideKeys = change.discardsDamaged ? [] : asideKeys
+    shows.forEach(show => show())
+    drafts.forEach(({ collection }) => collection.announceWrite())
+  }
+
+  private async readEagerKinds() {
+    const firstRead = !this.keysKnown && (await this.learnKeys())
+    const due = [...this.collections.values()].filter(
+      ({ kind, damage }) => !kind.lazy && (firstRead || damage.size > 0),
+    )
+    await Promise.all(due.map(collection => collection.read(collection.partKeys())))
+  }
+
+  private async learnKeys(): Promise<boolean> {
+    const keys = await this.journal.open().catch(() => undefined)
+    const keysByKind = groupBy(keys ?? [], kindKeyOf)
+    this.asideKeys = keysByKind.get(ASIDE_KEY) ?? []
+    this.collections.forEach((collection, kindKey) => {
+      const parts = groupBy(keysByKind.get(kindKey) ?? [], partKeyOfPage)
+      parts.forEach(
+        (pages, partKey) =>
+          pages.length > 1 &&
+          parts.set(
+            partKey,
+            sortBy(pages.sort(), key => key.length),
+          ),
+      )
+      collection.reset(parts)
+    })
+    this.keysKnown = keys !== undefined
+    return this.keysKnown
+  }
+
+  private listDamage(): Damage[] {
+    const damage = [...this.collections.values()]
+      .filter(each => each.damage.size > 0 && each.kind.scope !== 'cache')
+      .flatMap(each => [...each.damage].map(([key, cause]) => ({ key, label: each.kind.label, cause })))
+    if (!this.keysKnown) {
+      damage.push({ key: '*', label: 'records', cause: 'unreadable' })
+    }
+    if (this.journal.lostChange) {
+      damage.push({ key: 'intent', label: 'latest changes', cause: 'unparsable' })
+    }
+    return damage
+  }
+
+  private run<R>(task: () => Promise<R>): Promise<R> {
+    return this.enqueue(() =>
+      task().finally(() => {
+        const damage = this.listDamage()
+        if (JSON.stringify(damage) !== JSON.stringify(this.status.getState().damage)) {
+          this.status.setState({ damage })
+        }
+      }),
+    )
+  }
+
+  private collection<T extends Stored>(kindKey: string): Collection<T> {
+    const collection = this.collections.get(kindKey)
+    if (!collection) {
+      throw new Error(`The record kind "${kindKey}" is not registered`)
+    }
+    return collection as Collection<T>
+  }
+}
