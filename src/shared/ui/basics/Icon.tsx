@@ -1,0 +1,33 @@
+import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather/static'
+import { View } from 'react-native'
+import Svg, { Path } from 'react-native-svg'
+import { usePalette, type ColorName } from '@/shared/appearance'
+
+// Feather has no capsule and no filled star, so these are drawn on its grid.
+const DRAWN = {
+  pill: { path: 'M4 13l9-9a4.95 4.95 0 0 1 7 7l-9 9a4.95 4.95 0 0 1-7-7zM8.5 8.5l7 7', filled: false },
+  'star-filled': { path: 'M12 2.5l3 6.1 6.7 1-4.9 4.7 1.2 6.6-6-3.1-6 3.1 1.2-6.6-4.9-4.7 6.7-1z', filled: true },
+} as const
+
+export type IconName = FeatherIconName | keyof typeof DRAWN
+
+interface IconProps {
+  name: IconName
+  size?: number
+  color?: ColorName
+}
+
+export function Icon({ name, size = 20, color = 'brand' }: IconProps) {
+  const ink = usePalette()[color]
+  if (name === 'pill' || name === 'star-filled') {
+    const { path, filled } = DRAWN[name]
+    return (
+      <View aria-hidden>
+        <Svg width={size} height={size} viewBox='0 0 24 24'>
+          <Path d={path} fill={filled ? ink : 'none'} stroke={ink} strokeWidth={2} strokeLinejoin='round' />
+        </Svg>
+      </View>
+    )
+  }
+  return <Feather aria-hidden name={name} size={size} color={ink} />
+}

@@ -1,0 +1,54 @@
+import { dayOf, formatDay, formatTime, instantAt, isoOf, timeOf } from '@/shared/lib'
+import { Columns } from '../basics/Columns'
+import type { Action } from '../basics/Touchable'
+import { FieldButton } from './FieldButton'
+import { FieldFrame, type FieldProps } from './FieldFrame'
+import { useDatePicker } from './useDatePicker'
+
+interface PickedFieldProps extends Omit<FieldProps<string>, 'value'> {
+  value: string | undefined
+  /** Given when the field may be emptied. */
+  onClear?: Action
+}
+
+export function DayField({ value, onChange, ...field }: PickedFieldProps) {
+  const { pickDay } = useDatePicker()
+  const handlePress = () => pickDay(field.label, value).then(day => day && onChange(day))
+  return <FieldButton {...field} icon='calendar' shown={value && formatDay(value)} onPress={handlePress} />
+}
+
+export function TimeField({ value, onChange, ...field }: PickedFieldProps) {
+  const { pickTime } = useDatePicker()
+  const handlePress = () => pickTime(field.label, value).then(time => time && onChange(time))
+  return <FieldButton {...field} icon='clock' shown={value && formatTime(value)} onPress={handlePress} />
+}
+
+/** A date and a time side by side, for one stored instant. */
+export function InstantField({ value, onChange, hint, error }: Omit<FieldProps<string>, 'label'>) {
+  const day = dayOf(value)
+  const time = timeOf(value)
+  return (
+    <FieldFrame hint={hint} error={error}>
+      <Columns>
+        <DayField label='Date' value={day} onChange={next => onChange(isoOf(instantAt(next, time)))} />
+        <TimeField label='Time' value={time} onChange={next => onChange(isoOf(instantAt(day, next)))} />
+      </Columns>
+    </FieldFrame>
+  )
+}
+
+/** One box for an instant that may be left out. It asks for the date, then the time. */
+export function AppointmentField({ value, onChange, ...field }: FieldProps<string | undefined>) {
+  const { pickDay, pickTime } = useDatePicker()
+
+  const handlePress = async () => {
+    const day = await pickDay('Appointment date', value && dayOf(value))
+    const time = day && (await pickTime('Appointment time', value && timeOf(value)))
+    return day && time && onChange(isoOf(instantAt(day, time)))
+  }
+
+  const shown = value && `${formatDay(dayOf(value), 'full')} at ${formatTime(timeOf(value))}`
+  return (
+    <FieldButton {...field} icon='calendar' shown={shown} onPress={handlePress} onClear={() => onChange(undefined)} />
+  )
+}

@@ -1,0 +1,57 @@
+import { useEffect, useState, type ReactNode } from 'react'
+import { Modal, Platform, StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { useStore } from 'zustand'
+import { createLayers, LayerContext, useLayers, type Layer } from './layers'
+import { createToasts, ToastContext } from './toasts'
+
+/** Each modal holds the next, since iOS presents only one from any one parent. */
+function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
+  const { label, content, visible, close, onGone } = layer
+
+  useEffect(() => {
+    // Only iOS reports that a modal has left, and only iOS needs the wait.
+    if (!visible && Platform.OS !== 'ios') {
+      onGone()
+    }
+  }, [visible, onGone])
+
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      visible={visible}
+      onRequestClose={close}
+      onDismiss={onGone}
+    >
+      <GestureHandlerRootView style={styles.fill}>{content}</GestureHandlerRootView>
+      <Layers layers={above} />
+    </Modal>
+  )
+}
+
+function Layers({ layers: [layer, ...above] }: { layers: Layer[] }) {
+  return layer ? <LayerModal key={layer.id} layer={layer} above={above} /> : null
+}
+
+function OpenLayers() {
+  return <Layers layers={useStore(useLayers().store, state => state.layers)} />
+}
+
+export function OverlayProvider({ children }: { children: ReactNode }) {
+  const [toasts] = useState(createToasts)
+  const [layers] = useState(createLayers)
+  return (
+    <ToastContext value={toasts}>
+      <LayerContext value={layers}>
+        {children}
+        <OpenLayers />
+      </LayerContext>
+    </ToastContext>
+  )
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

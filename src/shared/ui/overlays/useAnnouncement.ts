@@ -1,0 +1,11 @@
+import { useEffect } from 'react'
+import { AccessibilityInfo } from 'react-native'
+
+/** Has VoiceOver or TalkBack say a message when it appears. */
+export function useAnnouncement(message: string | undefined) {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message)
+    }
+  }, [message])
+}

@@ -1,0 +1,66 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { FlatList, StyleSheet, View } from 'react-native'
+import { SPACE } from '@/shared/appearance'
+import { Stack } from '../basics/Stack'
+import { SectionHeading } from '../surfaces/Section'
+import { usePageStyle } from './usePageStyle'
+
+export interface ListGroup<T> {
+  title: string
+  aside?: string | number
+  items: readonly T[]
+}
+
+interface ListPageProps<T> {
+  /** Empty groups are left out. */
+  groups: readonly ListGroup<T>[]
+  renderItem(item: T): ReactElement
+  header?: ReactNode
+  empty?: ReactElement
+  footer?: ReactElement
+  /** Rows and headings in the first frame. Fewer will do under a tall header. */
+  firstRows?: number
+}
+
+/** A page of grouped cards that draws only the rows near the screen. */
+export function ListPage<T extends { id: string }>({
+  groups,
+  renderItem,
+  header,
+  empty,
+  footer,
+  firstRows = 7,
+}: ListPageProps<T>) {
+  const pageStyle = usePageStyle()
+  const rows = useMemo(
+    () =>
+      groups.flatMap<{ group: ListGroup<T>; item?: T }>(group =>
+        group.items.length > 0 ? [{ group }, ...group.items.map(item => ({ group, item }))] : [],
+      ),
+    [groups],
+  )
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={({ group, item }) => `${group.title}/${item?.id ?? ''}`}
+      renderItem={({ item: { group, item } }) => (
+        <View style={styles.row}>
+          {item ? renderItem(item) : <SectionHeading title={group.title} aside={group.aside} />}
+        </View>
+      )}
+      ListHeaderComponent={header ? <Stack style={styles.row}>{header}</Stack> : undefined}
+      ListEmptyComponent={empty}
+      ListFooterComponent={footer}
+      contentContainerStyle={pageStyle}
+      initialNumToRender={firstRows}
+      maxToRenderPerBatch={6}
+      windowSize={5}
+      keyboardShouldPersistTaps='handled'
+      automaticallyAdjustKeyboardInsets
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { paddingBottom: SPACE.sm },
+})

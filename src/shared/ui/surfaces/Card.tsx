@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
+import { Stack } from '../basics/Stack'
+import { Touchable, type Action } from '../basics/Touchable'
+
+interface CardProps {
+  children: ReactNode
+  /** Green-edged and tinted, for the one card that a screen leads with. */
+  accent?: boolean
+  testID?: string
+}
+
+export function Card({ children, accent, testID }: CardProps) {
+  const styles = useStyles()
+  return (
+    <Stack gap='sm' testID={testID} style={[styles.card, accent && styles.accent, styles.padded]}>
+      {children}
+    </Stack>
+  )
+}
+
+interface RecordCardProps extends CardProps {
+  onPress: Action
+  /** A photo, disc or ring. */
+  leading?: ReactNode
+  /** Shown at the right as part of the card. */
+  trailing?: ReactNode
+  /** A control of its own, at the right. */
+  control?: ReactNode
+}
+
+/** A card that opens something. Its text is its spoken name. */
+export function RecordCard({ children, accent, leading, trailing, control, onPress, testID }: RecordCardProps) {
+  const styles = useStyles()
+  const { cramped } = useTextRoom()
+  return (
+    <View testID={testID} style={[styles.card, accent && styles.accent, !cramped && styles.row]}>
+      <Touchable onPress={onPress} style={[styles.padded, cramped ? styles.stacked : [styles.row, styles.main]]}>
+        {leading}
+        <Stack gap='xs' grow={!cramped}>
+          {children}
+        </Stack>
+        {trailing}
+      </Touchable>
+      {control && <View style={cramped ? styles.controlBelow : styles.controlBeside}>{control}</View>}
+    </View>
+  )
+}
+
+const useStyles = themedStyles(palette => ({
+  card: { borderWidth: 1, borderColor: palette.rule, borderRadius: CORNER.card, backgroundColor: palette.card },
+  accent: { borderColor: palette.brand, backgroundColor: palette.brandTint },
+  padded: { padding: SPACE.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  main: { flex: 1, gap: SPACE.md },
+  stacked: { gap: SPACE.sm },
+  controlBeside: { marginLeft: -SPACE.sm, marginRight: SPACE.sm + SPACE.xs },
+  controlBelow: { padding: SPACE.md, paddingTop: 0 },
+}))

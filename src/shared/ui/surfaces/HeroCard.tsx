@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+import { CORNER, SHADOW, SPACE, themedStyles } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
+import { Disc } from '../basics/Disc'
+import type { IconName } from '../basics/Icon'
+import { Note } from '../basics/Note'
+import { Row, Stack } from '../basics/Stack'
+import { Text } from '../basics/Text'
+
+interface HeroCardProps {
+  icon: IconName
+  eyebrow?: string
+  title: string
+  subtitle?: string
+  children?: ReactNode
+}
+
+export function HeroCard({ icon, eyebrow, title, subtitle, children }: HeroCardProps) {
+  const styles = useStyles()
+  const { cramped } = useTextRoom()
+  return (
+    <View style={styles.card}>
+      <View style={styles.bar} />
+      <Stack style={styles.body}>
+        <Row gap='md'>
+          {!cramped && <Disc icon={icon} size={56} filled />}
+          <Stack gap='xs' grow>
+            <Note variant='label' color='brand'>
+              {eyebrow}
+            </Note>
+            <Text role='heading' variant='heading'>
+              {title}
+            </Text>
+            <Note variant='body'>{subtitle}</Note>
+          </Stack>
+        </Row>
+        {children}
+      </Stack>
+    </View>
+  )
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: palette.rule,
+    borderRadius: CORNER.hero,
+    backgroundColor: palette.card,
+    boxShadow: SHADOW.hero,
+  },
+  bar: { height: 6, backgroundColor: palette.brand },
+  body: { padding: SPACE.md },
+}))
