@@ -1,0 +1,70 @@
+html {
+  color-scheme: light dark;
+  height: 100%;
+}
+body {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+#root {
+  display: flex;
+  height: 100%;
+}
+#panel {
+  display: none;
+}
+
+/* The body is the phone. Its transform keeps sheets and dialogs inside the frame. */
+@media (min-width: 860px) {
+  html {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    gap: 40px;
+    overflow: hidden;
+    background: light-dark(#e9efea, #0d100e);
+  }
+  body {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100vh - 48px);
+    border: 10px solid #2b302c;
+    border-radius: 36px;
+    transform: translateZ(0);
+  }
+  body * {
+    scrollbar-width: none;
+  }
+  #panel {
+    display: block;
+    width: 340px;
+    max-height: calc(100vh - 48px);
+    overflow-y: auto;
+    font:
+      14px/1.45 Roboto,
+      sans-serif;
+  }
+}
+
+#panel h2 {
+  margin: 20px 0 6px;
+  font-size: 16px;
+}
+#panel label {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  min-height: 32px;
+}
+#panel button,
+#panel select {
+  min-height: 28px;
+  font: inherit;
+}
+#panel button {
+  margin: 0 8px 8px 0;
+}
+#panel summary {
+  padding: 4px 0;
+}

@@ -1,0 +1,141 @@
+import { expect } from '@playwright/test'
+
+const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+
+/** Drives the app by the names that a screen reader speaks. */
+export class App {
+  faults = []
+  origins = new Set()
+  /** Console errors that a test brings about on purpose. */
+  expectedErrors = []
+
+  constructor(page) {
+    this.page = page
+  }
+
+  static async watch(page, baseURL) {
+    const app = new App(page)
+    app.origins.add(new URL(baseURL).origin)
+    page.on('pageerror', error => app.faults.push(error.stack))
+    page.on('console', message => {
+      if (message.type() === 'error' && !app.expectedErrors.some(pattern => pattern.test(message.text()))) {
+        app.faults.push(message.text())
+      }
+    })
+    await page.context().route(
+      url => /^https?:/.test(url.protocol) && !app.origins.has(url.origin),
+      route => {
+        app.faults.push(`Request to ${route.request().url()}`)
+        return route.abort()
+      },
+    )
+    // The system browser and the dialler are outside the app, so note what it hands them.
+    await page.addInitScript('window.opened = []; window.open = url => { window.opened.push(url) }')
+    return app
+  }
+
+  /** Starts the app with address options. `at` sets the clock, which then runs on. */
+  async open({ at, ...options } = {}) {
+    if (at) {
+      await this.setClock(at)
+    }
+    if (/^http/.test(options.guides)) {
+      this.origins.add(new URL(options.guides).origin)
+    }
+    await this.page.goto(`/?${new URLSearchParams(options)}`)
+  }
+
+  /** Opens a fresh install and gets past the disclaimer. */
+  async launch(options = {}) {
+    await this.open(options)
+    if (!options.sample) {
+      await this.tap('I understand')
+    }
+    await expect(this.page.getByRole('tab', { name: 'Guides' })).toBeVisible()
+  }
+
+  async restart() {
+    await this.page.reload()
+    await expect(this.page.getByRole('heading').first()).toBeVisible()
+  }
+
+  /** Moves the clock as if the app had been in the background meanwhile. */
+  async setClock(instant) {
+    await this.page.clock.setSystemTime(new Date(instant))
+    await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
+  }
+
+  role(role, name) {
+    return this.page.getByRole(role, { name, exact: true })
+  }
+
+  /** A button by its name, or by the label before its value. A dialog's comes last, in front of the page's. */
+  button(name) {
+    return this.role('button', typeof name === 'string' ? new RegExp(`^${escaped(name)}(,|$)`) : name).last()
+  }
+
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true })
+  }
+
+  field(label) {
+    return this.role('textbox', label)
+  }
+
+  tap(name) {
+    return this.button(name).click()
+  }
+
+  tab(name) {
+    return this.role('tab', name).click()
+  }
+
+  fill(label, text) {
+    return this.field(label).fill(text)
+  }
+
+  see(text) {
+    return expect(this.text(text).first()).toBeVisible()
+  }
+
+  async pick(label, option) {
+    await this.tap(label)
+    await this.page
+      .getByRole('dialog')
+      .getByRole('radio', { name: new RegExp(`^${escaped(option)}(,|$)`) })
+      .click()
+  }
+
+  /** Opens a date or time field and answers each dialog that follows. */
+  async pickDate(label, ...values) {
+    await this.tap(label)
+    for (const value of values) {
+      await this.page.locator(`input[type=${value.includes(':') ? 'time' : 'date'}]`).fill(value)
+      await this.tap('Done')
+    }
+  }
+
+  turn(positions) {
+    return this.page.evaluate(next => window.fernway.switches.setState(next), positions)
+  }
+
+  /** The records of one kind, straight from storage. */
+  stored(kindKey) {
+    return this.page.evaluate(async wanted => {
+      const { storage } = window.fernway.shelves
+      const keys = (await storage.keys()).filter(key => key.split(/[/#]/)[0] === wanted)
+      const texts = await Promise.all(keys.map(key => storage.get(key)))
+      return texts.flatMap(text => JSON.parse(text ?? '{"records":[]}').records)
+    }, kindKey)
+  }
+
+  /** The stand-in calendar's events, each with its occurrences. */
+  events(until = '2029-01-01') {
+    return this.page.evaluate(end => window.fernway.calendar.agenda(Date.parse(end)), until)
+  }
+
+  /** Addresses handed to the system browser or the dialler. */
+  opened() {
+    return this.page.evaluate(() => window.opened)
+  }
+}

@@ -1,0 +1,46 @@
+import type { ComponentType } from 'react'
+import { StyleSheet } from 'react-native'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { KeyboardProvider } from 'react-native-keyboard-controller'
+import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { GuideDownloadsProvider } from '@/features/refresh-guides'
+import { DeviceContext, type Device } from '@/shared/device'
+import { Records } from '@/shared/records'
+import { OverlayProvider } from '@/shared/ui'
+import { RootStack } from './navigation/RootStack'
+import { CrashBoundary } from './providers/CrashBoundary'
+import { OpenRecords } from './providers/OpenRecords'
+import { SystemPalette } from './providers/SystemPalette'
+import { RECORD_KINDS } from './recordKinds'
+
+/** The whole app on a given device. A second app on the same storage is a restart. */
+export function createApp(device: Device): ComponentType {
+  const records = new Records(device.storage, RECORD_KINDS)
+  records.open()
+
+  return function Fernway() {
+    return (
+      <DeviceContext value={device}>
+        <GestureHandlerRootView style={styles.fill}>
+          <SafeAreaProvider>
+            <KeyboardProvider preload={false}>
+              <SystemPalette>
+                <OpenRecords records={records}>
+                  <CrashBoundary>
+                    <GuideDownloadsProvider>
+                      <OverlayProvider>
+                        <RootStack />
+                      </OverlayProvider>
+                    </GuideDownloadsProvider>
+                  </CrashBoundary>
+                </OpenRecords>
+              </SystemPalette>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </DeviceContext>
+    )
+  }
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } })

@@ -1,0 +1,1 @@
+export { guideKinds } from './model/guide'

@@ -1,0 +1,3 @@
+import type { RecordKind } from '@/shared/records'
+
+export const guideKinds: RecordKind[] = []

@@ -1,0 +1,2 @@
+export { settings } from './model/settings'
+export { Disclaimer } from './ui/Disclaimer'

@@ -1,0 +1,1 @@
+export { Fragment as GuideDownloadsProvider } from 'react'

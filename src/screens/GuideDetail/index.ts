@@ -1,0 +1,1 @@
+export { GuideDetailScreen } from './GuideDetailScreen'

@@ -1,0 +1,62 @@
+import { Text } from 'react-native'
+import { createGuideStandIn } from '@dev/guides/guideStandIn'
+import { createArchive } from '@dev/standIns/archive'
+import { createCalendar } from '@dev/standIns/calendar'
+import { createNetwork } from '@dev/standIns/network'
+import { createPhotos } from '@dev/standIns/photos'
+import { memoryShelf } from '@dev/standIns/shelf'
+import { createStorage } from '@dev/standIns/storage'
+import { createSwitches } from '@dev/standIns/switches'
+import { RECORD_KINDS } from '@/app/recordKinds'
+import { systemClock } from '@/shared/device'
+import { Records } from '@/shared/records'
+
+const camera = {
+  choose: () => Promise.resolve([new Blob(['photo'])]),
+  measure: () => Promise.resolve({ width: 4000, height: 3000 }),
+  encode: (_, encoding) => Promise.resolve(new Blob([JSON.stringify(encoding)])),
+  addressOf: () => 'file:///photo.jpg',
+}
+
+/** The stand-ins over maps, with a clock that a test sets. */
+export function createTestDevice(startsAt = '2027-03-10T15:00:00Z') {
+  const switches = createSwitches()
+  const values = new Map()
+  const photoFiles = new Map()
+  const savedFiles = []
+  const network = createNetwork(switches)
+  const done = () => Promise.resolve()
+  let now = new Date(startsAt).getTime()
+  return {
+    switches,
+    values,
+    photoFiles,
+    savedFiles,
+    storage: createStorage(memoryShelf(values), switches),
+    calendar: createCalendar(memoryShelf(), switches),
+    photos: createPhotos(memoryShelf(photoFiles), switches, camera),
+    network,
+    guides: network.guard(createGuideStandIn(switches)),
+    documents: { print: jest.fn(done), sharePdf: jest.fn(done), clearTemporary: jest.fn(done) },
+    archive: createArchive(memoryShelf(photoFiles), {
+      save: file => savedFiles.push(file),
+      choose: () => Promise.resolve(savedFiles.at(-1)),
+    }),
+    clock: { ...systemClock, now: () => now, set: instant => (now = new Date(instant).getTime()) },
+    system: {
+      openUrl: jest.fn(() => Promise.resolve(true)),
+      openSettings: done,
+      hideLaunchScreen: done,
+      fontScale: () => 1,
+    },
+    datePicker: { open: jest.fn(({ value }) => Promise.resolve(value)) },
+    HtmlView: Text,
+  }
+}
+
+/** Starts, or restarts, the app's records on a device. */
+export async function openRecords(device, kinds = RECORD_KINDS) {
+  const records = new Records(device.storage, kinds)
+  await records.open()
+  return records
+}
