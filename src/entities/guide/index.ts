@@ -1,1 +1,6 @@
-export { guideKinds } from './model/guide'
+export { missingGuides, outdatedGuides, putIndex, saveGuideText } from './model/cache'
+export { guideIndex, guideKinds, guidePins, SECTION_KEYS, SECTION_NAMES } from './model/guide'
+export type { GuideSummary, GuideText, SectionKey } from './model/guide'
+export { useGuideCounts, useGuideSearch, useGuideSummaries, useGuideText, useGuideTitle } from './model/hooks'
+export { readGuideReply, readIndexReply } from './model/replies'
+export type { GuideMatch } from './search/guideSearch'

@@ -1,1 +1,2 @@
-export { Fragment as GuideDownloadsProvider } from 'react'
+export { GuideDownloadsProvider } from './ui/GuideDownloadsProvider'
+export { RefreshGuidesRow } from './ui/RefreshGuidesRow'
