@@ -1,6 +1,6 @@
-export { missingGuides, outdatedGuides, putIndex, saveGuideText } from './model/cache'
+export { outdatedGuides, putIndex, readGuideText, saveGuideText } from './model/cache'
 export { guideIndex, guideKinds, guidePins, SECTION_KEYS, SECTION_NAMES } from './model/guide'
-export type { GuideSummary, GuideText, SectionKey } from './model/guide'
+export type { GuideSummary, SectionKey } from './model/guide'
 export { useGuideCounts, useGuideSearch, useGuideSummaries, useGuideText, useGuideTitle } from './model/hooks'
 export { readGuideReply, readIndexReply } from './model/replies'
 export type { GuideMatch } from './search/guideSearch'

@@ -1,2 +1,5 @@
+export { DownloadNotices } from './ui/DownloadNotices'
 export { GuideDownloadsProvider } from './ui/GuideDownloadsProvider'
+export { GuideIndexPending } from './ui/GuideIndexPending'
+export { GuideTextPending } from './ui/GuideTextPending'
 export { RefreshGuidesRow } from './ui/RefreshGuidesRow'

@@ -35,7 +35,7 @@ export function useGuideText(guideId: string): GuideText | 'reading' | 'absent' 
   const [found, setFound] = useState<{ guideId: string; text?: GuideText }>()
   // A damaged copy is mended under the same name, so without a text every write is worth another look.
   const version = useStore(records.storeOf(guideTexts), ({ writes }) =>
-    found && !found.text ? writes : copyNamesOf(records, guideId).join(),
+    found && !found.text ? (records.get(guideTexts, guideId) ?? writes) : copyNamesOf(records, guideId).join(),
   )
 
   useEffect(() => {

@@ -1,12 +1,12 @@
 import { createStore } from 'zustand'
-import { guideIndex, outdatedGuides, putIndex, readIndexReply } from '@/entities/guide'
+import { guideIndex, outdatedGuides, putIndex, readGuideText, readIndexReply } from '@/entities/guide'
 import { settings } from '@/entities/settings'
 import type { Device } from '@/shared/device'
 import { DAY, isoOf } from '@/shared/lib'
 import type { Records } from '@/shared/records'
 import { TextQueue } from './textQueue'
 
-export type IndexStatus = 'untried' | 'fetching' | 'current' | 'unreachable' | 'storageFull'
+type IndexStatus = 'untried' | 'fetching' | 'current' | 'unreachable' | 'storageFull'
 
 /** Keeps the guide cache current. Nothing here rejects: a failure leaves the cache as it was. */
 export class GuideDownloads {
@@ -39,6 +39,13 @@ export class GuideDownloads {
     await this.refreshIndex()
     await this.downloadOutdated()
     return this.indexStatus.getState() === 'current' && outdatedGuides(this.records).length === 0
+  }
+
+  /** Fetches one guide ahead of those that wait. True when it can then be read. */
+  async fetchFirst(id: string): Promise<boolean> {
+    this.texts.addFirst(id)
+    await this.texts.finished(id)
+    return (await readGuideText(this.records, id)) !== undefined
   }
 
   private downloadOutdated() {

@@ -28,11 +28,12 @@ export class TextQueue {
     this.add([])
   }
 
-  /** Resolves when nothing is pending. */
-  finished(): Promise<void> {
+  /** Resolves when one guide, or every guide, is no longer pending. */
+  finished(id?: string): Promise<void> {
     return new Promise(resolve => {
       const check = () => {
-        if (this.status.getState().pending.length === 0) {
+        const { pending } = this.status.getState()
+        if (id ? !pending.includes(id) : pending.length === 0) {
           stopWatching()
           resolve()
         }

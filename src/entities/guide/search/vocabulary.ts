@@ -1,0 +1,74 @@
+import Fuse from 'fuse.js/basic'
+import { numbersFrom } from '@/shared/lib'
+
+/** Known words that a typed word may mean, each with its distance from what was typed. */
+export type Meanings = Map<string, number>
+
+const DISTANCE = { same: 0, start: 1, stem: 2, inside: 4, typo: 4 }
+const SHORTEST_PART = 3
+const SHORTEST_STEM = 4
+const LONGEST_ENDING = 3
+const FUSE_OPTIONS = { threshold: 0.3, distance: 10, includeScore: true }
+
+/** "ovary" and "ovarian", or "pancreas" and "pancreatic". */
+function sharesStem(typed: string, known: string, longestEnding: number): boolean {
+  const stem = typed.slice(0, -1)
+  return stem.length >= SHORTEST_STEM && known.startsWith(stem) && known.length - stem.length <= longestEnding
+}
+
+function distanceBetween(typed: string, known: string): number | undefined {
+  if (known.startsWith(typed)) {
+    return known === typed ? DISTANCE.same : DISTANCE.start
+  }
+  if (typed.length >= SHORTEST_PART && known.includes(typed)) {
+    return DISTANCE.inside
+  }
+  return sharesStem(typed, known, LONGEST_ENDING) ? DISTANCE.stem : undefined
+}
+
+function withNeighboursSwapped(word: string): string[] {
+  return numbersFrom(1, word.length - 1).map(at => word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1))
+}
+
+/** Every word of every title and synonym, once. */
+export class Vocabulary {
+  constructor(private readonly words: readonly string[]) {}
+
+  meaningsOf(typed: string): Meanings {
+    const meanings: Meanings = new Map()
+    const opening = typed.slice(0, SHORTEST_STEM)
+    for (const known of this.words.filter(word => word.includes(opening))) {
+      const distance = distanceBetween(typed, known)
+      if (distance !== undefined) {
+        meanings.set(known, distance)
+      }
+    }
+    return meanings
+  }
+
+  /** Two known words that were run together, or else the word as it is. */
+  partsOf(typed: string): string[] {
+    const isPart = (word: string) => word.length >= SHORTEST_PART && this.words.includes(word)
+    const first = this.words.find(word => typed.startsWith(word) && isPart(word) && isPart(typed.slice(word.length)))
+    return first && !isPart(typed) ? [first, typed.slice(first.length)] : [typed]
+  }
+
+  /** The meanings of a word that may be mistyped. */
+  correctionsOf(typed: string): Meanings {
+    const meanings = this.meaningsOf(typed)
+    if (meanings.size > 0 || typed.length < SHORTEST_STEM) {
+      return meanings
+    }
+    // Fuse finds a short word almost anywhere inside a long one, so it sees only words of about the same length.
+    const alike = this.words.filter(word => Math.abs(word.length - typed.length) <= 2)
+    for (const { item, score = 0 } of new Fuse(alike, FUSE_OPTIONS).search(typed)) {
+      meanings.set(item, DISTANCE.typo + score * typed.length)
+    }
+    // It counts a swap as two errors, which is too many for a short word.
+    const swaps = withNeighboursSwapped(typed)
+    for (const known of this.words.filter(word => swaps.includes(word) || sharesStem(typed, word, Infinity))) {
+      meanings.set(known, DISTANCE.typo)
+    }
+    return meanings
+  }
+}

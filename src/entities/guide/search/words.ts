@@ -1,0 +1,23 @@
+import { fold } from '@/shared/lib'
+
+const JOINING_WORDS = new Set(['a', 'an', 'and', 'in', 'of', 'on', 'or', 'the', 'with'])
+
+/** One form for British and American spellings, and for singular and plural. It need not be a real word. */
+function plainSpelling(word: string): string {
+  return word
+    .replace(/[ao]e/g, 'e')
+    .replace(/(..)our/, '$1or')
+    .replace(/(..[^s])s$/, '$1')
+}
+
+/** The words that count, without case, accents or punctuation. */
+export function wordsOf(text: string): string[] {
+  const words = fold(text)
+    .replace(/['’]/g, '')
+    .replace(/\b([a-z])\./g, '$1')
+    .split(/[^a-z0-9]+/)
+    .filter(Boolean)
+  const telling = words.filter(word => !JOINING_WORDS.has(word))
+  // On its own, "an" is the start of "anal".
+  return [...new Set((telling.length > 0 ? telling : words).map(plainSpelling))]
+}

@@ -1,0 +1,34 @@
+import { BLOCK_TAGS, HEADING_TAGS, INLINE_TAGS } from './sanitize'
+
+const TAG = /<(\/?)(\w+)[^>]*>/g
+const BLOCKS = new Set(BLOCK_TAGS)
+const SPREADING = new Set([...INLINE_TAGS, ...HEADING_TAGS])
+
+/** Where tags open that are never closed. */
+function looseTagOffsets(html: string): Set<number> {
+  const loose = new Set<number>()
+  const lastOpened = new Map<string, number>()
+  for (const { 1: slash, 2: name = '', index } of html.matchAll(TAG)) {
+    if (slash) {
+      loose.delete(lastOpened.get(name) ?? -1)
+    } else if (SPREADING.has(name)) {
+      lastOpened.set(name, index)
+      loose.add(index)
+    }
+  }
+  return loose
+}
+
+/** In sanitised HTML, ends an unclosed link, emphasis or heading at the next block. A browser would run it to the end. */
+export function closeLooseTags(html: string): string {
+  const loose = looseTagOffsets(html)
+  if (loose.size === 0) {
+    return html
+  }
+  let owed = ''
+  return html.replace(/<\/?(\w+)[^>]*>/g, (tag, name: string, offset: number) => {
+    const paid = BLOCKS.has(name) ? owed : ''
+    owed = (loose.has(offset) ? `</${name}>` : '') + owed.slice(paid.length)
+    return paid + tag
+  })
+}

@@ -1,0 +1,40 @@
+import { useLayoutEffect } from 'react'
+import { SIZE, SPACE, TYPE } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
+import { useRouter } from '@/shared/routes'
+import { IconButton, type Action } from '@/shared/ui'
+import { TextSizeButton } from './TextSizeButton'
+
+const BUTTONS_WIDTH = 3 * SIZE.touch + SPACE.lg
+const LETTER_WIDTH = 0.58 * TYPE.heading.fontSize
+
+interface ReaderHeader {
+  title: string
+  pinned: boolean
+  onTogglePin: Action
+}
+
+/** The header grows to fit its title, so one that would pass two lines goes in the page, where it scrolls away. */
+export function useReaderHeader({ title, pinned, onTogglePin }: ReaderHeader) {
+  const router = useRouter()
+  const { width, fontScale, cramped } = useTextRoom()
+  const showsTitle = !cramped && title.length * LETTER_WIDTH * fontScale <= 2 * (width - BUTTONS_WIDTH)
+
+  useLayoutEffect(() => {
+    router.setOptions({
+      title: showsTitle ? title : 'Guide',
+      headerRight: () => (
+        <>
+          <TextSizeButton />
+          <IconButton
+            icon={pinned ? 'star-filled' : 'star'}
+            label={pinned ? 'Remove from My guides' : 'Pin to My guides'}
+            onPress={onTogglePin}
+          />
+        </>
+      ),
+    })
+  }, [router, title, showsTitle, pinned, onTogglePin])
+
+  return { showsTitle }
+}
