@@ -1,0 +1,15 @@
+<resources>
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+    <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:windowBackground">@color/page</item>
+    <item name="android:statusBarColor">@android:color/transparent</item>
+    <item name="android:navigationBarColor">@android:color/transparent</item>
+    <item name="colorPrimary">@color/brand</item>
+    <item name="colorAccent">@color/brand</item>
+  </style>
+  <style name="BootTheme" parent="Theme.BootSplash">
+    <item name="postBootSplashTheme">@style/AppTheme</item>
+    <item name="bootSplashBackground">@color/page</item>
+    <item name="bootSplashLogo">@drawable/bootsplash_logo</item>
+  </style>
+</resources>
