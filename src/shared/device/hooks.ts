@@ -6,7 +6,7 @@ import { useDevice } from './device'
 const CLOCK_CHECK_MS = 5000
 const CRAMPED_WIDTH = 300
 
-function watchForeground(onReturn: () => void) {
+export function watchForeground(onReturn: () => void) {
   const subscription = AppState.addEventListener('change', state => state === 'active' && onReturn())
   return () => subscription.remove()
 }

@@ -3,7 +3,7 @@ export type { CalendarPort, EventDraft, FoundEvent, PhoneCalendar, Repeat } from
 export { DeviceContext, useDevice } from './device'
 export type { ClockPort, Device, GuideService, NetworkPort, SystemPort } from './device'
 export type { DocumentPort, Printout } from './documents'
-export { useForeground, useNow, useOnline, useTextRoom, useTimeZone, useToday } from './hooks'
+export { useForeground, useNow, useOnline, useTextRoom, useTimeZone, useToday, watchForeground } from './hooks'
 export type { PhotoEncoding, PhotoPort, PhotoSize, PhotoSource, PickOutcome } from './photos'
 export type { StoragePort } from './storage'
 export { systemClock } from './systemClock'
