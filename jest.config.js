@@ -3,6 +3,7 @@ const shared = {
   modulePathIgnorePatterns: ['<rootDir>/dev/dist'],
   resolver: 'react-native-worklets/jest/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+  testEnvironment: '<rootDir>/test/environment.js',
   transformIgnorePatterns: [
     '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nanoid|standard-navigation))',
   ],
@@ -15,9 +16,15 @@ module.exports = {
       ...shared,
       displayName: 'app',
       preset: 'jest-expo',
-      testEnvironment: '<rootDir>/test/environment.js',
       testMatch: ['<rootDir>/{src,dev,test}/**/*.test.{ts,tsx}'],
       testPathIgnorePatterns: ['<rootDir>/test/phone/'],
     },
+    ...['ios', 'android'].map(platform => ({
+      ...shared,
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      setupFilesAfterEnv: [...shared.setupFilesAfterEnv, '<rootDir>/test/phone/setup.js'],
+      testMatch: ['<rootDir>/test/phone/*.test.js'],
+    })),
   ],
 }

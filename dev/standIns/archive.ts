@@ -34,13 +34,21 @@ function openArchive(file: Blob, photos: Shelf<Blob>): PickedArchive {
       ),
     async unlock(password) {
       try {
-        for (const entry of await entries()) {
+        const found = await entries()
+        if (!found.some(entry => entry.encrypted)) {
+          return 'damaged'
+        }
+        if (found.some(entry => entry.filename.split('/').includes('..'))) {
+          return 'unsafe-path'
+        }
+        for (const entry of found) {
           if (!entry.directory) {
             unpacked.set(entry.filename, await entry.getData(new BlobWriter(), { password }))
           }
         }
         return 'unlocked'
       } catch (error) {
+        unpacked.clear()
         return (error as Error).message === ERR_INVALID_PASSWORD ? 'wrong-passphrase' : 'damaged'
       }
     },

@@ -19,6 +19,7 @@ export interface StandInEvent extends EventDraft {
 export function createCalendar(shelf: Shelf<string>, switches: Switches) {
   const position = () => switches.getState().calendar
   const allowed = () => position() !== 'denied'
+  const calendars = () => (position() === 'none' ? [] : CALENDARS)
   let writesWhileFailing = 0
 
   async function events(): Promise<StandInEvent[]> {
@@ -34,9 +35,12 @@ export function createCalendar(shelf: Shelf<string>, switches: Switches) {
   const port: CalendarPort = {
     hasAccess: () => Promise.resolve(allowed()),
     requestAccess: () => Promise.resolve(allowed() ? 'granted' : 'denied'),
-    listCalendars: () => withAccess(() => (position() === 'none' ? [] : CALENDARS)),
+    listCalendars: () => withAccess(calendars),
     create: (calendarId, draft) =>
       withAccess(async () => {
+        if (!calendars().some(({ id }) => id === calendarId) || (draft.repeat?.count ?? 1) < 1) {
+          throw new Error('No such calendar, or a series with no occurrences')
+        }
         // Every second write fails, so that a set of events breaks off half-way.
         if (position() === 'failing' && ++writesWhileFailing % 2 === 0) {
           throw new Error('The calendar refused the event')

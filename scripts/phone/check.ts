@@ -4,7 +4,7 @@ import path from 'node:path'
 import { isGuideAddress } from '@/app/phone/guideAddress'
 import { linkingFaults, readLinking } from './autolinking'
 import { buildReleaseBundle, bundleFaults } from './releaseBundle'
-import { PLATFORMS, runScript, type Platform } from './tools'
+import { PLATFORMS, type Platform } from './tools'
 
 function addressFaults(address = ''): string[] {
   console.log(`Guide service: ${address || 'none set'}`)
@@ -13,7 +13,6 @@ function addressFaults(address = ''): string[] {
 
 function platformFaults(platform: Platform, folder: string): string[] {
   const linking = readLinking(platform)
-  runScript('react-native/scripts/generate-codegen-artifacts.js', ['-p', '.', '-t', platform, '-o', folder])
   const bundle = buildReleaseBundle(platform, folder)
   const size = `${(bundle.bytes / 1e6).toFixed(2)} MB of bytecode`
   console.log(`${platform}: ${size} from ${bundle.sources.length} modules, ${linking.linked.length} native libraries`)

@@ -3,7 +3,9 @@ import type { StoragePort } from '@/shared/device'
 
 export const storage: StoragePort = {
   listKeys: () => AsyncStorage.getAllKeys(),
-  read: key => AsyncStorage.getItem(key),
+  // `getItem` takes an emptied value for an absent one, which would hide damage. `multiGet` tells them apart, but
+  // joins reads into a batch that one unreadable value fails, so it comes second.
+  read: async key => (await AsyncStorage.getItem(key)) ?? (await AsyncStorage.multiGet([key]))[0]?.[1] ?? null,
   write: (key, value) => AsyncStorage.setItem(key, value),
   remove: key => AsyncStorage.removeItem(key),
 }

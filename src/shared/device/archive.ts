@@ -18,7 +18,7 @@ export interface ListedEntry {
 
 export interface PickedArchive {
   bytes: number
-  /** Reads the zip's directory and unpacks nothing. */
+  /** Reads the zip's directory and unpacks nothing. Entries come in any order. */
   list(): Promise<ListedEntry[] | 'unreadable'>
   unlock(passphrase: string): Promise<'unlocked' | 'wrong-passphrase' | 'damaged' | 'unsafe-path'>
   readText(name: string): Promise<string>
@@ -32,6 +32,6 @@ export interface PickedArchive {
 export interface ArchivePort {
   /** Leaves no copy behind, whatever the outcome. */
   save(request: ArchiveRequest): Promise<'saved' | 'cancelled'>
-  /** A file over `maxBytes` is refused before it is copied. */
+  /** A file over `maxBytes` is refused, and no copy of it is kept. */
   pick(maxBytes: number): Promise<PickedArchive | 'cancelled' | 'too-large'>
 }

@@ -8,7 +8,7 @@ export interface PhoneCalendar {
 export interface Repeat {
   unit: 'day' | 'week'
   every: number
-  /** ISO weekdays of a weekly series: 1 is Monday and 7 is Sunday. */
+  /** ISO weekdays of a weekly series: 1 is Monday and 7 is Sunday. A phone may start its week on either. */
   weekdays?: number[]
   /** Occurrences in all, the first included. Without it the series has no end. */
   count?: number

@@ -11,6 +11,6 @@ export interface DocumentPort {
   print(printout: Printout): Promise<void>
   /** Offers the page as a PDF to save or send. */
   sharePdf(printout: Printout): Promise<void>
-  /** Removes what printing, sharing, backing up and restoring left behind. */
+  /** Removes what printing, sharing, backing up and restoring left behind. Never call it while one is under way. */
   clearTemporary(): Promise<void>
 }

@@ -1,0 +1,62 @@
+import { act, render, screen } from '@testing-library/react-native'
+import { Dimensions, Linking, NativeModules } from 'react-native'
+import { datePicker } from '@/app/phone/datePicker'
+import { HtmlView } from '@/app/phone/HtmlView'
+import { IOS, phone } from './doubles/phone'
+
+const nativeView = name => screen.UNSAFE_getByType(name)
+const send = (view, event, nativeEvent) => act(() => view.props[event]({ nativeEvent }))
+
+describe('the guide page', () => {
+  const onOpenLink = jest.fn()
+  beforeEach(() => {
+    jest.clearAllMocks()
+    render(<HtmlView html='<p>Overview</p>' label='Overview' backgroundColor='#FFFFFF' onOpenLink={onOpenLink} />)
+  })
+
+  test('runs no scripts, and takes the text size from the system exactly once', () => {
+    const { javaScriptEnabled, newSource } = nativeView('RNCWebView').props
+    expect(javaScriptEnabled).toBe(false)
+    expect(newSource.html.includes(`text-size-adjust:${Dimensions.get('window').fontScale * 100}%`)).toBe(IOS)
+  })
+
+  test.each([
+    ['about:blank', true, false],
+    ['about:blank#stages', true, false],
+    ['https://example.org/more', false, true],
+    ['intent://scan/#Intent;end', false, false],
+    ['file:///documents/private/photos/a.jpg', false, false],
+  ])('%s loads in the view: %s, goes to the browser: %s', (url, loads, opens) => {
+    send(nativeView('RNCWebView'), 'onShouldStartLoadWithRequest', { url, lockIdentifier: 7 })
+    expect(NativeModules.RNCWebViewModule.shouldStartLoadWithLockIdentifier).toHaveBeenCalledWith(loads, 7)
+    expect(onOpenLink.mock.calls).toEqual(opens ? [[url]] : [])
+    expect(Linking.canOpenURL).not.toHaveBeenCalled()
+  })
+
+  test('is made anew when the system ends its process', () => {
+    const ended = nativeView('RNCWebView')
+    send(ended, IOS ? 'onContentProcessDidTerminate' : 'onRenderProcessGone', {})
+    expect(nativeView('RNCWebView') === ended).toBe(false)
+  })
+})
+
+describe('the date picker', () => {
+  const request = { mode: 'time', label: 'Dose time', value: new Date('2027-03-10T08:00:00Z') }
+  const picked = new Date('2027-03-10T21:15:00Z')
+
+  if (IOS) {
+    test("is a set of wheels for the app's own dialog", () => {
+      const onChange = jest.fn()
+      render(<datePicker.Control {...request} onChange={onChange} />)
+      expect(nativeView('RNDateTimePicker').props).toMatchObject({ mode: 'time', date: request.value.getTime() })
+      send(nativeView('RNDateTimePicker'), 'onChange', { timestamp: picked.getTime() })
+      expect(onChange).toHaveBeenCalledWith(picked)
+    })
+  } else {
+    test("is the system's dialog, which gives nothing when dismissed", async () => {
+      expect(await datePicker.open(request)).toBeUndefined()
+      phone.pickedTime = picked.getTime()
+      expect(await datePicker.open(request)).toEqual(picked)
+    })
+  }
+})
