@@ -6,7 +6,8 @@ import { usePalette } from '@/shared/appearance'
 import { useDevice } from '@/shared/device'
 import { useSingle } from '@/shared/records'
 import { EmptyState, Loading, Page, useOpenLink } from '@/shared/ui'
-import { readableHtml, sectionPage } from './html/sectionPage'
+import { readableHtml } from './html/readableHtml'
+import { sectionPage } from './html/sectionPage'
 
 interface SectionViewProps {
   guide: GuideSummary
@@ -22,7 +23,7 @@ export function SectionView({ guide, sectionKey, withTitle }: SectionViewProps) 
   const text = useGuideText(guide.id)
   const section = typeof text === 'string' ? undefined : text.sections.find(({ key }) => key === sectionKey)
   const { html = '', reviewedAt } = section ?? {}
-  const body = useMemo(() => readableHtml(html, guide.webUrl).trim(), [html, guide.webUrl])
+  const body = useMemo(() => readableHtml(html, guide.webUrl), [html, guide.webUrl])
   const sectionName = SECTION_NAMES[sectionKey]
 
   if (text === 'reading') {

@@ -17,8 +17,9 @@ interface ReaderHeader {
 /** The header grows to fit its title, so one that would pass two lines goes in the page, where it scrolls away. */
 export function useReaderHeader({ title, pinned, onTogglePin }: ReaderHeader) {
   const router = useRouter()
-  const { width, fontScale, cramped } = useTextRoom()
-  const showsTitle = !cramped && title.length * LETTER_WIDTH * fontScale <= 2 * (width - BUTTONS_WIDTH)
+  const { width, fontScale } = useTextRoom()
+  const lineLength = (width - BUTTONS_WIDTH) / (LETTER_WIDTH * fontScale)
+  const showsTitle = title.length <= 2 * lineLength && title.split(' ').every(word => word.length <= lineLength)
 
   useLayoutEffect(() => {
     router.setOptions({

@@ -4,6 +4,8 @@ import { copyNameOf, guideIndex, guideTexts, SECTION_KEYS, type GuideSummary, ty
 import type { Listing } from './replies'
 
 const COPY_LIFE_MS = 30 * DAY
+/** At three bytes a character, this is near the 2 MB that Android can read back. */
+const LONGEST_COPY = 650_000
 
 const guideIdOf = (copyName: string) => copyName.slice(0, copyName.indexOf('/'))
 
@@ -23,16 +25,20 @@ export function outdatedGuides(records: Records): GuideSummary[] {
   return records.all(guideIndex).filter(guide => !saved.has(copyNameOf(guide)))
 }
 
-/** Adds and updates entries, and marks whose text is due. It removes none, since a short list may be a fault. */
+/** Adds and updates entries, and marks whose text is due. What a reply leaves out is kept, since that may be a fault. */
 export function putIndex(change: Change, listings: Listing[], refresh: { now: number; everything: boolean }) {
   for (const listing of listings) {
     const known = change.get(guideIndex, listing.id)
+    const {
+      synonyms = known?.synonyms ?? [],
+      summary = known?.summary ?? '',
+      reviewedAt = known?.reviewedAt,
+      webUrl = known?.webUrl,
+    } = listing
     const unchanged =
-      known &&
-      known.reviewedAt === listing.reviewedAt &&
-      Math.abs(refresh.now - Date.parse(known.fetchedAt)) <= COPY_LIFE_MS
+      known && known.reviewedAt === reviewedAt && Math.abs(refresh.now - Date.parse(known.fetchedAt)) <= COPY_LIFE_MS
     const fetchedAt = unchanged && !refresh.everything ? known.fetchedAt : isoOf(refresh.now)
-    change.put(guideIndex, { ...listing, fetchedAt })
+    change.put(guideIndex, { ...listing, synonyms, summary, reviewedAt, webUrl, fetchedAt })
   }
 }
 
@@ -42,11 +48,14 @@ export async function readGuideText(records: Records, guideId: string): Promise<
   return copies.flat().at(-1)
 }
 
-/** Replaces the guide's copy, keeping any section that the new text lacks. */
+/** Replaces the guide's copy, keeping any section that the new text lacks. One too long to read back is not saved. */
 export async function saveGuideText(records: Records, text: GuideText) {
   const before = await readGuideText(records, text.id)
   const offered = [...text.sections, ...(before?.sections ?? [])]
   const sections = SECTION_KEYS.flatMap(key => offered.find(section => section.key === key) ?? [])
+  if (JSON.stringify(sections).length > LONGEST_COPY) {
+    return
+  }
   await records.change(change => {
     for (const name of copyNamesOf(records, text.id)) {
       change.remove(guideTexts, { ...text, fetchedAt: name.slice(text.id.length + 1) })

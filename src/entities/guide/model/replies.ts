@@ -4,31 +4,26 @@ import { SECTION_KEYS, sectionSchema, summarySchema, webAddress, type GuideText 
 
 /** A list without the items that fail their schema. */
 const soundItemsOf = <T>(schema: z.ZodType<T>) =>
-  z
-    .array(z.unknown())
-    .catch([])
-    .transform(items => items.flatMap(item => schema.safeParse(item).data ?? []))
+  z.array(z.unknown()).transform(items => items.flatMap(item => schema.safeParse(item).data ?? []))
+
+const ifSound = <T>(schema: z.ZodType<T>) => schema.optional().catch(undefined)
 
 const line = z.string().transform(tidy)
 
 /** A day, or the day with which an instant begins. */
-const reviewedAt = z
-  .string()
-  .transform(text => text.slice(0, 10))
-  .pipe(stored.day)
-  .optional()
-  .catch(undefined)
+const reviewedAt = ifSound(line.transform(text => text.slice(0, 10)).pipe(stored.day))
+const name = line.pipe(summarySchema.shape.title)
 
 const listingSchema = z.object({
   id: stored.id,
-  title: line.pipe(summarySchema.shape.title),
-  synonyms: soundItemsOf(line.pipe(summarySchema.shape.title)),
-  summary: line.pipe(stored.text(2000)).catch(''),
+  title: name,
+  synonyms: ifSound(soundItemsOf(name)),
+  summary: ifSound(line.pipe(stored.text(2000))),
   reviewedAt,
-  webUrl: webAddress.optional().catch(undefined),
+  webUrl: ifSound(webAddress),
 })
 
-const indexReply = soundItemsOf(listingSchema)
+const indexReply = soundItemsOf(listingSchema).catch([])
 const guideReply = z.object({ id: z.string().optional(), reviewedAt, sections: soundItemsOf(sectionSchema) })
 
 export type Listing = z.infer<typeof listingSchema>

@@ -23,7 +23,9 @@ function distanceBetween(typed: string, known: string): number | undefined {
   if (typed.length >= SHORTEST_PART && known.includes(typed)) {
     return DISTANCE.inside
   }
-  return sharesStem(typed, known, LONGEST_ENDING) ? DISTANCE.stem : undefined
+  // Known words have "e" for "ae" and "oe", and typing may have stopped between the two letters.
+  const halfwayThroughPair = known.startsWith(typed.replace(/[ao]$/, 'e'))
+  return halfwayThroughPair || sharesStem(typed, known, LONGEST_ENDING) ? DISTANCE.stem : undefined
 }
 
 function withNeighboursSwapped(word: string): string[] {

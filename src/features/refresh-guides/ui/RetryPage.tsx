@@ -9,7 +9,9 @@ export function RetryPage({ title, onRetry }: { title: string; onRetry: Action }
   const cause = online
     ? 'The guide service did not answer. Please try again in a little while.'
     : 'Connect to Wi-Fi or mobile data. Once downloaded, guides work offline.'
-  const retry = <Button label='Retry' onPress={online ? onRetry : () => toast.show('You are still offline')} />
+  const retry = (
+    <Button label='Retry' icon='refresh-cw' onPress={online ? onRetry : () => toast.show('You are still offline')} />
+  )
 
   return (
     <Page>

@@ -14,7 +14,7 @@ const HEADING = /<h([1-6])([^>]*)>([\s\S]*?)<\/h[1-6]>/g
 /** About four phone screens of text. */
 const LONG_TEXT = 3000
 const FEWEST_LINKS = 3
-const MOST_LINKS = 30
+const MOST_LINKS = 15
 const WAY_BACK = '<a class="way-back" href="#top">Back to top</a>'
 
 const textOf = (html: string) => html.replace(/<[^>]*>/g, '')

@@ -1,7 +1,7 @@
 import { CORNER, DARK, SIZE, SPACE, TYPE, TYPEFACE, type Palette } from '@/shared/appearance'
 
-/** Long reading wants slightly larger and looser type than the app's lists. */
-const READING = { fontSize: TYPE.body.fontSize + 1, lineHeight: 1.6, measure: 38 }
+/** Long reading wants slightly larger and looser type than the app's lists. Enlarged text needs less leading. */
+const READING = { fontSize: TYPE.body.fontSize + 1, lineHeight: 'calc(1.2em + 7px)', measure: 38 }
 
 /** Relative, so that the reader's and the system's enlargement reach every size. */
 const em = ({ fontSize }: { fontSize: number }) => `${(fontSize / TYPE.body.fontSize).toFixed(3)}em`
@@ -9,6 +9,7 @@ const em = ({ fontSize }: { fontSize: number }) => `${(fontSize / TYPE.body.font
 /** A heading stops growing before a single word would fill the line, but is never smaller than the text. */
 const headingSize = (type: { fontSize: number }) => `max(1em, min(${em(type)}, ${type.fontSize / 3}vw))`
 
+/** A table's right edge is shaded until its last column has been scrolled into sight. */
 export function readerStyle(palette: Palette, scale: number): string {
   const { page, field, text, quiet, brand, brandTint, outline, rule } = palette
   const { xs, sm, md, lg, xxl } = SPACE
@@ -52,10 +53,15 @@ blockquote > :last-child { margin-bottom: 0 }
 figcaption, .picture { font-size: ${em(TYPE.small)}; line-height: 1.5; color: ${quiet} }
 .picture { display: block; margin: 1em 0; padding: ${md}px; ${card} background: ${field} }
 .picture b { display: block; font-weight: 500; color: ${text} }
-.table { overflow-x: auto; ${card} }
+.table {
+  overflow-x: auto; ${card}
+  background:
+    linear-gradient(${page}, ${page}) right / ${lg}px 100% no-repeat local,
+    linear-gradient(to left, ${outline} -50%, transparent) right / ${lg}px 100% no-repeat;
+}
 table { min-width: 100%; border-collapse: collapse; border-style: hidden; font-size: ${em(TYPE.small)}; line-height: 1.45 }
 th, td, caption { padding: ${sm}px ${sm + xs}px }
-th, td { min-width: 7.5em; border: 1px solid ${rule}; text-align: left; vertical-align: top }
+th, td { min-width: 6.3em; border: 1px solid ${rule}; text-align: left; vertical-align: top }
 th { background: ${brandTint} }
 nav { margin: ${md}px 0 ${lg}px; ${card} background: ${field} }
 nav summary { ${target} justify-content: space-between; gap: ${md}px; padding: ${sm}px ${md}px; font-weight: 500; list-style: none; cursor: pointer }
@@ -71,6 +77,7 @@ nav a[href], a[href].way-back { ${target} padding: ${sm}px 0; line-height: 1.35;
 nav a.depth-0 { font-weight: 500 }
 nav a.depth-1 { padding-left: ${md}px; font-size: ${em(TYPE.small)}; color: ${text} }
 a[href].way-back { width: fit-content; margin-left: auto; font-size: ${em(TYPE.small)}; font-weight: 500 }
+main > h2:first-child { margin-top: ${lg}px }
 nav + h2, .way-back + h2, .way-back + h3 { margin-top: 0 }
 `
 }

@@ -1,10 +1,7 @@
 import { escapeHtml } from 'xss'
 import type { Palette } from '@/shared/appearance'
 import { formatDay } from '@/shared/lib'
-import { closeLooseTags } from './closeLooseTags'
-import { withOutline } from './outline'
 import { readerStyle } from './readerStyle'
-import { sanitize } from './sanitize'
 
 /** A second guard: a remote picture would tell its host which cancer someone is reading about. */
 const POLICY = "default-src 'none'; style-src 'unsafe-inline'; img-src data:; base-uri 'none'; form-action 'none'"
@@ -20,13 +17,6 @@ interface SectionPage {
 }
 
 const asText = (text: string) => escapeHtml(text.replace(/&/g, '&amp;'))
-
-/** The publisher's HTML, made safe and fitted to a phone. */
-export function readableHtml(html: string, webUrl: string | undefined): string {
-  return withOutline(closeLooseTags(sanitize(html, webUrl)))
-    .replace(/<table\b/g, '<div class="table" role="group" aria-label="Table" tabindex="0"><table')
-    .replace(/<\/table>/g, '</table></div>')
-}
 
 export function sectionPage({ body, sectionName, guideTitle, reviewedAt, palette, scale }: SectionPage): string {
   return `<!doctype html>

@@ -1,0 +1,48 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { DeviceContext } from '@/shared/device'
+import { RecordsContext } from '@/shared/records'
+import { OverlayProvider } from '@/shared/ui'
+import { createTestDevice, openRecords } from '../../../../test/support/testDevice'
+import { GuideDownloadsProvider, GuideIndexPending, RefreshGuidesRow } from '..'
+
+async function show(device, element) {
+  render(
+    <DeviceContext value={device}>
+      <RecordsContext value={await openRecords(device)}>
+        <GuideDownloadsProvider>
+          <OverlayProvider>{element}</OverlayProvider>
+        </GuideDownloadsProvider>
+      </RecordsContext>
+    </DeviceContext>,
+  )
+  await act(() => new Promise(resolve => setTimeout(resolve)))
+}
+
+test('a build with no guide service says so, and offers no Retry', async () => {
+  await show(
+    { ...createTestDevice(), guides: undefined },
+    <>
+      <GuideIndexPending />
+      <RefreshGuidesRow />
+    </>,
+  )
+  expect(screen.getByText('This copy of Fernway has no guides')).toBeOnTheScreen()
+  expect(screen.getByText('Not updated yet. This copy of Fernway has no guide service')).toBeOnTheScreen()
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull()
+})
+
+test('the row shows when guides were last updated, the progress, and what is left', async () => {
+  const device = createTestDevice('2027-03-10T15:00:00Z')
+  await show(device, <RefreshGuidesRow />)
+  expect(screen.getByText(/^Last updated: Today at (15:00|3:00\sPM)$/)).toBeOnTheScreen()
+
+  const { fetchGuide } = device.guides
+  let refuse
+  device.guides.fetchGuide = id => (id === 'colon' ? new Promise((_, reject) => (refuse = reject)) : fetchGuide(id))
+  device.clock.set('2027-03-10T16:30:00Z')
+  fireEvent.press(screen.getByRole('button', { name: /^Refresh guides/ }))
+  expect(await screen.findByText(/:30.*\. 129 of 130 downloaded$/)).toBeOnTheScreen()
+
+  refuse(new Error('500'))
+  expect(await screen.findByText(/\. 1 guide still to download$/)).toBeOnTheScreen()
+})
