@@ -17,7 +17,7 @@ describe('the guide page', () => {
   test('runs no scripts, and takes the text size from the system exactly once', () => {
     const { javaScriptEnabled, newSource } = nativeView('RNCWebView').props
     expect(javaScriptEnabled).toBe(false)
-    expect(newSource.html.includes(`text-size-adjust:${Dimensions.get('window').fontScale * 100}%`)).toBe(IOS)
+    expect(newSource.html.includes(`font-size: ${Dimensions.get('window').fontScale * 100}%`)).toBe(IOS)
   })
 
   test.each([

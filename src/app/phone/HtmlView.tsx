@@ -14,7 +14,7 @@ const IOS_PROPS: WebViewProps = { contentMode: 'mobile', dataDetectorTypes: ['no
 /** Android's web view follows the system's text size by itself. */
 function withTextSize(html: string, fontScale: number) {
   const percent = Math.round(fontScale * 100)
-  return Platform.OS === 'ios' ? `${html}<style>body{-webkit-text-size-adjust:${percent}%}</style>` : html
+  return Platform.OS === 'ios' ? `${html}<style>html { font-size: ${percent}% }</style>` : html
 }
 
 export function HtmlView({ html, label, backgroundColor, onOpenLink }: HtmlViewProps) {
