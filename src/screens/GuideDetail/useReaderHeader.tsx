@@ -14,12 +14,13 @@ interface ReaderHeader {
   onTogglePin: Action
 }
 
-/** The header grows to fit its title, so one that would pass two lines goes in the page, where it scrolls away. */
+/** The header grows to fit its title, so a long one goes in the page, where it scrolls away. */
 export function useReaderHeader({ title, pinned, onTogglePin }: ReaderHeader) {
   const router = useRouter()
-  const { width, fontScale } = useTextRoom()
+  const { width, fontScale, cramped } = useTextRoom()
   const lineLength = (width - BUTTONS_WIDTH) / (LETTER_WIDTH * fontScale)
-  const showsTitle = title.length <= 2 * lineLength && title.split(' ').every(word => word.length <= lineLength)
+  const lines = cramped ? 1 : 2
+  const showsTitle = title.length <= lines * lineLength && title.split(' ').every(word => word.length <= lineLength)
 
   useLayoutEffect(() => {
     router.setOptions({

@@ -57,11 +57,11 @@ figcaption, .picture { font-size: ${em(TYPE.small)}; line-height: 1.5; color: ${
   overflow-x: auto; ${card}
   background:
     linear-gradient(${page}, ${page}) right / ${lg}px 100% no-repeat local,
-    linear-gradient(to left, ${outline} -50%, transparent) right / ${lg}px 100% no-repeat;
+    linear-gradient(to left, ${outline} -150%, transparent) right / ${lg}px 100% no-repeat;
 }
 table { min-width: 100%; border-collapse: collapse; border-style: hidden; font-size: ${em(TYPE.small)}; line-height: 1.45 }
 th, td, caption { padding: ${sm}px ${sm + xs}px }
-th, td { min-width: 6.3em; border: 1px solid ${rule}; text-align: left; vertical-align: top }
+th, td { min-width: 7.5em; border: 1px solid ${rule}; text-align: left; vertical-align: top }
 th { background: ${brandTint} }
 nav { margin: ${md}px 0 ${lg}px; ${card} background: ${field} }
 nav summary { ${target} justify-content: space-between; gap: ${md}px; padding: ${sm}px ${md}px; font-weight: 500; list-style: none; cursor: pointer }
