@@ -46,6 +46,25 @@ export function daysBetween(from: string, to: string): number {
   return bareDay(to).diff(bareDay(from), 'days')
 }
 
+/** Days since 1970, for loops that would be slow on moment. */
+export function dayNumberOf(day: string): number {
+  return Date.parse(day) / DAY
+}
+
+export function dayOfNumber(dayNumber: number): string {
+  return isoOf(dayNumber * DAY).slice(0, 10)
+}
+
+/** The month that holds a day. */
+export function monthAround(day: string): DayRange {
+  return { from: `${day.slice(0, 7)}-01`, to: bareDay(day).endOf('month').format(DAY_FORMAT) }
+}
+
+/** Today and the days before it, `count` in all. */
+export function lastDays(count: number, today: string): DayRange {
+  return { from: addDays(today, 1 - count), to: today }
+}
+
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: string): number {
   return bareDay(day).isoWeekday()

@@ -2,13 +2,17 @@ export {
   addDays,
   addMonths,
   DAY,
+  dayNumberOf,
   dayOf,
+  dayOfNumber,
   daysBetween,
   HOUR,
   instantAt,
   instantsOf,
   isoOf,
+  lastDays,
   MINUTE,
+  monthAround,
   timeOf,
   weekdayOf,
 } from './days'
@@ -20,6 +24,6 @@ export { dialUrlOf } from './phoneNumber'
 export { createQueue } from './queue'
 export { formatDay, formatInstant, formatNearDay, formatNearInstant, formatNumber, formatTime, REGION } from './region'
 export { newId, stored } from './storedFields'
-export { countOf, fold, joinParts, listInWords, tidy } from './text'
+export { capitalised, countOf, fold, joinParts, listInWords, tidy } from './text'
 export { PHONE_LIMIT, typed } from './typedFields'
 export { useProvided } from './useProvided'

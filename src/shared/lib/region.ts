@@ -1,4 +1,4 @@
-import { addDays, dayOf, timeOf, type Instant } from './days'
+import { dayNumberOf, dayOf, timeOf, type Instant } from './days'
 
 const { locale: PHONE_LOCALE } = new Intl.DateTimeFormat().resolvedOptions()
 
@@ -40,8 +40,7 @@ export function formatDay(day: string, style: DayStyle = 'date'): string {
 
 /** Today, Yesterday or Tomorrow, and otherwise the date. */
 export function formatNearDay(day: string, today: string, style: DayStyle = 'full'): string {
-  const near = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday', [addDays(today, 1)]: 'Tomorrow' }
-  return near[day] ?? formatDay(day, style)
+  return ['Yesterday', 'Today', 'Tomorrow'][dayNumberOf(day) - dayNumberOf(today) + 1] ?? formatDay(day, style)
 }
 
 /** `HH:mm` on the region's clock. */

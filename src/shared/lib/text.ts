@@ -10,6 +10,10 @@ export function tidy(text: string): string {
   return text.trim().replace(/\s+/g, ' ')
 }
 
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1)
+}
+
 export function countOf(count: number, one: string, many = `${one}s`): string {
   return `${count} ${count === 1 ? one : many}`
 }

@@ -8,8 +8,10 @@ import { withoutDeadLinks } from './links'
 export class Change {
   private readonly drafts = new Map<string, Draft>()
   private readonly shrunkKinds = new Set<string>()
-  /** Set to also remove the copies of damaged text that were kept aside. */
-  discardsDamaged = false
+  /** Set by Delete all: the copies of damaged text go too, and removals go ahead when storage is full. */
+  erases = false
+  /** True once a whole kind has been cleared. */
+  replaces = false
 
   constructor(
     private readonly kinds: readonly RecordKind[],
@@ -65,6 +67,7 @@ export class Change {
 
   /** Removes every record of a kind, readable or not. */
   clear(kind: RecordKind) {
+    this.replaces = true
     this.draft(kind.key).drop()
     this.cascade(kind, undefined)
   }

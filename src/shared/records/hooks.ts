@@ -1,5 +1,6 @@
 import { createContext, useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
+import { useDevice, type Device } from '@/shared/device'
 import { useProvided } from '@/shared/lib'
 import type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
 import type { LogQuery } from './logQuery'
@@ -11,6 +12,18 @@ export function useRecords(): Records {
   return useProvided(RecordsContext)
 }
 
+/** What an action needs to do its work. */
+export interface Services {
+  records: Records
+  device: Device
+}
+
+export function useServices(): Services {
+  const records = useRecords()
+  const device = useDevice()
+  return useMemo(() => ({ records, device }), [records, device])
+}
+
 export function useAll<T extends Stored>(kind: RecordKind<T>): readonly T[] {
   const records = useRecords()
   return useStore(records.storeOf(kind), () => records.all(kind))
@@ -19,6 +32,12 @@ export function useAll<T extends Stored>(kind: RecordKind<T>): readonly T[] {
 export function useRecord<T extends Stored>(kind: RecordKind<T>, id: string | undefined): T | undefined {
   const records = useRecords()
   return useStore(records.storeOf(kind), () => records.get(kind, id))
+}
+
+/** Known without reading them. */
+export function useHasRecords(kind: RecordKind): boolean {
+  const records = useRecords()
+  return useStore(records.storeOf(kind), () => records.partNames(kind).length > 0)
 }
 
 export function useSingle<T extends Stored>(kind: SingleKind<T>): T {

@@ -1,5 +1,15 @@
 export type { Change } from './change'
-export { RecordsContext, useAll, useLog, useRecord, useRecords, useSingle } from './hooks'
+export {
+  RecordsContext,
+  useAll,
+  useHasRecords,
+  useLog,
+  useRecord,
+  useRecords,
+  useServices,
+  useSingle,
+  type Services,
+} from './hooks'
 export { defineKind, defineLog, defineSingle, monthOf } from './kinds'
 export type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
 export type { LogQuery } from './logQuery'

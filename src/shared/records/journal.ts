@@ -42,12 +42,20 @@ export class Journal {
     return unwritten === undefined ? this.storage.read(key) : Promise.resolve(unwritten)
   }
 
-  async commit(writes: Writes): Promise<void> {
+  /** With `force`, a change that only removes keys goes ahead even when there is no room for its intent. */
+  async commit(writes: Writes, force: boolean): Promise<void> {
     await this.finish()
     if (writes.size <= 1) {
       return this.apply(writes)
     }
-    await this.writeIntent(writes)
+    try {
+      await this.writeIntent(writes)
+    } catch (error) {
+      if (force && [...writes.values()].every(value => value === null)) {
+        return this.apply(writes)
+      }
+      throw error
+    }
     this.unfinished = writes
     await this.finish().catch(() => undefined)
   }

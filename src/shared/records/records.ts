@@ -1,6 +1,6 @@
 import { createStore } from 'zustand'
 import type { StoragePort } from '@/shared/device'
-import { createQueue, ExplainedError, groupBy, sortBy } from '@/shared/lib'
+import { createQueue, ExplainedError, groupBy } from '@/shared/lib'
 import { Change } from './change'
 import { Collection } from './collection'
 import { ASIDE_KEY, Journal, type Writes } from './journal'
@@ -13,23 +13,28 @@ export interface Damage {
   key: string
   /** What the user calls the records. */
   label: string
-  cause: DamageCause
+  /** `missing` is storage that came back empty when it should not have. */
+  cause: DamageCause | 'missing'
 }
 
 const kindKeyOf = (key: string) => key.split(/[/#]/, 1)[0]
 
 /** Every stored record. Reads and changes pass through one queue: validate, write, and only then show. */
 export class Records {
-  readonly status = createStore(() => ({ opened: false, damage: [] as Damage[] }))
+  /** `edits` counts the user's changes to personal records since launch. */
+  readonly status = createStore(() => ({ opened: false, damage: [] as Damage[], edits: 0 }))
   private readonly enqueue = createQueue()
   private readonly journal: Journal
   private readonly collections: Map<string, Collection>
   private asideKeys: string[] = []
-  private keysKnown = false
+  private keys: 'known' | 'unreadable' | 'missing' = 'unreadable'
+  private lossAccepted = false
 
   constructor(
     storage: StoragePort,
     readonly kinds: readonly RecordKind[],
+    /** Asked when storage is empty, to tell a loss from a fresh install. */
+    private readonly wasInUse: () => Promise<boolean>,
   ) {
     this.journal = new Journal(storage)
     this.collections = new Map(kinds.map(kind => [kind.key, new Collection(kind, this.journal)]))
@@ -96,7 +101,7 @@ export class Records {
   change<R>(edit: (change: Change) => R | Promise<R>): Promise<R> {
     return this.run(async () => {
       await this.readEagerKinds()
-      if (!this.keysKnown) {
+      if (this.keys !== 'known') {
         throw new ExplainedError('Not saved. Your records could not be read, and saving now could lose them.')
       }
       const change = new Change(this.kinds, kindKey => this.collection(kindKey))
@@ -104,6 +109,16 @@ export class Records {
       await this.commit(change)
       return result
     })
+  }
+
+  remove<T extends Stored>(kind: RecordKind<T>, record: NoInfer<T>): Promise<void> {
+    return this.change(change => change.remove(kind, record))
+  }
+
+  /** Lets the app save again after storage came back empty. */
+  acceptLoss(): Promise<void> {
+    this.lossAccepted = true
+    return this.open()
   }
 
   /** Rejects while a saved change still has old values left in storage. */
@@ -123,19 +138,22 @@ export class Records {
       shows.push(await draft.stage(writes))
     }
     const asideKeys = [...this.asideKeys, ...[...writes.keys()].filter(key => kindKeyOf(key) === ASIDE_KEY)]
-    if (change.discardsDamaged) {
+    if (change.erases) {
       asideKeys.forEach(key => writes.set(key, null))
     }
-    await this.journal.commit(writes).catch((cause: unknown) => {
+    await this.journal.commit(writes, change.erases).catch((cause: unknown) => {
       throw new ExplainedError('Not saved. The phone’s storage may be full. Free some space and try again.', { cause })
     })
-    this.asideKeys = change.discardsDamaged ? [] : asideKeys
+    this.asideKeys = change.erases ? [] : asideKeys
     shows.forEach(show => show())
     drafts.forEach(({ collection }) => collection.announceWrite())
+    if (!change.replaces && drafts.some(({ collection }) => collection.kind.scope === 'personal')) {
+      this.status.setState(({ edits }) => ({ edits: edits + 1 }))
+    }
   }
 
   private async readEagerKinds() {
-    const firstRead = !this.keysKnown && (await this.learnKeys())
+    const firstRead = this.keys !== 'known' && (await this.learnKeys())
     const due = [...this.collections.values()].filter(
       ({ kind, damage }) => !kind.lazy && (firstRead || damage.size > 0),
     )
@@ -148,26 +166,22 @@ export class Records {
     this.asideKeys = keysByKind.get(ASIDE_KEY) ?? []
     this.collections.forEach((collection, kindKey) => {
       const parts = groupBy(keysByKind.get(kindKey) ?? [], partKeyOfPage)
-      parts.forEach(
-        (pages, partKey) =>
-          pages.length > 1 &&
-          parts.set(
-            partKey,
-            sortBy(pages.sort(), key => key.length),
-          ),
-      )
+      parts.forEach(pages => pages.sort((a, b) => a.length - b.length || (a < b ? -1 : 1)))
       collection.reset(parts)
     })
-    this.keysKnown = keys !== undefined
-    return this.keysKnown
+    this.keys = keys ? 'known' : 'unreadable'
+    if (keys?.length === 0 && !this.lossAccepted && (await this.wasInUse().catch(() => false))) {
+      this.keys = 'missing'
+    }
+    return this.keys === 'known'
   }
 
   private listDamage(): Damage[] {
-    const damage = [...this.collections.values()]
+    const damage: Damage[] = [...this.collections.values()]
       .filter(each => each.damage.size > 0 && each.kind.scope !== 'cache')
       .flatMap(each => [...each.damage].map(([key, cause]) => ({ key, label: each.kind.label, cause })))
-    if (!this.keysKnown) {
-      damage.push({ key: '*', label: 'records', cause: 'unreadable' })
+    if (this.keys !== 'known') {
+      damage.push({ key: '*', label: 'records', cause: this.keys })
     }
     if (this.journal.lostChange) {
       damage.push({ key: 'intent', label: 'latest changes', cause: 'unparsable' })

@@ -10,9 +10,11 @@ interface ButtonProps extends TouchableProps {
   look?: 'filled' | 'outlined' | 'plain'
   tone?: Tone
   busy?: boolean
+  /** For the one action that a screen exists for. */
+  large?: boolean
 }
 
-export function Button({ label, icon, look = 'filled', tone = 'brand', busy, style, ...rest }: ButtonProps) {
+export function Button({ label, icon, look = 'filled', tone = 'brand', busy, large, style, ...rest }: ButtonProps) {
   const palette = usePalette()
   const ink = look === 'filled' ? 'onFill' : tone
   const colors = {
@@ -20,9 +22,14 @@ export function Button({ label, icon, look = 'filled', tone = 'brand', busy, sty
     borderColor: look === 'plain' ? 'transparent' : palette[tone],
   }
   return (
-    <Touchable aria-label={label} aria-busy={busy} {...rest} style={[styles.button, colors, style]}>
+    <Touchable
+      aria-label={label}
+      aria-busy={busy}
+      {...rest}
+      style={[styles.button, large && styles.large, colors, style]}
+    >
       {busy ? <ActivityIndicator aria-hidden color={palette[ink]} /> : icon && <Icon name={icon} color={ink} />}
-      <Text variant='strong' color={ink} centered>
+      <Text variant={large ? 'heading' : 'strong'} color={ink} centered>
         {label}
       </Text>
     </Touchable>
@@ -40,4 +47,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: CORNER.control,
   },
+  large: { paddingVertical: SPACE.md },
 })

@@ -6,7 +6,7 @@ interface IconButtonProps extends TouchableProps {
   icon: IconName
   label: string
   color?: ColorName
-  look?: 'plain' | 'outlined' | 'filled'
+  look?: 'plain' | 'hollow' | 'outlined' | 'filled'
 }
 
 export function IconButton({ icon, label, color = 'brand', look = 'plain', style, ...rest }: IconButtonProps) {
@@ -20,6 +20,7 @@ export function IconButton({ icon, label, color = 'brand', look = 'plain', style
 
 const useStyles = themedStyles(palette => ({
   plain: { alignItems: 'center', borderRadius: CORNER.round },
+  hollow: { borderWidth: 2, borderStyle: 'dashed', borderColor: palette.outline },
   outlined: { borderWidth: 2, borderColor: palette.brand },
   filled: { backgroundColor: palette.brand },
 }))

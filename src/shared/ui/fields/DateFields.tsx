@@ -17,6 +17,10 @@ export function DayField({ value, onChange, ...field }: PickedFieldProps) {
   return <FieldButton {...field} icon='calendar' shown={value && formatDay(value)} onPress={handlePress} />
 }
 
+export function OptionalDayField(field: FieldProps<string | undefined>) {
+  return <DayField {...field} onClear={() => field.onChange(undefined)} />
+}
+
 export function TimeField({ value, onChange, ...field }: PickedFieldProps) {
   const { pickTime } = useDatePicker()
   const handlePress = () => pickTime(field.label, value).then(time => time && onChange(time))

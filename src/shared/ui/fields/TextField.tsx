@@ -5,25 +5,33 @@ import { Text } from '../basics/Text'
 import { FIELD_PADDING, FieldFrame, useFieldBox, type FieldProps } from './FieldFrame'
 import { FloatingLabel, LABEL_TOP } from './FloatingLabel'
 
+/** Far above every field's own limit, so that a huge paste gets that field's message at once. */
+const PASTE_LIMIT = 20_000
+
 type InputOptions = Pick<
   TextInputProps,
-  'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'secureTextEntry'
+  'aria-label' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'secureTextEntry'
 >
 
-export function TextField({ label, value, onChange, hint, error, ...input }: FieldProps<string> & InputOptions) {
+interface TextFieldProps extends FieldProps<string>, InputOptions {
+  /** For a field whose error is shown under a whole row. */
+  faulty?: boolean
+}
+
+export function TextField({ label, value, onChange, hint, error, faulty = Boolean(error), ...input }: TextFieldProps) {
   const styles = useStyles()
-  const { box, focused: focusedBox, faulty } = useFieldBox()
+  const { box, focused: focusedBox, faulty: faultyBox } = useFieldBox()
   const [focused, setFocused] = useState(false)
   const [labelHeight, setLabelHeight] = useState<number>(TYPE.label.lineHeight)
   const underLabel = { paddingTop: LABEL_TOP + labelHeight }
 
   return (
     <FieldFrame hint={hint} error={error}>
-      <View style={[box, focused && focusedBox, error ? faulty : undefined]}>
+      <View style={[box, focused && focusedBox, faulty && faultyBox]}>
         <FloatingLabel
           text={label}
           raised={focused || value !== ''}
-          faulty={Boolean(error)}
+          faulty={faulty}
           onLayout={event => setLabelHeight(event.nativeEvent.layout.height || labelHeight)}
         />
         {/* An unseen copy of the text gives a notes field its height, so that it grows as the user types. */}
@@ -32,6 +40,7 @@ export function TextField({ label, value, onChange, hint, error, ...input }: Fie
           aria-label={label}
           accessibilityHint={error ?? hint}
           autoComplete='off'
+          maxLength={PASTE_LIMIT}
           scrollEnabled={!input.multiline}
           {...input}
           value={value}

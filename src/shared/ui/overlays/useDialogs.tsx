@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { View } from 'react-native'
+import { explain } from '@/shared/lib'
 import { Icon, type IconName } from '../basics/Icon'
 import { Button } from '../controls/Button'
 import { ListRow } from '../controls/ListRow'
@@ -18,9 +19,7 @@ export interface Option<T> {
 interface Question {
   title: string
   message?: string
-  yes: string
   no?: string
-  danger?: boolean
 }
 
 export function useDialogs() {
@@ -33,14 +32,27 @@ export function useDialogs() {
         </Dialog>
       ))
 
-    /** False also when the dialog is dismissed. */
-    const confirm = ({ title, message, yes, no = 'Cancel', danger }: Question) =>
-      present<boolean>(title, close => (
+    const explainFailure = (title: string) => (error: unknown) => tell(title, explain(error))
+
+    /** The first answer is the suggested one. Gives nothing when the dialog is declined or dismissed. */
+    const ask = <const T,>({ title, message, no = 'Cancel' }: Question, answers: readonly Option<T>[]) =>
+      present<T>(title, close => (
         <Dialog title={title} message={message}>
-          <Button label={yes} tone={danger ? 'danger' : 'brand'} onPress={() => close(true)} />
-          <Button label={no} look='outlined' onPress={() => close(false)} />
+          {answers.map(({ value, label, danger }, index) => (
+            <Button
+              key={label}
+              label={label}
+              look={index === 0 ? 'filled' : 'outlined'}
+              tone={danger ? 'danger' : 'brand'}
+              onPress={() => close(value)}
+            />
+          ))}
+          <Button label={no} look='outlined' onPress={() => close()} />
         </Dialog>
-      )).then(Boolean)
+      ))
+
+    const confirm = ({ yes, danger, ...question }: Question & { yes: string; danger?: boolean }) =>
+      ask(question, [{ value: true, label: yes, danger }]).then(Boolean)
 
     /** A sheet where a tap picks and closes. With `current` it is a picker, and otherwise a menu. */
     const choose = <T,>(title: string, options: readonly Option<T>[], current?: { value: T }) =>
@@ -65,6 +77,6 @@ export function useDialogs() {
         </Sheet>
       ))
 
-    return { present, tell, confirm, choose }
+    return { present, tell, explainFailure, ask, confirm, choose }
   }, [present])
 }

@@ -11,7 +11,7 @@ export interface ListGroup<T> {
   items: readonly T[]
 }
 
-interface ListPageProps<T> {
+export interface ListPageProps<T> {
   /** Empty groups are left out. */
   groups: readonly ListGroup<T>[]
   renderItem(item: T): ReactElement

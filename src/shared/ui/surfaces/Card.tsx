@@ -29,22 +29,27 @@ interface RecordCardProps extends CardProps {
   trailing?: ReactNode
   /** A control of its own, at the right. */
   control?: ReactNode
+  /** Notices with controls of their own, across the foot. */
+  footer?: ReactNode
 }
 
 /** A card that opens something. Its text is its spoken name. */
-export function RecordCard({ children, accent, leading, trailing, control, onPress, testID }: RecordCardProps) {
+export function RecordCard({ children, accent, leading, trailing, control, footer, onPress, testID }: RecordCardProps) {
   const styles = useStyles()
   const { cramped } = useTextRoom()
   return (
-    <View testID={testID} style={[styles.card, accent && styles.accent, !cramped && styles.row]}>
-      <Touchable onPress={onPress} style={[styles.padded, cramped ? styles.stacked : [styles.row, styles.main]]}>
-        {leading}
-        <Stack gap='xs' grow={!cramped}>
-          {children}
-        </Stack>
-        {trailing}
-      </Touchable>
-      {control && <View style={cramped ? styles.controlBelow : styles.controlBeside}>{control}</View>}
+    <View testID={testID} style={[styles.card, accent && styles.accent]}>
+      <View style={!cramped && styles.row}>
+        <Touchable onPress={onPress} style={[styles.padded, cramped ? styles.stacked : [styles.row, styles.main]]}>
+          {leading}
+          <Stack gap='xs' grow={!cramped}>
+            {children}
+          </Stack>
+          {trailing}
+        </Touchable>
+        {control && <View style={cramped ? styles.controlBelow : styles.controlBeside}>{control}</View>}
+      </View>
+      {footer}
     </View>
   )
 }

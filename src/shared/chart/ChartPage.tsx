@@ -1,0 +1,79 @@
+import { useMemo, type ReactNode } from 'react'
+import { dayOf, formatNearDay, formatTime, groupBy, instantAt, instantsOf, timeOf, type DayRange } from '@/shared/lib'
+import { Card, EmptyState, Icon, ListPage, Loading, Note, RecordCard, Segments, Text, Tiles } from '@/shared/ui'
+import { ChartExplorer, type Charted } from './ChartExplorer'
+import { ChartMarks, useChartMarks, type MarkLayer } from './ChartMarks'
+import { describeFigures, type Series } from './series'
+import { RANGES, type useChartRange } from './useChartRange'
+
+interface ChartPageProps<T> {
+  name: string
+  range: ReturnType<typeof useChartRange>
+  /** Oldest first, with one point each. Nothing while they are being read. */
+  entries: readonly T[] | undefined
+  series: Series
+  layer: MarkLayer
+  describe(entry: T): string
+  onOpen(entry: T): void
+  /** Controls between the chart and the list. */
+  children?: ReactNode
+}
+
+/** Range buttons, figures, a chart, and the entries by day. */
+export function ChartPage<T extends Charted>(props: ChartPageProps<T>) {
+  const { name, range, entries, series, layer, describe, onOpen, children } = props
+  const { today } = range
+  const lastDay = dayOf(entries?.at(-1)?.recordedAt ?? 0)
+  const from = dayOf(range.from ?? entries?.[0]?.recordedAt ?? instantAt(today))
+  const days: DayRange = useMemo(() => ({ from, to: lastDay > today ? lastDay : today }), [from, lastDay, today])
+  const marks = useChartMarks(layer, days)
+
+  const data = useMemo(() => {
+    const span = instantsOf(days)
+    return { ...series, from: Date.parse(span.from), to: Date.parse(span.to) }
+  }, [series, days])
+
+  const groups = useMemo(
+    () =>
+      [...groupBy([...(entries ?? [])].reverse(), entry => dayOf(entry.recordedAt))].map(([day, items]) => ({
+        title: formatNearDay(day, today),
+        items,
+      })),
+    [entries, today],
+  )
+
+  const label = `${name} chart. ${describeFigures(series)}.`
+  const header = (
+    <>
+      <Segments label='Range' options={RANGES} value={range.days} onChange={range.setDays} />
+      {!entries && <Loading label='Reading entries' />}
+      {entries?.length === 0 && (
+        <Card>
+          <EmptyState icon='activity' title='No entries in this range' />
+        </Card>
+      )}
+      {entries && entries.length > 0 && (
+        <>
+          <Tiles tiles={series.figures} />
+          <ChartExplorer {...{ entries, data, label, describe, onOpen }} marks={marks.instants} />
+          <ChartMarks layer={layer} marks={marks} />
+        </>
+      )}
+      {children}
+    </>
+  )
+
+  return (
+    <ListPage
+      header={header}
+      groups={groups}
+      firstRows={3}
+      renderItem={entry => (
+        <RecordCard testID='entry' trailing={<Icon name='edit-2' color='quiet' />} onPress={() => onOpen(entry)}>
+          <Text variant='strong'>{`${formatTime(timeOf(entry.recordedAt))} · ${describe(entry)}`}</Text>
+          <Note numberOfLines={3}>{entry.notes}</Note>
+        </RecordCard>
+      )}
+    />
+  )
+}

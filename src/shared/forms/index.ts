@@ -1,0 +1,5 @@
+export { DeleteButton } from './DeleteButton'
+export { SaveButton } from './SaveButton'
+export { useEdited } from './useEdited'
+export { useForm, type Form, type FormControls } from './useForm'
+export { useLeaveGuard } from './useLeaveGuard'

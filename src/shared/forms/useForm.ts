@@ -1,0 +1,124 @@
+import { useFormik } from 'formik'
+import { useRef, useState } from 'react'
+import type * as z from 'zod'
+import { useDevice } from '@/shared/device'
+import { useRouter } from '@/shared/routes'
+import { useLeaveGuard } from './useLeaveGuard'
+
+interface FormOptions<Values, Clean, Saved> {
+  initial: Values
+  /** Unsaved values to start from. */
+  draft?: Values
+  /** False for a form whose typing is not worth a question on leaving. */
+  guarded?: boolean
+  /** Given the values too, so that a rule between fields shows its error along with the rest. */
+  rules(context: { values: Values; now: number }): z.ZodType<Clean>
+  /** Gives nothing when the user backs out. */
+  save(clean: Clean): Promise<Saved | undefined>
+}
+
+export interface FormControls<Saved> {
+  dirty: boolean
+  saving: boolean
+  /** Counts the times that errors stopped a save. */
+  refusals: number
+  /** Shows any errors, and says whether there were none. */
+  check(): Promise<boolean>
+  /** Saves and stays. Gives nothing when the form has errors. */
+  store(): Promise<Saved | undefined>
+  /** Closes the screen without asking. */
+  leave(navigate?: () => void): void
+}
+
+export interface Form<Values, Saved = object> extends FormControls<Saved> {
+  values: Values
+  errors: Partial<Record<keyof Values, string>>
+  field<Name extends keyof Values>(
+    name: Name,
+  ): { value: Values[Name]; error: string | undefined; onChange(value: Values[Name]): void }
+  set(values: Partial<Values> | ((current: Values) => Partial<Values>)): void
+  /** Shows the form as busy, and holds any save back, until work that fills a field is done. */
+  during(work: Promise<void>): Promise<void>
+  /** Takes values that were saved from outside the form. */
+  reload(values: Values): void
+}
+
+export function useForm<Values extends object, Clean, Saved extends object>({
+  initial,
+  draft,
+  guarded = true,
+  rules,
+  save,
+}: FormOptions<Values, Clean, Saved>): Form<Values, Saved> {
+  const { clock } = useDevice()
+  const router = useRouter()
+  const [savedValues, setSavedValues] = useState(initial)
+  const [refusals, setRefusals] = useState(0)
+  const [pending, setPending] = useState<Promise<void>>()
+  // Ahead of formik's values, which wait for the next render.
+  const latest = useRef(draft ?? initial)
+  const schemaFor = (values: Values) => rules({ values, now: clock.now() })
+
+  const formik = useFormik({
+    initialValues: draft ?? initial,
+    validate(values) {
+      const issues = schemaFor(values).safeParse(values).error?.issues ?? []
+      return Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message] as const).reverse())
+    },
+    async onSubmit() {
+      const values = latest.current
+      const saved = await save(schemaFor(values).parse(values))
+      setSavedValues(before => (saved ? values : before))
+      return saved
+    },
+  })
+
+  const { values } = formik
+  const errors = formik.errors as Form<Values>['errors']
+  const dirty = JSON.stringify(values) !== JSON.stringify(savedValues)
+  const leaving = useLeaveGuard(guarded && dirty)
+  const set: Form<Values>['set'] = changed => {
+    latest.current = { ...latest.current, ...(typeof changed === 'function' ? changed(latest.current) : changed) }
+    // Once errors have been shown, they follow the typing.
+    formik.setValues(latest.current, refusals > 0)
+  }
+
+  async function check() {
+    await pending?.catch(() => undefined)
+    const sound = Object.keys(await formik.validateForm(latest.current)).length === 0
+    if (!sound) {
+      setRefusals(count => count + 1)
+    }
+    return sound
+  }
+
+  return {
+    values,
+    errors,
+    dirty,
+    refusals,
+    saving: formik.isSubmitting || pending !== undefined,
+    set,
+    check,
+    field: name => ({
+      value: values[name],
+      error: errors[name],
+      onChange: value => set(current => ({ ...current, [name]: value })),
+    }),
+    during(work) {
+      setPending(work)
+      return work.finally(() => setPending(undefined))
+    },
+    store: async () => (!leaving.current && (await check()) ? (formik.submitForm() as Promise<Saved>) : undefined),
+    reload(next) {
+      setSavedValues(next)
+      set(next)
+    },
+    leave(navigate = router.goBack) {
+      leaving.current = true
+      if (router.isFocused()) {
+        navigate()
+      }
+    },
+  }
+}
