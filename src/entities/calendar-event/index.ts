@@ -1,0 +1,2 @@
+export { calendarLinks, isLeftover, type CalendarLink, type Written } from './model/calendarLink'
+export { findOwnEvents, markOf, removeEach, removeEventsOf, stillThere } from './model/ownEvents'

@@ -1,0 +1,2 @@
+export { DOCTOR_LIMITS, doctors, seenNext, upcomingAppointment, type Doctor } from './model/doctor'
+export { DoctorField } from './ui/DoctorField'

@@ -1,0 +1,5 @@
+export { isRecentFever, MEASUREMENT_NOTES_LIMIT, measurements, type Measurement } from './model/measurement'
+export { measurementSeries } from './model/series'
+export { convert, formatReading, MEASURES, unitOptions, usualUnit } from './model/units'
+export type { Measure, Reading, Unit } from './model/units'
+export { MeasurementRow } from './ui/MeasurementRow'

@@ -1,0 +1,23 @@
+import { addDays, countOf, DAY, dayOf, formatNearInstant, instantAt, isoOf } from '@/shared/lib'
+import { useLog } from '@/shared/records'
+import { doseMarks } from './doseMark'
+import type { Medication } from './medication'
+
+/** When a medication with no set days was last taken, and how often lately, in words. */
+export function useRecentUse({ id, frequency }: Medication, now: number) {
+  const today = dayOf(now)
+  const weekStart = addDays(today, -6)
+  const lastDay = useLog(doseMarks, { parentIds: [id], newest: 1 })?.[0]?.day ?? today
+  const marks = useLog(doseMarks, { parentIds: [id], from: lastDay < weekStart ? lastDay : weekStart })
+  const taken = (marks ?? []).flatMap(({ takenAt }) => takenAt ?? []).sort()
+  const last = taken.at(-1)
+  const since = (instant: number) => taken.filter(takenAt => takenAt >= isoOf(instant)).length
+
+  // A rolling week: a calendar week would show Sunday's weekly dose as untaken on Monday.
+  const count =
+    frequency.period === 'week'
+      ? `${since(instantAt(weekStart))} of ${frequency.timesPerPeriod} taken in the last 7 days`
+      : `${countOf(since(now - DAY), 'dose')} in the last 24 hours`
+
+  return { last: last && `Last taken: ${formatNearInstant(last, today)}`, count: marks && count }
+}

@@ -1,0 +1,10 @@
+export {
+  forVisitWith,
+  inAskingOrder,
+  isFlagged,
+  newQuestion,
+  QUESTION_LIMITS,
+  questions,
+  withAnswer,
+  type Question,
+} from './model/question'
