@@ -1,0 +1,8 @@
+export { reconcileCalendar, unlink, writeEvents } from './model/events'
+export { subjectOf } from './model/subjects'
+export { CalendarButton } from './ui/CalendarButton'
+export { CalendarChoiceRow } from './ui/CalendarChoiceRow'
+export { CalendarNotice } from './ui/CalendarNotice'
+export { LeftoverBanner } from './ui/LeftoverBanner'
+export { TimeZoneBanner } from './ui/TimeZoneBanner'
+export { useCalendar } from './ui/useCalendar'
