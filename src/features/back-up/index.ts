@@ -1,0 +1,7 @@
+export { backupState, watchForUnbackedRecords } from './model/backupState'
+export { passphraseRules, PASSPHRASE_LENGTH } from './model/passphrase'
+export { pickBackup, readBackup, type Backup } from './model/readBackup'
+export { restoreBackup } from './model/restoreBackup'
+export { readPersonal, writeBackup, type Holding } from './model/writeBackup'
+export { BackupReminder } from './ui/BackupReminder'
+export { PassphraseFields } from './ui/PassphraseFields'

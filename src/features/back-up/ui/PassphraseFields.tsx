@@ -1,0 +1,14 @@
+import { useState } from 'react'
+import { SwitchRow, TextField, type FieldProps } from '@/shared/ui'
+
+export function PassphraseFields({ fields }: { fields: readonly FieldProps<string>[] }) {
+  const [shown, setShown] = useState(false)
+  return (
+    <>
+      {fields.map(field => (
+        <TextField key={field.label} secureTextEntry={!shown} autoCapitalize='none' autoCorrect={false} {...field} />
+      ))}
+      <SwitchRow label='Show passphrase' value={shown} onChange={setShown} />
+    </>
+  )
+}

@@ -1,0 +1,1 @@
+export { DamageNotice } from './ui/DamageNotice'
