@@ -1,0 +1,5 @@
+export { deleteMedication, saveMedication } from './model/actions'
+export { closeDraft, medicationDrafts, saveDraft, sweepUnusedPhotos } from './model/draft'
+export { storePhotos } from './model/photos'
+export { medicationRules, previewOf, timeSlotsOf } from './model/rules'
+export { medicationValues, withPattern, type MedicationValues } from './model/values'

@@ -1,0 +1,36 @@
+import * as z from 'zod'
+import { sweepPhotos } from '@/entities/medication'
+import { stored } from '@/shared/lib'
+import { defineKind, type Change, type Services } from '@/shared/records'
+import { valuesSchema, type MedicationValues } from './values'
+
+/** Android may end the app while the camera is open. The form is stored first, and opens again at the next start. */
+export const medicationDrafts = defineKind({
+  key: 'medicationDrafts',
+  label: 'unsaved medication details',
+  scope: 'device',
+  version: 1,
+  schema: z.object({ id: stored.id, values: valuesSchema }),
+})
+
+export function saveDraft({ records }: Services, id: string, values: MedicationValues) {
+  return records.change(change => change.put(medicationDrafts, { id, values }))
+}
+
+export function dropDraft(change: Change, id: string) {
+  const draft = change.get(medicationDrafts, id)
+  if (draft) {
+    change.remove(medicationDrafts, draft)
+  }
+}
+
+export function sweepUnusedPhotos(services: Services) {
+  const inDrafts = services.records.all(medicationDrafts).flatMap(({ values }) => values.photoUris)
+  return sweepPhotos(services, inDrafts)
+}
+
+/** For a form that has closed, saved or not. */
+export async function closeDraft(services: Services, id: string) {
+  await services.records.change(change => dropDraft(change, id)).catch(() => undefined)
+  await sweepUnusedPhotos(services)
+}

@@ -1,0 +1,1 @@
+export { finishVisit, questionsOfVisit, saveAnswer, saveVisitNotes } from './model/visitActions'

@@ -1,0 +1,1 @@
+export { doctorRules, doctorValues, saveDoctor } from './model/doctorForm'

@@ -1,0 +1,46 @@
+import { countDoses, formatAmount, type DoseRow } from '@/entities/medication'
+import { joinParts } from '@/shared/lib'
+import { IconButton, Note, RecordCard, Text, useSteadyPress } from '@/shared/ui'
+import { describeMark, describeSlot } from '../model/words'
+import { TimeRing } from './TimeRing'
+import { useDoseActions } from './useDoseActions'
+
+interface DoseCardProps {
+  row: DoseRow
+  now: number
+  /** The tick marks it as taken now. Otherwise the tick asks when. */
+  current?: boolean
+}
+
+export function DoseCard({ row, now, current }: DoseCardProps) {
+  const { takeNow, open } = useDoseActions()
+  const { medication, amount, dose, mark } = row
+  const which = joinParts([medication.name, describeSlot(row)], ' ')
+  const handleTick = useSteadyPress(() => (current && !mark ? takeNow(row) : open(row)))
+
+  const tick = (
+    <IconButton
+      icon={mark && !mark.takenAt ? 'minus' : 'check'}
+      look={mark?.takenAt ? 'filled' : 'hollow'}
+      color='quiet'
+      label={mark ? `Change ${which}` : `Mark ${which} as taken`}
+      onPress={handleTick}
+    />
+  )
+
+  return (
+    <RecordCard
+      testID='dose'
+      accent={Boolean(mark?.takenAt)}
+      leading={<TimeRing time={dose?.time} due={Boolean(current) && countDoses([row], now).unmarked > 0} />}
+      control={tick}
+      onPress={() => open(row)}
+    >
+      {current && <Text variant='strong'>{medication.name}</Text>}
+      <Text>{joinParts([formatAmount(amount), !dose?.time && describeSlot(row)])}</Text>
+      <Note variant='label' color={mark?.takenAt ? 'brand' : 'quiet'}>
+        {describeMark(row)}
+      </Note>
+    </RecordCard>
+  )
+}
