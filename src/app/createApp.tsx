@@ -5,17 +5,17 @@ import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { GuideDownloadsProvider } from '@/features/refresh-guides'
 import { DeviceContext, type Device } from '@/shared/device'
-import { Records } from '@/shared/records'
 import { OverlayProvider } from '@/shared/ui'
 import { RootStack } from './navigation/RootStack'
 import { CrashBoundary } from './providers/CrashBoundary'
+import { Housekeeping } from './providers/Housekeeping'
 import { OpenRecords } from './providers/OpenRecords'
 import { SystemPalette } from './providers/SystemPalette'
-import { RECORD_KINDS } from './recordKinds'
+import { createRecords } from './recordKinds'
 
 /** The whole app on a given device. A second app on the same storage is a restart. */
 export function createApp(device: Device): ComponentType {
-  const records = new Records(device.storage, RECORD_KINDS)
+  const records = createRecords(device)
   records.open()
 
   return function Fernway() {
@@ -26,6 +26,7 @@ export function createApp(device: Device): ComponentType {
             <KeyboardProvider preload={false}>
               <SystemPalette>
                 <OpenRecords records={records}>
+                  <Housekeeping />
                   <CrashBoundary>
                     <GuideDownloadsProvider>
                       <OverlayProvider>

@@ -7,9 +7,8 @@ import { createPhotos } from '@dev/standIns/photos'
 import { memoryShelf } from '@dev/standIns/shelf'
 import { createStorage } from '@dev/standIns/storage'
 import { createSwitches } from '@dev/standIns/switches'
-import { RECORD_KINDS } from '@/app/recordKinds'
+import { createRecords } from '@/app/recordKinds'
 import { systemClock } from '@/shared/device'
-import { Records } from '@/shared/records'
 
 const camera = {
   choose: () => Promise.resolve([new Blob(['photo'])]),
@@ -55,8 +54,8 @@ export function createTestDevice(startsAt = '2027-03-10T15:00:00Z') {
 }
 
 /** Starts, or restarts, the app's records on a device. */
-export async function openRecords(device, kinds = RECORD_KINDS) {
-  const records = new Records(device.storage, kinds)
+export async function openRecords(device) {
+  const records = createRecords(device)
   await records.open()
   return records
 }

@@ -1,8 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DoctorListScreen } from '@/screens/DoctorList'
 import { GuideListScreen } from '@/screens/GuideList'
+import { MedicationListScreen } from '@/screens/MedicationList'
+import { QuestionListScreen } from '@/screens/QuestionList'
+import { SymptomListScreen } from '@/screens/SymptomList'
 import type { TabParams } from '@/shared/routes'
-import { Header } from './Header'
 import { TabBar } from './TabBar'
+import { TabHeader } from './TabHeader'
 import { WithToast } from './WithToast'
 
 const Tabs = createBottomTabNavigator<TabParams>()
@@ -12,9 +16,13 @@ export function MainTabs() {
     <Tabs.Navigator
       tabBar={props => <TabBar {...props} />}
       screenLayout={({ children }) => <WithToast inTab>{children}</WithToast>}
-      screenOptions={{ header: ({ route }) => <Header title={route.name} /> }}
+      screenOptions={{ header: ({ route }) => <TabHeader title={route.name} /> }}
     >
       <Tabs.Screen name='Guides' component={GuideListScreen} />
+      <Tabs.Screen name='Questions' component={QuestionListScreen} />
+      <Tabs.Screen name='Medications' component={MedicationListScreen} />
+      <Tabs.Screen name='Symptoms' component={SymptomListScreen} />
+      <Tabs.Screen name='Doctors' component={DoctorListScreen} />
     </Tabs.Navigator>
   )
 }

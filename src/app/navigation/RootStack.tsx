@@ -1,12 +1,14 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native'
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack'
-import { useMemo } from 'react'
-import { GuideDetailScreen } from '@/screens/GuideDetail'
+import { useMemo, type ComponentType } from 'react'
+import { medicationDrafts } from '@/features/edit-medication'
 import { WelcomeScreen } from '@/screens/Welcome'
 import { DARK, usePalette, type Palette } from '@/shared/appearance'
+import { useRecords } from '@/shared/records'
 import type { StackParams } from '@/shared/routes'
 import { Header } from './Header'
 import { MainTabs } from './MainTabs'
+import { SCREENS } from './screens'
 import { useDisclaimer } from './useDisclaimer'
 import { WithToast } from './WithToast'
 
@@ -29,12 +31,27 @@ function stackHeader({ options, navigation }: NativeStackHeaderProps) {
   )
 }
 
+/** Opens again the form that the app was ended on. */
+function stateWithDraft(id: string) {
+  return {
+    routes: [
+      { name: 'Tabs', params: { screen: 'Medications' } },
+      { name: 'MedicationEdit', params: { id } },
+    ],
+  }
+}
+
 export function RootStack() {
+  const [draft] = useRecords().all(medicationDrafts)
   const palette = usePalette()
   const theme = useMemo(() => navigationTheme(palette), [palette])
   const { accepted, accept } = useDisclaimer()
   return (
-    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      theme={theme}
+      initialState={draft && accepted ? stateWithDraft(draft.id) : undefined}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         screenOptions={{ header: stackHeader }}
         screenLayout={({ route, children }) => (route.name === 'Tabs' ? children : <WithToast>{children}</WithToast>)}
@@ -46,7 +63,14 @@ export function RootStack() {
             {() => <WelcomeScreen onAccept={accept} />}
           </Stack.Screen>
         )}
-        <Stack.Screen name='GuideDetail' component={GuideDetailScreen} options={{ title: 'Guide' }} />
+        {Object.entries(SCREENS).map(([name, [screen, title]]) => (
+          <Stack.Screen
+            key={name}
+            name={name as keyof StackParams}
+            component={screen as ComponentType}
+            options={{ title }}
+          />
+        ))}
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -1,7 +1,9 @@
 import { ScrollView, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 import { Disclaimer } from '@/entities/settings'
+import { DamageNotice } from '@/features/report-damage'
 import { SIZE, SPACE } from '@/shared/appearance'
+import { useRouter } from '@/shared/routes'
 import { Button, Disc, Row, Stack, Text, type Action, type IconName } from '@/shared/ui'
 import { FernMark } from './FernMark'
 
@@ -12,8 +14,10 @@ const PROMISES: { icon: IconName; text: string }[] = [
 ]
 
 export function WelcomeScreen({ onAccept }: { onAccept: Action }) {
+  const router = useRouter()
   return (
     <SafeAreaView style={styles.fill}>
+      <DamageNotice />
       <ScrollView contentContainerStyle={styles.page}>
         <Stack style={styles.story}>
           <FernMark />
@@ -29,6 +33,7 @@ export function WelcomeScreen({ onAccept }: { onAccept: Action }) {
         </Stack>
         <Disclaimer />
         <Button label='I understand' onPress={onAccept} />
+        <Button look='plain' label='Restore from a backup' onPress={() => router.navigate('Restore')} />
       </ScrollView>
     </SafeAreaView>
   )

@@ -1,0 +1,1 @@
+export { CarePlanScreen } from './CarePlanScreen'

@@ -1,0 +1,1 @@
+export { CarePlanEditScreen } from './CarePlanEditScreen'

@@ -1,0 +1,1 @@
+export { DoctorEditScreen } from './DoctorEditScreen'

@@ -1,0 +1,1 @@
+export { EraseAllScreen } from './EraseAllScreen'

@@ -1,0 +1,1 @@
+export { FollowUpEditScreen } from './FollowUpEditScreen'

@@ -1,0 +1,1 @@
+export { MeasurementChartScreen } from './MeasurementChartScreen'

@@ -1,0 +1,1 @@
+export { MeasurementEditScreen } from './MeasurementEditScreen'

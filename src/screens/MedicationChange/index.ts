@@ -1,0 +1,1 @@
+export { MedicationChangeScreen } from './MedicationChangeScreen'

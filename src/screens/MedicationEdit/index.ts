@@ -1,0 +1,1 @@
+export { MedicationEditScreen } from './MedicationEditScreen'

@@ -1,0 +1,75 @@
+import { useState } from 'react'
+import {
+  countDoses,
+  doseMarks,
+  doseRows,
+  isStopped,
+  medications,
+  rhythmOf,
+  type Medication,
+} from '@/entities/medication'
+import { DoseCard, unscheduledRow, useDoseActions } from '@/features/take-dose'
+import { useNow } from '@/shared/device'
+import { addDays, addMonths, dayOf, formatDay, formatNearDay, groupBy, monthAround } from '@/shared/lib'
+import { useLog, useRecord } from '@/shared/records'
+import type { ScreenProps } from '@/shared/routes'
+import { Button, EmptyState, ListPage, Loading, Note, Stepper, Text, Tiles } from '@/shared/ui'
+
+function History({ medication }: { medication: Medication }) {
+  const { open } = useDoseActions()
+  const now = useNow()
+  const today = dayOf(now)
+  const { id, name, stopDate } = medication
+  const [month, setMonth] = useState(() =>
+    monthAround(stopDate && isStopped(medication, today) ? addDays(stopDate, -1) : today),
+  )
+  const range = { from: month.from, to: month.to < today ? month.to : today }
+  const marks = useLog(doseMarks, { parentIds: [id], ...range })
+  const rows = marks ? doseRows(medication, marks, range) : []
+  const { taken, skipped, unmarked } = countDoses(rows, now)
+  const scheduled = rhythmOf(medication) !== undefined
+  const tiles = [
+    { label: 'Taken', figure: taken },
+    { label: 'Skipped', figure: skipped },
+    { label: 'Not marked', figure: unmarked },
+  ]
+
+  return (
+    <ListPage
+      header={
+        <>
+          <Text role='heading' variant='title'>
+            {name}
+          </Text>
+          <Stepper
+            noun='month'
+            atEnd={month.to >= today}
+            onStep={by => setMonth(monthAround(addMonths(month.from, by)))}
+          >
+            <Text variant='strong' centered aria-live='polite'>
+              {formatDay(month.from, 'month')}
+            </Text>
+          </Stepper>
+          {marks && <Tiles tiles={scheduled ? tiles : tiles.slice(0, 1)} />}
+          <Button
+            look='outlined'
+            icon='plus'
+            label={scheduled ? 'Add another dose' : 'Add a dose'}
+            onPress={() => open(unscheduledRow(medication, range.to))}
+          />
+        </>
+      }
+      groups={[...groupBy(rows, ({ day }) => day)]
+        .reverse()
+        .map(([day, items]) => ({ title: formatNearDay(day, today), items }))}
+      renderItem={row => <DoseCard row={row} now={now} />}
+      empty={marks ? <EmptyState icon='clock' title='No doses in this month' /> : <Loading label='Reading doses' />}
+      footer={<Note>{unmarked > 0 && 'Not marked does not mean missed. Tap a dose to fill it in or correct it.'}</Note>}
+    />
+  )
+}
+
+export function MedicationHistoryScreen({ route }: ScreenProps<'MedicationHistory'>) {
+  const medication = useRecord(medications, route.params.id)
+  return medication && <History medication={medication} />
+}

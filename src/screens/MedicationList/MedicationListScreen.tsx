@@ -1,0 +1,40 @@
+import { isStopped, MedicationCard, useMedications } from '@/entities/medication'
+import { CalendarNotice, TimeZoneBanner } from '@/features/calendar-link'
+import { Today } from '@/features/take-dose'
+import { useToday } from '@/shared/device'
+import { sortBy } from '@/shared/lib'
+import { useRouter } from '@/shared/routes'
+import { TabList } from '@/shared/ui'
+
+export function MedicationListScreen() {
+  const router = useRouter()
+  const today = useToday()
+  const all = useMedications()
+  const active = all.filter(medication => !isStopped(medication, today))
+  const stopped = sortBy(
+    all.filter(medication => isStopped(medication, today)),
+    ({ stopDate = '' }) => stopDate,
+  ).reverse()
+
+  return (
+    <TabList
+      addLabel='Add medication'
+      onAdd={() => router.navigate('MedicationEdit', {})}
+      prompt={{ when: all.length === 0, icon: 'pill', title: 'Keep your medications in one list' }}
+      header={
+        <>
+          <TimeZoneBanner />
+          <Today medications={all} />
+        </>
+      }
+      groups={[
+        { title: 'Active', aside: active.length, items: active },
+        { title: 'Stopped', aside: stopped.length, items: stopped },
+      ]}
+      firstRows={5}
+      renderItem={medication => (
+        <MedicationCard medication={medication} footer={<CalendarNotice id={medication.id} />} />
+      )}
+    />
+  )
+}

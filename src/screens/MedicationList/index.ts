@@ -1,0 +1,1 @@
+export { MedicationListScreen } from './MedicationListScreen'

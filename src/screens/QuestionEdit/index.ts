@@ -1,0 +1,1 @@
+export { QuestionEditScreen } from './QuestionEditScreen'

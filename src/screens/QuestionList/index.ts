@@ -1,0 +1,1 @@
+export { QuestionListScreen } from './QuestionListScreen'

@@ -1,0 +1,1 @@
+export { SuggestedQuestionsScreen } from './SuggestedQuestionsScreen'

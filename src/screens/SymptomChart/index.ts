@@ -1,0 +1,1 @@
+export { SymptomChartScreen } from './SymptomChartScreen'

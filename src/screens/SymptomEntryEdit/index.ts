@@ -1,0 +1,1 @@
+export { SymptomEntryEditScreen } from './SymptomEntryEditScreen'

@@ -1,0 +1,1 @@
+export { SymptomListScreen } from './SymptomListScreen'

@@ -1,0 +1,1 @@
+export { SymptomRenameScreen } from './SymptomRenameScreen'

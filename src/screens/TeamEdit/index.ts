@@ -1,0 +1,1 @@
+export { TeamEditScreen } from './TeamEditScreen'

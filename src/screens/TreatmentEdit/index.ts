@@ -1,0 +1,1 @@
+export { TreatmentEditScreen } from './TreatmentEditScreen'

@@ -1,0 +1,19 @@
+import { carePlan, followUps, treatments } from '@/entities/care-plan'
+import { doctors } from '@/entities/doctor'
+import { useMedications } from '@/entities/medication'
+import { DocumentPage } from '@/features/print-document'
+import { useToday } from '@/shared/device'
+import { useAll, useSingle } from '@/shared/records'
+import { treatmentSummary } from './treatmentSummary'
+
+export function TreatmentSummaryScreen() {
+  const document = treatmentSummary({
+    plan: useSingle(carePlan),
+    treatments: useAll(treatments),
+    followUps: useAll(followUps),
+    doctors: useAll(doctors),
+    medications: useMedications(),
+    today: useToday(),
+  })
+  return <DocumentPage document={document} />
+}

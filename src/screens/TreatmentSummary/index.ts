@@ -1,0 +1,1 @@
+export { TreatmentSummaryScreen } from './TreatmentSummaryScreen'

@@ -1,0 +1,1 @@
+export { VisitFinishScreen } from './VisitFinishScreen'

@@ -1,0 +1,1 @@
+export { VisitModeScreen } from './VisitModeScreen'
