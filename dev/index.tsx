@@ -4,13 +4,18 @@ import { createApp } from '@/app'
 import { createBrowserDevice } from './browser/createBrowserDevice'
 import { loadFonts } from './browser/fonts'
 import { readOptions } from './browser/options'
+import { addSampleOnce } from './browser/sampleLoader'
 import { scaleText } from './browser/textScale'
+import { showPanel } from './panel/Panel'
 
 async function start() {
   const options = readOptions(location.search)
   const device = createBrowserDevice(options)
   await loadFonts()
   scaleText(options.textScale)
+  await (options.sample && addSampleOnce(device, options.sample))
+  showPanel(device)
+  performance.mark('launch')
   // Keeps the controls of hidden tabs out of the focus order.
   enableScreens(true)
   // Browser tests read the stand-ins and turn their switches through this.
