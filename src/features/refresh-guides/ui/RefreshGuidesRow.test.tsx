@@ -1,25 +1,10 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
-import { DeviceContext } from '@/shared/device'
-import { RecordsContext } from '@/shared/records'
-import { OverlayProvider } from '@/shared/ui'
-import { createTestDevice, openRecords } from '../../../../test/support/testDevice'
-import { GuideDownloadsProvider, GuideIndexPending, RefreshGuidesRow } from '..'
-
-async function show(device, element) {
-  render(
-    <DeviceContext value={device}>
-      <RecordsContext value={await openRecords(device)}>
-        <GuideDownloadsProvider>
-          <OverlayProvider>{element}</OverlayProvider>
-        </GuideDownloadsProvider>
-      </RecordsContext>
-    </DeviceContext>,
-  )
-  await act(() => new Promise(resolve => setTimeout(resolve)))
-}
+import { fireEvent, screen } from '@testing-library/react-native'
+import { renderWithGuides } from '../../../../test/support/renderWithGuides'
+import { createTestDevice } from '../../../../test/support/testDevice'
+import { GuideIndexPending, RefreshGuidesRow } from '..'
 
 test('a build with no guide service says so, and offers no Retry', async () => {
-  await show(
+  await renderWithGuides(
     { ...createTestDevice(), guides: undefined },
     <>
       <GuideIndexPending />
@@ -33,7 +18,7 @@ test('a build with no guide service says so, and offers no Retry', async () => {
 
 test('the row shows when guides were last updated, the progress, and what is left', async () => {
   const device = createTestDevice('2027-03-10T15:00:00Z')
-  await show(device, <RefreshGuidesRow />)
+  await renderWithGuides(device, <RefreshGuidesRow />)
   expect(screen.getByText(/^Last updated: Today at (15:00|3:00\sPM)$/)).toBeOnTheScreen()
 
   const { fetchGuide } = device.guides
