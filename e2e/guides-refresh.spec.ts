@@ -144,3 +144,17 @@ test('a banner shows only while offline with a list over 7 days old', async ({ a
   await app.turn({ offline: '0' })
   await expect(banner).toBeHidden()
 })
+
+test('Refresh guides, in Settings, fetches every guide again', async ({ app, service, reader }) => {
+  await app.launch({ guides: service.url, at: '2027-03-01T09:00:00Z' })
+  await reader.untilSaved(12)
+  await app.setClock('2027-03-01T12:00:00Z')
+  await app.tap('Settings')
+  await app.see('Last updated: Today at 10:00')
+
+  service.asked = []
+  await app.tap('Refresh guides')
+  await app.see('The guides are up to date')
+  await app.see('Last updated: Today at 13:00')
+  expect(service.asked).toHaveLength(13)
+})

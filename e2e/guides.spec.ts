@@ -132,3 +132,21 @@ test('text follows the system size, can be enlarged further, and still fits', as
   expect(await reader.sidewaysOverflow()).toBe(0)
   await expect(app.button('Ask about this')).toBeInViewport({ ratio: 1 })
 })
+
+test('Ask about this keeps the reader’s place, and the question’s chip leads back', async ({ app, reader }) => {
+  await app.launch()
+  await reader.open('Breast cancer')
+  const lastLine = reader.frame.getByRole('listitem').last()
+  await lastLine.scrollIntoViewIfNeeded()
+  await app.tap('Ask about this')
+  await app.fill('Question', 'What do my receptors mean?')
+  await app.tap('Save')
+  await expect(app.button('Ask about this')).toBeVisible()
+  await expect(lastLine).toBeInViewport()
+
+  await app.tap('Back')
+  await app.tab('Questions')
+  await app.tap(/What do my receptors mean/)
+  await app.tap('Breast cancer')
+  await expect(reader.frame.getByText('Cancer that starts in breast tissue.')).toBeVisible()
+})
