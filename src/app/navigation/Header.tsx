@@ -34,7 +34,7 @@ export function Header({ title, onBack, children }: HeaderProps) {
 
 const useStyles = themedStyles(palette => ({
   bar: { borderBottomWidth: 1, borderColor: palette.rule, backgroundColor: palette.page },
-  row: { alignContent: 'center', minHeight: SIZE.field, padding: SPACE.xs },
+  row: { alignContent: 'center', minHeight: SIZE.field + SPACE.sm, padding: SPACE.xs },
   title: { flexGrow: 1 },
   inset: { paddingLeft: SPACE.md - SPACE.xs },
 }))

@@ -62,7 +62,7 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
       {!feverThreshold && (
         <Card>
           <Text>
-            During chemotherapy, a temperature of 100.4 °F (38 °C) or higher, or feeling unwell, is a reason to call
+            During chemotherapy, a temperature of 100.4&nbsp;°F (38&nbsp;°C) or higher, or feeling unwell, is a reason to call
             your care team at once, day or night.
           </Text>
           <Note>

@@ -22,7 +22,7 @@ export function describeLastTreatment({ plan, treatments, medications, marks }: 
     const last = doseRows(medication, marks, range).findLast(({ mark, day }) => (mark ? mark.takenAt : day < range.to))
     return {
       day: last?.day,
-      source: `${medication.name}, ${last?.mark ? 'marked as taken' : 'scheduled but not marked'}`,
+      source: `${medication.name}, ${last?.mark ? 'taken' : 'scheduled but not marked'}`,
     }
   })
   const had = treatments.filter(({ status }) => status === 'had')
@@ -35,6 +35,6 @@ export function describeLastTreatment({ plan, treatments, medications, marks }: 
   return sortBy(dated, ({ day }) => day)
     .reverse()
     .slice(0, MOST_LINES)
-    .map(({ day, source }) => `${formatDay(day, 'full')} (${source})`)
+    .map(({ day, source }) => `${formatDay(day)} (${source})`)
     .join('\n')
 }

@@ -3,7 +3,7 @@ import Svg, { Circle, Line, Polyline } from 'react-native-svg'
 import { usePalette } from '@/shared/appearance'
 import { plot, type Point, type Scale } from './geometry'
 
-const BOX = { width: 72, height: 40, inset: 4 }
+const BOX = { width: 96, height: 52, inset: 4 }
 const FLOOR = BOX.height - BOX.inset
 
 export function TrendLine({ points, scale }: { points: readonly Point[]; scale: Scale }) {

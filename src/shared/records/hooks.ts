@@ -34,12 +34,6 @@ export function useRecord<T extends Stored>(kind: RecordKind<T>, id: string | un
   return useStore(records.storeOf(kind), () => records.get(kind, id))
 }
 
-/** Known without reading them. */
-export function useHasRecords(kind: RecordKind): boolean {
-  const records = useRecords()
-  return useStore(records.storeOf(kind), () => records.partNames(kind).length > 0)
-}
-
 export function useSingle<T extends Stored>(kind: SingleKind<T>): T {
   return useRecord(kind, kind.initial.id) ?? kind.initial
 }

@@ -2,7 +2,6 @@ export type { Change } from './change'
 export {
   RecordsContext,
   useAll,
-  useHasRecords,
   useLog,
   useRecord,
   useRecords,

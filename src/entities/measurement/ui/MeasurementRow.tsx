@@ -1,29 +1,20 @@
 import { useToday } from '@/shared/device'
 import { formatNearInstant } from '@/shared/lib'
-import { useLog } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Disc, IconButton, Note, RecordCard, Text } from '@/shared/ui'
-import { measurements } from '../model/measurement'
-import { formatReading, MEASURES, type Measure } from '../model/units'
+import { Disc, Note, RecordCard, Text } from '@/shared/ui'
+import type { Measurement } from '../model/measurement'
+import { formatReading, MEASURES } from '../model/units'
 
-export function MeasurementRow({ measure }: { measure: Measure }) {
+/** The latest reading. Opens the chart. */
+export function MeasurementRow({ latest }: { latest: Measurement }) {
   const router = useRouter()
   const today = useToday()
-  const entries = useLog(measurements, { parentIds: [measure], newest: 1 })
-  const latest = entries?.[0]
-  const { name, icon } = MEASURES[measure]
-  const withoutEntry = entries ? 'No entries yet' : ' '
-  const handleAdd = () => router.navigate('MeasurementEdit', { measure })
-
+  const { measure, recordedAt } = latest
   return (
-    <RecordCard
-      leading={<Disc icon={icon} />}
-      control={<IconButton icon='plus' look='outlined' label={`Log ${measure}`} onPress={handleAdd} />}
-      onPress={entries?.length === 0 ? handleAdd : () => router.navigate('MeasurementChart', { measure })}
-    >
-      <Text variant='strong'>{name}</Text>
-      {latest && <Text variant='heading'>{formatReading(latest)}</Text>}
-      <Note>{latest ? formatNearInstant(latest.recordedAt, today) : withoutEntry}</Note>
+    <RecordCard trailing={<Disc icon={MEASURES[measure].icon} />} onPress={() => router.navigate('MeasurementChart', { measure })}>
+      <Text variant='strong'>{MEASURES[measure].name}</Text>
+      <Text variant='heading'>{formatReading(latest)}</Text>
+      <Note>{formatNearInstant(recordedAt, today)}</Note>
     </RecordCard>
   )
 }

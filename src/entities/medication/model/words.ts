@@ -54,7 +54,9 @@ export function describeSchedule(regimen: Regimen, today: string): string {
     joinParts([cycles ? `for ${countOf(cycles, 'cycle')}` : '', startDate && `from ${formatDay(startDate)}`], ' '),
     last ? `with the last dose on ${formatDay(last)}` : withoutLast,
   ]
-  return `${joinParts(clauses, ', ')}.`
+  const latest = regimen.changes.at(-1)
+  const changed = latest ? ` (from ${formatDay(latest.from)}: ${describeChange(latest, regimen)})` : ''
+  return `${joinParts(clauses, ', ')}${changed}.`
 }
 
 /** What happened on the change's date, in lower case. */

@@ -1,6 +1,6 @@
 import { countDoses, formatAmount, type DoseRow } from '@/entities/medication'
 import { joinParts } from '@/shared/lib'
-import { IconButton, Note, RecordCard, Text, useSteadyPress } from '@/shared/ui'
+import { IconButton, Note, RecordCard, Text } from '@/shared/ui'
 import { describeMark, describeSlot } from '../model/words'
 import { TimeRing } from './TimeRing'
 import { useDoseActions } from './useDoseActions'
@@ -16,7 +16,6 @@ export function DoseCard({ row, now, current }: DoseCardProps) {
   const { takeNow, open } = useDoseActions()
   const { medication, amount, dose, mark } = row
   const which = joinParts([medication.name, describeSlot(row)], ' ')
-  const handleTick = useSteadyPress(() => (current && !mark ? takeNow(row) : open(row)))
 
   const tick = (
     <IconButton
@@ -24,7 +23,8 @@ export function DoseCard({ row, now, current }: DoseCardProps) {
       look={mark?.takenAt ? 'filled' : 'hollow'}
       color='quiet'
       label={mark ? `Change ${which}` : `Mark ${which} as taken`}
-      onPress={handleTick}
+      steady
+      onPress={() => (current && !mark ? takeNow(row) : open(row))}
     />
   )
 

@@ -1,7 +1,7 @@
 import { describeDosing, useRecentUse, type Medication } from '@/entities/medication'
 import { dayOf } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
-import { Button, Note, RecordCard, Text, useSteadyPress } from '@/shared/ui'
+import { Button, Note, RecordCard, Text } from '@/shared/ui'
 import { unscheduledRow } from '../model/markDose'
 import { useDoseActions } from './useDoseActions'
 
@@ -11,12 +11,12 @@ export function UnscheduledCard({ medication, now }: { medication: Medication; n
   const { takeNow } = useDoseActions()
   const { id, name } = medication
   const { last, count } = useRecentUse(medication, now)
-  const handleTake = useSteadyPress(() => takeNow(unscheduledRow(medication, dayOf(now))))
+  const handleTake = () => takeNow(unscheduledRow(medication, dayOf(now)))
 
   return (
     <RecordCard
       testID='unscheduled'
-      control={<Button look='outlined' label='Take now' aria-label={`Take now, ${name}`} onPress={handleTake} />}
+      control={<Button look='outlined' label='Take now' aria-label={`Take now, ${name}`} steady onPress={handleTake} />}
       onPress={() => router.navigate('MedicationHistory', { id })}
     >
       <Text variant='strong'>{name}</Text>

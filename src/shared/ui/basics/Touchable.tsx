@@ -8,17 +8,19 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { FADE, SIZE } from '@/shared/appearance'
-import { useToast } from '../overlays/toasts'
+import { DOUBLE_TAP_MS, useToast } from '../overlays/toasts'
 
 export type Action = () => unknown
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** While its promise is pending further taps are ignored, and a rejection is shown to the user. */
   onPress(event: GestureResponderEvent): unknown
+  /** For a control that saves at once and stays in place: a trembling double tap counts as one. */
+  steady?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-export function Touchable({ onPress, style, disabled, ...rest }: TouchableProps) {
+export function Touchable({ onPress, steady, style, disabled, ...rest }: TouchableProps) {
   const toast = useToast()
   const busy = useRef(false)
 
@@ -29,6 +31,7 @@ export function Touchable({ onPress, style, disabled, ...rest }: TouchableProps)
     busy.current = true
     try {
       await onPress(event)
+      await (steady && new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS)))
     } catch (error) {
       toast.fail(error)
     } finally {

@@ -3,7 +3,7 @@ import { Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
 import { createLayers, LayerContext, useLayers, type Layer } from './layers'
-import { createToasts, ToastContext } from './toasts'
+import { createToasts, ToastContext, useToast, useToastLife } from './toasts'
 
 /** Each modal holds the next, since iOS presents only one from any one parent. */
 function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
@@ -37,7 +37,8 @@ function Layers({ layers: [layer, ...above] }: { layers: Layer[] }) {
   return layer ? <LayerModal key={layer.id} layer={layer} above={above} /> : null
 }
 
-function OpenLayers() {
+function Overlays() {
+  useToastLife(useToast())
   return <Layers layers={useStore(useLayers().store, state => state.layers)} />
 }
 
@@ -48,7 +49,7 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
     <ToastContext value={toasts}>
       <LayerContext value={layers}>
         {children}
-        <OpenLayers />
+        <Overlays />
       </LayerContext>
     </ToastContext>
   )

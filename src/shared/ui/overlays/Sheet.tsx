@@ -42,6 +42,8 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         animationConfigs={SLIDE}
         topInset={insets.top + SPACE.xl}
         enablePanDownToClose
+        enableOverDrag={false}
+        overDragResistanceFactor={0}
         onChange={() => (risen.current = true)}
         onClose={() => onClose()}
       >

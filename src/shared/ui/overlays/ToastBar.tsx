@@ -9,22 +9,12 @@ import { Row } from '../basics/Stack'
 import { Text } from '../basics/Text'
 import { Button } from '../controls/Button'
 import { useToast, type Toast } from './toasts'
-import { useAnnouncement } from './useAnnouncement'
-
-const READ_MS = 4000
-const UNDO_MS = 12_000
 
 function ToastCard({ message, failed, undo }: Toast) {
   const styles = useStyles()
   const { cramped } = useTextRoom()
-  const { show, hide } = useToast()
-  useAnnouncement(message)
-
-  useEffect(() => {
-    // A failure stays until it is acknowledged.
-    const timer = failed ? undefined : setTimeout(hide, undo ? UNDO_MS : READ_MS)
-    return () => clearTimeout(timer)
-  }, [failed, undo, hide])
+  const { store, show, hide } = useToast()
+  const settled = useStore(store, state => state.settled)
 
   return (
     <View style={[styles.card, failed && styles.failed, !cramped && styles.row]}>
@@ -32,7 +22,7 @@ function ToastCard({ message, failed, undo }: Toast) {
         <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />
         <Text variant='label'>{message}</Text>
       </Row>
-      {undo && <Button look='plain' label='Undo' onPress={() => undo().then(() => show('Undone'))} />}
+      {undo && <Button look='plain' label='Undo' disabled={!settled} onPress={() => undo().then(() => show('Undone'))} />}
       {failed && <Button look='plain' tone='danger' label='OK' onPress={hide} />}
     </View>
   )
@@ -41,10 +31,15 @@ function ToastCard({ message, failed, undo }: Toast) {
 /** Shows the current notice, `bottom` above the foot of its parent and `right` in from its edge. */
 export function ToastBar({ bottom, right = 0 }: { bottom: number; right?: number }) {
   const styles = useStyles()
-  const toast = useStore(useToast().store, state => state.toast)
+  const { store, hide } = useToast()
+  const toast = useStore(store, state => state.toast)
+
+  // A notice follows the user to the screen that its own action leads to, and no further.
+  useEffect(() => (store.getState().settled ? hide() : undefined), [store, hide])
+
   return toast ? (
     <KeyboardStickyView pointerEvents='box-none' style={[styles.holder, { bottom, right }]}>
-      <ToastCard key={toast.id} {...toast} />
+      <ToastCard {...toast} />
     </KeyboardStickyView>
   ) : null
 }
@@ -52,7 +47,6 @@ export function ToastBar({ bottom, right = 0 }: { bottom: number; right?: number
 const useStyles = themedStyles(palette => ({
   holder: { position: 'absolute', left: 0, padding: SPACE.md },
   card: {
-    pointerEvents: 'box-none',
     borderWidth: 2,
     borderColor: palette.brand,
     borderRadius: CORNER.card,
@@ -61,5 +55,5 @@ const useStyles = themedStyles(palette => ({
   },
   row: { flexDirection: 'row', alignItems: 'center' },
   failed: { borderColor: palette.danger, backgroundColor: palette.dangerTint },
-  words: { pointerEvents: 'none', minHeight: SIZE.field, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  words: { minHeight: SIZE.field, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 }))

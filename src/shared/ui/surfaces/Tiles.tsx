@@ -5,11 +5,12 @@ import { Text } from '../basics/Text'
 
 export function Tiles({ tiles }: { tiles: readonly { label: string; figure: string | number }[] }) {
   const styles = useStyles()
+  const long = tiles.some(({ figure }) => String(figure).length > 4)
   return (
     <Columns>
       {tiles.map(({ label, figure }) => (
         <View key={label} accessible role='group' aria-label={`${label}: ${figure}`} style={styles.tile}>
-          <Text variant={String(figure).length > 4 ? 'heading' : 'title'} color='brand' centered>
+          <Text variant={long ? 'heading' : 'title'} color='brand' centered>
             {figure}
           </Text>
           <Text variant='small' centered>
