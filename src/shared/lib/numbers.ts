@@ -4,6 +4,11 @@ const DECIMAL = /^(\d+([.,]\d{0,6})?|[.,]\d{1,6})$/
 const THOUSAND_OR_FRACTION = /^[1-9]\d{0,2}[.,]\d{3}$/
 const GROUPED = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,6}))?$/
 
+/** Mends full-width digits and odd spaces. Normalising all of it would turn 5² into 52. */
+export function plainDigits(typed: string): string {
+  return typed.replace(/[\s\uff0c-\uff19]/g, character => character.normalize('NFKC')).trim()
+}
+
 /** A number as text that `readNumber` takes back without a question. */
 export function numberToText(value: number): string {
   const text = formatNumber(value)
@@ -12,7 +17,7 @@ export function numberToText(value: number): string {
 
 /** Reads an unsigned number the same way in every region, and asks rather than guess. */
 export function readNumber(typed: string): { value: number } | { problem: string } {
-  const text = typed.normalize('NFKC').trim()
+  const text = plainDigits(typed)
   const asFraction = Number(text.replace(',', '.'))
   if (THOUSAND_OR_FRACTION.test(text)) {
     const whole = text.replace(/\D/, '')

@@ -9,8 +9,10 @@ export function dialUrlOf(written: string): string | undefined {
     .trim()
   const [, main = '', extension] = NUMBER_AND_EXTENSION.exec(text) ?? []
   // In "+44 (0)20" the zero is dialled only without the country code.
-  const number = (main.includes('+') ? main.replace('(0)', '') : main).replace(/[^\d+]/g, '')
-  if (!/^\+?\d{3,17}$/.test(number)) {
+  const parts = (main.includes('+') ? main.replace('(0)', '') : main).replace(/[^\d+/]/g, '')
+  const number = parts.replaceAll('/', '')
+  // A slash may follow an area code. After a whole number it starts a second one.
+  if (!/^\+?\d{3,17}$/.test(number) || /\d{7}\//.test(parts)) {
     return undefined
   }
   return extension ? `tel:${number},${extension}` : `tel:${number}`

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { dayOf } from './days'
-import { readNumber } from './numbers'
+import { plainDigits, readNumber } from './numbers'
 import { dialUrlOf } from './phoneNumber'
 
 export const PHONE_LIMIT = 40
@@ -49,8 +49,7 @@ export const typed = {
     const message = `Enter a whole number from ${least} to ${most}.`
     return z
       .string()
-      .normalize('NFKC')
-      .trim()
+      .overwrite(plainDigits)
       .regex(/^\d+$/, message)
       .transform(Number)
       .pipe(z.number(message).min(least, message).max(most, message))

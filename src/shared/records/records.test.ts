@@ -1,0 +1,96 @@
+import * as z from 'zod'
+import { createTestDevice } from '../../../test/support/testDevice'
+import { defineKind, defineLog, Records } from '.'
+
+const declared = { label: 'notes', scope: 'personal', version: 1 }
+const notes = defineKind({ ...declared, key: 'notes', schema: z.object({ id: z.string(), text: z.string() }) })
+const log = defineLog({
+  ...declared,
+  key: 'log',
+  schema: z.object({ id: z.string(), noteId: z.string(), day: z.string() }),
+  parentKey: 'notes',
+  parentOf: ({ noteId }) => noteId,
+  timeOf: ({ day }) => day,
+})
+
+let device
+beforeEach(() => (device = createTestDevice()))
+
+async function open(kinds = [notes, log]) {
+  const records = new Records(device.storage, kinds, () => Promise.resolve(false))
+  await records.open()
+  return records
+}
+
+const add = (records, id, text = id) => records.change(change => change.put(notes, { id, text }))
+const causes = records => records.status.getState().damage.map(({ cause }) => cause)
+
+test('a failed write reaches the caller and is never shown', async () => {
+  const records = await open()
+  device.switches.setState({ storage: 'full' })
+  await expect(add(records, 'a')).rejects.toThrow('Not saved')
+  expect(records.all(notes)).toEqual([])
+})
+
+test('a save before loading waits for it', async () => {
+  await add(await open(), 'a')
+  await add(new Records(device.storage, [notes], () => Promise.resolve(false)), 'b')
+  expect((await open()).all(notes).map(({ id }) => id)).toEqual(['a', 'b'])
+})
+
+test('a key that could not be read is not written, and Retry brings it back', async () => {
+  await add(await open(), 'a')
+  device.switches.setState({ storage: 'unreadable' })
+  const records = await open()
+  await expect(add(records, 'b')).rejects.toThrow('could not be read')
+
+  device.switches.setState({ storage: 'working' })
+  await records.open()
+  expect([causes(records), records.all(notes)]).toEqual([[], [{ id: 'a', text: 'a' }]])
+})
+
+test('an invalid record is carried through later saves unchanged', async () => {
+  device.values.set('notes', JSON.stringify({ version: 1, records: [{ id: 'a', text: 'a' }, { id: 'b', text: 7 }] }))
+  await add(await open(), 'c')
+  const records = await open()
+  expect([causes(records), records.all(notes).length]).toEqual([['invalid'], 2])
+  expect([...device.values.values()].join()).toContain('{"id":"b","text":7}')
+})
+
+test('records of a newer version are left alone', async () => {
+  device.values.set('notes', '{"version":2,"records":[{}]}')
+  await expect(add(await open(), 'a')).rejects.toThrow('newer Fernway')
+  expect(device.values.get('notes')).toBe('{"version":2,"records":[{}]}')
+})
+
+test('records of an older version are upgraded step by step', async () => {
+  await add(await open(), 'a')
+  const upgrades = { 1: note => ({ ...note, text: `${note.text}2` }), 2: note => ({ ...note, text: `${note.text}3` }) }
+  const later = { ...notes, version: 3, upgrades }
+  expect((await open([later])).all(later)).toEqual([{ id: 'a', text: 'a23' }])
+})
+
+test('a kind too large for one value goes on in further pages, and shrinks back', async () => {
+  const many = Array.from({ length: 2000 }, (_, index) => ({ id: String(index), text: '💊薬'.repeat(600) }))
+  await (await open()).change(change => many.forEach(note => change.put(notes, note)))
+  expect(Math.max(...[...device.values.values()].map(text => Buffer.byteLength(text)))).toBeLessThan(1e6)
+
+  const records = await open()
+  expect(records.all(notes)).toEqual(many)
+  await records.change(change => many.slice(1).forEach(note => change.remove(notes, note)))
+  expect([...device.values.keys()]).toEqual(['notes'])
+})
+
+test('the newest entries of a log are found, however old, by reading only their months', async () => {
+  const days = ['2021-03-09', '2019-01-01', '2021-03-02', '2020-07-07']
+  await (await open()).change(change => {
+    change.put(notes, { id: 'a', text: '' })
+    days.forEach(day => change.put(log, { id: day, noteId: 'a', day }))
+  })
+  const read = jest.spyOn(device.storage, 'read')
+
+  const newest = await (await open()).readLog(log, { newest: 3 })
+
+  expect(newest.map(({ day }) => day)).toEqual(['2020-07-07', '2021-03-02', '2021-03-09'])
+  expect(read.mock.calls.flat()).toEqual(['notes', 'log/a/2021-03', 'log/a/2020-07'])
+})
