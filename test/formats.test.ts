@@ -26,7 +26,10 @@ test('a version 1 backup restores whole', async () => {
   const { archive, savedFiles, photoFiles } = services.device
   savedFiles.push(new Blob([sample('backup.zip')]))
 
-  await restoreBackup(services, await readBackup(await pickBackup(archive), 'format one sample', services.records.kinds))
+  await restoreBackup(
+    services,
+    await readBackup(await pickBackup(archive), 'format one sample', services.records.kinds),
+  )
 
   for (const [key, held] of KINDS.filter(([each]) => kindOf(services, each).scope === 'personal')) {
     expect(await services.records.read(kindOf(services, key))).toMatchObject(withoutCalendarIds(held))

@@ -10,7 +10,6 @@ function clearTemporary() {
 async function print({ html, fileName }: Printout) {
   await clearTemporary()
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title: fileName, srcdoc: html })
-  frame.sandbox.add('allow-same-origin', 'allow-modals')
   frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden'
   await new Promise(resolve => {
     frame.onload = resolve

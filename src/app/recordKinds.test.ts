@@ -12,7 +12,10 @@ import { EVERY_FIELD, fillEveryField, withoutCalendarIds } from '../../test/supp
 import { RECORD_KINDS } from './recordKinds'
 
 const declaredFields = ({ properties = {}, items, oneOf = [], anyOf = [] }) => [
-  ...Object.entries(properties).flatMap(([name, inner]) => [name, ...declaredFields(inner).map(field => `${name}.${field}`)]),
+  ...Object.entries(properties).flatMap(([name, inner]) => [
+    name,
+    ...declaredFields(inner).map(field => `${name}.${field}`),
+  ]),
   ...[items ?? [], oneOf, anyOf].flat().flatMap(declaredFields),
 ]
 
@@ -28,7 +31,9 @@ test('every record kind in the source is registered, under a key of its own', ()
   const source = path.join(__dirname, '..')
   const declared = readdirSync(source, { recursive: true })
     .filter(file => /(?<!\.test)\.tsx?$/.test(file))
-    .flatMap(file => [...readFileSync(path.join(source, file), 'utf8').matchAll(/= define(?:Kind|Log|Single)\b[^]*?key: '(\w+)'/g)])
+    .flatMap(file => [
+      ...readFileSync(path.join(source, file), 'utf8').matchAll(/= define(?:Kind|Log|Single)\b[^]*?key: '(\w+)'/g),
+    ])
     .map(([, key]) => key)
 
   expect([...new Set(RECORD_KINDS.map(({ key }) => key))].sort()).toEqual(declared.sort())
@@ -47,7 +52,9 @@ test('only these kinds are left out of a backup', () => {
 })
 
 test.each(RECORD_KINDS.filter(({ scope }) => scope === 'personal'))('the tests below use every field of $key', kind => {
-  expect(new Set(presentFields(EVERY_FIELD[kind.key] ?? []))).toEqual(new Set(declaredFields(z.toJSONSchema(kind.schema))))
+  expect(new Set(presentFields(EVERY_FIELD[kind.key] ?? []))).toEqual(
+    new Set(declaredFields(z.toJSONSchema(kind.schema))),
+  )
 })
 
 test('a backup carries every field to another phone, but for calendar ids', async () => {
@@ -55,7 +62,10 @@ test('a backup carries every field to another phone, but for calendar ids', asyn
   await fillEveryField(first)
   await writeBackup(first, 'a long passphrase', () => {})
 
-  await restoreBackup(second, await readBackup(await pickBackup(first.device.archive), 'a long passphrase', RECORD_KINDS))
+  await restoreBackup(
+    second,
+    await readBackup(await pickBackup(first.device.archive), 'a long passphrase', RECORD_KINDS),
+  )
 
   expect(await personalData((await start(second.device)).records)).toEqual(withoutCalendarIds(EVERY_FIELD))
 })
@@ -64,7 +74,9 @@ describe('Delete all my data', () => {
   async function usedPhone() {
     const services = await start()
     await fillEveryField(services)
-    await services.records.change(change => change.patchSingle(settings, { disclaimerAccepted: true, calendarId: 'Private' }))
+    await services.records.change(change =>
+      change.patchSingle(settings, { disclaimerAccepted: true, calendarId: 'Private' }),
+    )
     await saveDraft(services, 'draft', { ...medicationValues(undefined, '2027-03-10'), name: 'Private draft' })
     for (const id of ['cycle', 'question', 'entry', 'test']) {
       await addToCalendar(services, id, { details: true })

@@ -15,8 +15,10 @@ import { enterMedication } from '../support/actions'
 
 const NAMES = ['Pain', 'Nausea', 'Fatigue']
 
-const dropWhere = (map, matches) => Object.keys(map).forEach(key => matches(map[key]) && Reflect.deleteProperty(map, key))
-const repoint = (map, field, [from, to]) => Object.values(map).forEach(item => item[field] === from && (item[field] = to))
+const dropWhere = (map, matches) =>
+  Object.keys(map).forEach(key => matches(map[key]) && Reflect.deleteProperty(map, key))
+const repoint = (map, field, [from, to]) =>
+  Object.values(map).forEach(item => item[field] === from && (item[field] = to))
 
 /**
  * Each gives the app's real action, `run`, and what it should do to the model, `apply`; or nothing when the screen
@@ -70,7 +72,11 @@ export const ACTIONS = {
 
   saveEntry({ services, text, n, now, one }) {
     const edited = n % 2 ? one(symptomEntries) : undefined
-    const { recordedAt, ...entry } = { name: NAMES[n % 3], severity: n % 11, recordedAt: isoOf(now - (n % 5) * 20 * DAY) }
+    const { recordedAt, ...entry } = {
+      name: NAMES[n % 3],
+      severity: n % 11,
+      recordedAt: isoOf(now - (n % 5) * 20 * DAY),
+    }
     return {
       run: () => saveEntry(services, edited?.id ?? text, { ...entry, recordedAt }),
       apply(model) {
@@ -87,10 +93,16 @@ export const ACTIONS = {
       apply: model => (model.entries[isoOf(now)] = { name: type.name, severity: n % 11 }),
     },
 
-  openChart: ({ records, one }) => ({ run: () => records.readLog(symptomEntries, { parentIds: [one(symptomTypes)?.id ?? ''] }), apply() {} }),
+  openChart: ({ records, one }) => ({
+    run: () => records.readLog(symptomEntries, { parentIds: [one(symptomTypes)?.id ?? ''] }),
+    apply() {},
+  }),
 
   deleteEntry: ({ records, one }, entry = one(symptomEntries)) =>
-    entry && { run: () => records.remove(symptomEntries, entry), apply: model => Reflect.deleteProperty(model.entries, entry.recordedAt) },
+    entry && {
+      run: () => records.remove(symptomEntries, entry),
+      apply: model => Reflect.deleteProperty(model.entries, entry.recordedAt),
+    },
 
   mergeSymptoms: ({ records }, [from, into] = records.all(symptomTypes)) =>
     into && {
@@ -115,7 +127,10 @@ export const ACTIONS = {
   saveQuestion({ services, text, n, one }) {
     const id = `question${n % 3}`
     const [doctorId, medicationId, type] = [one(doctors)?.id, one(medications)?.id, one(symptomTypes)]
-    const links = { linkedSymptomTypeIds: type ? [type.id] : [], linkedMedicationIds: medicationId ? [medicationId] : [] }
+    const links = {
+      linkedSymptomTypeIds: type ? [type.id] : [],
+      linkedMedicationIds: medicationId ? [medicationId] : [],
+    }
     return {
       run: () => saveQuestion(services, id, { text, doctorId, ...links, forNextAppointment: true }),
       apply: model => (model.questions[id] = { text, doctorId, medicationId, symptom: type?.name }),
@@ -123,11 +138,16 @@ export const ACTIONS = {
   },
 
   answerInVisit: ({ services, text, one }, doctor = one(doctors), id = one(questions)?.id) =>
-    doctor && id && { run: () => saveAnswer(services, doctor, { id, text }), apply: model => (model.questions[id].answer = text) },
+    doctor &&
+    id && {
+      run: () => saveAnswer(services, doctor, { id, text }),
+      apply: model => (model.questions[id].answer = text),
+    },
 
   restore: ({ services, records, backedUp }) =>
     backedUp && {
-      run: async () => restoreBackup(services, await readBackup(await pickBackup(services.device.archive), '', records.kinds)),
+      run: async () =>
+        restoreBackup(services, await readBackup(await pickBackup(services.device.archive), '', records.kinds)),
       apply: model => Object.assign(model, JSON.parse(backedUp)),
     },
 

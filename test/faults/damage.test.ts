@@ -26,7 +26,9 @@ test.each([
 
   const second = await start(first.device)
   expect(await second.records.read(symptomEntries)).toHaveLength(300)
-  expect(second.records.status.getState().damage).toEqual([{ key: 'medications', label: 'medications', cause: 'unparsable' }])
+  expect(second.records.status.getState().damage).toEqual([
+    { key: 'medications', label: 'medications', cause: 'unparsable' },
+  ])
 
   await enterMedication(second, 'new', {})
   expect([...values].filter(([key]) => key.startsWith('damaged/')).map(([, text]) => text)).toEqual([spoiled])

@@ -15,7 +15,15 @@ const faults = fc.oneof(
   { weight: 2, arbitrary: fc.record({ side: fc.constantFrom('read', 'write'), at, lasts: fc.boolean() }) },
   { weight: 1, arbitrary: fc.record({ side: fc.constant('write'), at, kills: fc.constantFrom('before', 'after') }) },
 )
-const names = fc.constantFrom(...Object.keys(ACTIONS), 'saveEntry', 'saveEntry', 'saveQuestion', 'backUp', 'restart', 'restart')
+const names = fc.constantFrom(
+  ...Object.keys(ACTIONS),
+  'saveEntry',
+  'saveEntry',
+  'saveQuestion',
+  'backUp',
+  'restart',
+  'restart',
+)
 const steps = fc.array(fc.record({ name: names, n: fc.nat(329), fault: faults }), { maxLength: 60, size: 'max' })
 
 /** What a restart would find now, read from a copy so that looking repairs nothing. */
@@ -34,7 +42,10 @@ async function play(sequence, outcomes) {
   async function act({ run, apply, retried }, mayFail) {
     const next = JSON.parse(JSON.stringify(model))
     apply(next)
-    const failure = await run().then(() => undefined, error => error)
+    const failure = await run().then(
+      () => undefined,
+      error => error,
+    )
     const outcome = (wasKilled() && 'killed') || (failure ? 'refused' : 'saved')
     outcomes.add(outcome)
     arm(undefined)
@@ -77,6 +88,9 @@ async function play(sequence, outcomes) {
 
 test(`in ${RUNS} sequences with faults and kills, no saved change is lost, no refused one appears and no link dangles`, async () => {
   const outcomes = new Set()
-  await fc.assert(fc.asyncProperty(steps, sequence => play(sequence, outcomes)), { seed: 2027, numRuns: RUNS })
+  await fc.assert(
+    fc.asyncProperty(steps, sequence => play(sequence, outcomes)),
+    { seed: 2027, numRuns: RUNS },
+  )
   expect([...outcomes].sort()).toEqual(['killed', 'refused', 'saved'])
 }, 900_000)

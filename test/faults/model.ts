@@ -14,10 +14,17 @@ export async function observe(records, photoFiles) {
 
   const faults = records.kinds.flatMap(({ key, links = {}, parentKey, parentOf }) =>
     data[key].flatMap((record, index, all) => {
-      const targets = Object.entries(links).flatMap(([field, kindKey]) => [record[field] ?? []].flat().map(id => [kindKey, id]))
-      const dangling = [...targets, ...(parentKey ? [[parentKey, parentOf(record)]] : [])].filter(target => !exists(...target))
+      const targets = Object.entries(links).flatMap(([field, kindKey]) =>
+        [record[field] ?? []].flat().map(id => [kindKey, id]),
+      )
+      const dangling = [...targets, ...(parentKey ? [[parentKey, parentOf(record)]] : [])].filter(
+        target => !exists(...target),
+      )
       const double = all.findIndex(({ id }) => id === record.id) < index
-      return [...dangling.map(target => `${key} points to no ${target[0]}`), ...(double ? [`${key} holds one twice`] : [])]
+      return [
+        ...dangling.map(target => `${key} points to no ${target[0]}`),
+        ...(double ? [`${key} holds one twice`] : []),
+      ]
     }),
   )
   const needed = data.medications.flatMap(({ photoUris }) => photoUris)
@@ -28,13 +35,25 @@ export async function observe(records, photoFiles) {
   const nameOf = id => data.symptomTypes.find(type => type.id === id).name
   return {
     doctors: keyed(data.doctors, ({ id, name }) => [id, name]),
-    medications: keyed(data.medications, ({ id, name, doctorId, photoUris }) => [id, { name, doctorId, photos: photoUris.length }]),
+    medications: keyed(data.medications, ({ id, name, doctorId, photoUris }) => [
+      id,
+      { name, doctorId, photos: photoUris.length },
+    ]),
     doses: keyed(data.doseMarks, ({ takenAt, medicationId }) => [takenAt, medicationId]),
     symptoms: keyed(data.symptomTypes, ({ name }) => [name, true]),
-    entries: keyed(data.symptomEntries, entry => [entry.recordedAt, { name: nameOf(entry.symptomTypeId), severity: entry.severity }]),
+    entries: keyed(data.symptomEntries, entry => [
+      entry.recordedAt,
+      { name: nameOf(entry.symptomTypeId), severity: entry.severity },
+    ]),
     questions: keyed(data.questions, ({ id, text, doctorId, answer, ...links }) => [
       id,
-      { text, doctorId, answer, symptom: links.linkedSymptomTypeIds.map(nameOf)[0], medicationId: links.linkedMedicationIds[0] },
+      {
+        text,
+        doctorId,
+        answer,
+        symptom: links.linkedSymptomTypeIds.map(nameOf)[0],
+        medicationId: links.linkedMedicationIds[0],
+      },
     ]),
   }
 }

@@ -22,7 +22,12 @@ export function enterMedication(services, id, typed) {
 
 export function addToCalendar(services, id, placement = {}) {
   const startsAt = isoOf(services.device.clock.now())
-  return writeEvents(services, subjectOf(services, id), { calendarId: 'personal', details: false, startsAt, ...placement })
+  return writeEvents(services, subjectOf(services, id), {
+    calendarId: 'personal',
+    details: false,
+    startsAt,
+    ...placement,
+  })
 }
 
 export const agendaOf = device => device.calendar.agenda(Date.parse('2028-06-01'))
@@ -30,5 +35,9 @@ export const agendaOf = device => device.calendar.agenda(Date.parse('2028-06-01'
 /** Every personal record by kind, as plain data in id order. */
 export async function personalData(records) {
   const holdings = await readPersonal(records)
-  return JSON.parse(JSON.stringify(Object.fromEntries(holdings.map(({ kind, records: held }) => [kind.key, sortBy(held, ({ id }) => id)]))))
+  return JSON.parse(
+    JSON.stringify(
+      Object.fromEntries(holdings.map(({ kind, records: held }) => [kind.key, sortBy(held, ({ id }) => id)])),
+    ),
+  )
 }

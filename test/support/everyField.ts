@@ -18,7 +18,16 @@ export const PHOTOS = ['photos/a.jpg', 'photos/b.jpg', 'photos/c.jpg']
 /** Every field of every personal kind, set at least once. All that a user would type holds the word "Private". */
 export const EVERY_FIELD = {
   guidePins: [{ id: 'colon', section: 'cost' }],
-  doctors: [{ id: 'doctor', name: 'Private doctor', specialty: 'Private field', phone: '555 0100', nextAppointmentAt: '2027-04-01T09:00:00.000Z', createdAt: at }],
+  doctors: [
+    {
+      id: 'doctor',
+      name: 'Private doctor',
+      specialty: 'Private field',
+      phone: '555 0100',
+      nextAppointmentAt: '2027-04-01T09:00:00.000Z',
+      createdAt: at,
+    },
+  ],
   medications: [
     medication('cycle', {
       doseUnit: 'other',
@@ -43,8 +52,12 @@ export const EVERY_FIELD = {
   ],
   doseMarks: [{ id: 'cycle:2027-03-01:08:00', medicationId: 'cycle', day, slot: '08:00', takenAt: at }],
   symptomTypes: [{ id: 'type', name: 'Private symptom', inCheckIn: false, createdAt: at }],
-  symptomEntries: [{ id: 'entry', symptomTypeId: 'type', severity: 0, recordedAt: at, notes: 'Private notes', calendarEventId: '72' }],
-  measurements: [{ id: 'reading', measure: 'temperature', value: 100.4, unit: '°F', recordedAt: at, notes: 'Private notes' }],
+  symptomEntries: [
+    { id: 'entry', symptomTypeId: 'type', severity: 0, recordedAt: at, notes: 'Private notes', calendarEventId: '72' },
+  ],
+  measurements: [
+    { id: 'reading', measure: 'temperature', value: 100.4, unit: '°F', recordedAt: at, notes: 'Private notes' },
+  ],
   questions: [
     {
       id: 'question',
@@ -63,12 +76,33 @@ export const EVERY_FIELD = {
       updatedAt: at,
     },
   ],
-  visits: [{ id: 'visit', doctorId: 'doctor', doctorName: 'Private doctor', day, finished: true, notes: 'Private notes', questionIds: ['question'] }],
+  visits: [
+    {
+      id: 'visit',
+      doctorId: 'doctor',
+      doctorName: 'Private doctor',
+      day,
+      finished: true,
+      notes: 'Private notes',
+      questionIds: ['question'],
+    },
+  ],
   carePlan: [
     {
       id: 'plan',
       ...Object.fromEntries(
-        ['patientName', 'diagnosis', 'stage', 'biomarkers', 'allergies', 'hospitalNumber', 'goals', 'priorities', 'lastingEffects', 'instructions'].map(field => [field, `Private ${field}`]),
+        [
+          'patientName',
+          'diagnosis',
+          'stage',
+          'biomarkers',
+          'allergies',
+          'hospitalNumber',
+          'goals',
+          'priorities',
+          'lastingEffects',
+          'instructions',
+        ].map(field => [field, `Private ${field}`]),
       ),
       guideId: 'colon',
       diagnosedOn: day,
@@ -78,13 +112,38 @@ export const EVERY_FIELD = {
       lastTreatmentDay: day,
     },
   ],
-  treatments: [{ id: 'treatment', type: 'radiation', name: 'Private treatment', status: 'had', startDate: day, endDate: day, place: 'Private place', notes: 'Private notes' }],
-  followUps: [{ id: 'test', name: 'Private test', doctorId: 'doctor', repeat: { every: 3, unit: 'month' }, nextDue: '2027-06-01', lastDone: day, notes: 'Private notes', calendarEventId: '74' }],
+  treatments: [
+    {
+      id: 'treatment',
+      type: 'radiation',
+      name: 'Private treatment',
+      status: 'had',
+      startDate: day,
+      endDate: day,
+      place: 'Private place',
+      notes: 'Private notes',
+    },
+  ],
+  followUps: [
+    {
+      id: 'test',
+      name: 'Private test',
+      doctorId: 'doctor',
+      repeat: { every: 3, unit: 'month' },
+      nextDue: '2027-06-01',
+      lastDone: day,
+      notes: 'Private notes',
+      calendarEventId: '74',
+    },
+  ],
 }
 
 export async function fillEveryField({ records, device }) {
   PHOTOS.forEach(path => device.photoFiles.set(path, new Blob([`Private pixels of ${path}`])))
-  await records.change(change => records.kinds.forEach(kind => EVERY_FIELD[kind.key]?.forEach(record => change.put(kind, record))))
+  await records.change(change =>
+    records.kinds.forEach(kind => EVERY_FIELD[kind.key]?.forEach(record => change.put(kind, record))),
+  )
 }
 
-export const withoutCalendarIds = data => JSON.parse(JSON.stringify(data, (key, value) => (key === 'calendarEventId' ? undefined : value)))
+export const withoutCalendarIds = data =>
+  JSON.parse(JSON.stringify(data, (key, value) => (key === 'calendarEventId' ? undefined : value)))

@@ -62,8 +62,8 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
       {!feverThreshold && (
         <Card>
           <Text>
-            During chemotherapy, a temperature of 100.4&nbsp;°F (38&nbsp;°C) or higher, or feeling unwell, is a reason to call
-            your care team at once, day or night.
+            During chemotherapy, a temperature of 100.4&nbsp;°F (38&nbsp;°C) or higher, or feeling unwell, is a reason
+            to call your care team at once, day or night.
           </Text>
           <Note>
             From the US Centers for Disease Control and Prevention (CDC). Your own team’s instructions come first.

@@ -4,7 +4,8 @@ import { measurementRules, weightChoices } from './measurementForm'
 
 const NOW = Date.parse('2027-03-10T02:00:00Z')
 const reading = text => ({ value: parseFloat(text), unit: text.split(' ')[1] })
-const enter = (value, unit) => measurementRules('temperature', unit, NOW).safeParse({ value, notes: '', recordedAt: isoOf(NOW) })
+const enter = (value, unit) =>
+  measurementRules('temperature', unit, NOW).safeParse({ value, notes: '', recordedAt: isoOf(NOW) })
 
 test('100.4 °F is shown in °C as 38.0 °C', () => {
   expect(formatReading(convert(reading('100.4 °F'), '°C'))).toBe('38.0 °C')

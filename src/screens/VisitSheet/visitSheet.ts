@@ -68,7 +68,10 @@ function medicationItem(medication: Medication, { marks, range, now }: Sources):
       joinParts([describeDosing(medication, today), describeProgress(medication, today)], '. '),
       joinParts([
         rhythmOf(medication) ? `${taken} taken, ${skipped} skipped, ${unmarked} unmarked` : use,
-        ...milestonesOf(medication, past).map(({ day, text }) => `${formatDay(day, 'short')}: ${text}`),
+        // Up to today, so that an earlier period's ticks are not read as today's dose.
+        ...milestonesOf(medication, { from: range.from, to: today }).map(
+          ({ day, text }) => `${formatDay(day, 'short')}: ${text}`,
+        ),
       ]),
     ],
   }

@@ -23,13 +23,21 @@ test.each(['1,500', '1.500'])('the dose %j asks which is meant', text => {
   expect(problem(text)).toContain('Do you mean 1500 or 1.5?')
 })
 
-test.each(['', '.', '0', '0,0', '-1', 'two', '1e3', '1/2', '1½', '5²', '1 5', '1,2,3', '5 mg', '9'.repeat(400)])('the dose %j is refused', text => {
-  expect(problem(text)).toMatch(/^(Enter|That number)/)
-})
+test.each(['', '.', '0', '0,0', '-1', 'two', '1e3', '1/2', '1½', '5²', '1 5', '1,2,3', '5 mg', '9'.repeat(400)])(
+  'the dose %j is refused',
+  text => {
+    expect(problem(text)).toMatch(/^(Enter|That number)/)
+  },
+)
 
 test('a saved dose reads back as itself', () => {
-  const doses = fc.tuple(fc.integer({ min: 1, max: 9_999_999 }), fc.nat(6)).map(([digits, places]) => Number(`${digits}e-${places}`))
-  fc.assert(fc.property(doses, value => expect(dose.parse(numberToText(value))).toBe(value)), { seed: 1, numRuns: 500 })
+  const doses = fc
+    .tuple(fc.integer({ min: 1, max: 9_999_999 }), fc.nat(6))
+    .map(([digits, places]) => Number(`${digits}e-${places}`))
+  fc.assert(
+    fc.property(doses, value => expect(dose.parse(numberToText(value))).toBe(value)),
+    { seed: 1, numRuns: 500 },
+  )
 })
 
 test.each([

@@ -50,7 +50,16 @@ test('a key that could not be read is not written, and Retry brings it back', as
 })
 
 test('an invalid record is carried through later saves unchanged', async () => {
-  device.values.set('notes', JSON.stringify({ version: 1, records: [{ id: 'a', text: 'a' }, { id: 'b', text: 7 }] }))
+  device.values.set(
+    'notes',
+    JSON.stringify({
+      version: 1,
+      records: [
+        { id: 'a', text: 'a' },
+        { id: 'b', text: 7 },
+      ],
+    }),
+  )
   await add(await open(), 'c')
   const records = await open()
   expect([causes(records), records.all(notes).length]).toEqual([['invalid'], 2])
@@ -83,7 +92,9 @@ test('a kind too large for one value goes on in further pages, and shrinks back'
 
 test('the newest entries of a log are found, however old, by reading only their months', async () => {
   const days = ['2021-03-09', '2019-01-01', '2021-03-02', '2020-07-07']
-  await (await open()).change(change => {
+  await (
+    await open()
+  ).change(change => {
     change.put(notes, { id: 'a', text: '' })
     days.forEach(day => change.put(log, { id: day, noteId: 'a', day }))
   })

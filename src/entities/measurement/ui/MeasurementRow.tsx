@@ -11,7 +11,10 @@ export function MeasurementRow({ latest }: { latest: Measurement }) {
   const today = useToday()
   const { measure, recordedAt } = latest
   return (
-    <RecordCard trailing={<Disc icon={MEASURES[measure].icon} />} onPress={() => router.navigate('MeasurementChart', { measure })}>
+    <RecordCard
+      trailing={<Disc icon={MEASURES[measure].icon} />}
+      onPress={() => router.navigate('MeasurementChart', { measure })}
+    >
       <Text variant='strong'>{MEASURES[measure].name}</Text>
       <Text variant='heading'>{formatReading(latest)}</Text>
       <Note>{formatNearInstant(recordedAt, today)}</Note>

@@ -21,7 +21,12 @@ const medication = (times, days, fields) => ({
   ...fields,
 })
 
-const capecitabine = medication(['08:00', '20:00'], { kind: 'cycle', length: 21, doseDays: numbersFrom(1, 14), cycles: 8 })
+const capecitabine = medication(['08:00', '20:00'], {
+  kind: 'cycle',
+  length: 21,
+  doseDays: numbersFrom(1, 14),
+  cycles: 8,
+})
 const cut = withChange(capecitabine, { kind: 'dose', from: '2027-04-12', doseAmount: 1300, doseUnit: 'mg', madeAt })
 const delayed = withChange(capecitabine, { kind: 'delay', cycle: 3, days: 7, from: '2027-04-12', madeAt })
 const paused = withChange(capecitabine, { kind: 'pause', from: '2027-03-05', madeAt })
@@ -30,9 +35,13 @@ const mark = (day, slot, time) => ({ id: slot, medicationId: 'drug', day, slot, 
 
 test('twice a day, 14 days on and 7 off, for 8 cycles is 224 doses', () => {
   expect(dosesBetween(capecitabine, YEAR)).toHaveLength(224)
-  expect(daysOf(capecitabine).filter(day => day < '2027-03-01' || (day >= '2027-03-15' && day <= '2027-03-21'))).toEqual([])
+  expect(
+    daysOf(capecitabine).filter(day => day < '2027-03-01' || (day >= '2027-03-15' && day <= '2027-03-21')),
+  ).toEqual([])
   expect(lastDoseDay(capecitabine)).toBe('2027-08-08')
-  expect(describeSchedule(capecitabine, '2027-03-01')).toMatch(/^1800 mg twice a day at .+ on days 1–14 of each 21-day cycle, for 8 cycles/)
+  expect(describeSchedule(capecitabine, '2027-03-01')).toMatch(
+    /^1800 mg twice a day at .+ on days 1–14 of each 21-day cycle, for 8 cycles/,
+  )
 })
 
 test('the stop date is the first day without a dose', () => {
@@ -41,8 +50,13 @@ test('the stop date is the first day without a dose', () => {
 
 test('a frequency with no times or weekdays invents none', () => {
   const day = { from: '2027-03-01', to: '2027-03-01' }
-  expect(dosesBetween(medication([]), day)).toMatchObject([{ slot: '1', time: undefined }, { slot: '2', time: undefined }])
-  expect(dosesBetween(medication([], undefined, { frequency: { timesPerPeriod: 3, period: 'week' } }), YEAR)).toEqual([])
+  expect(dosesBetween(medication([]), day)).toMatchObject([
+    { slot: '1', time: undefined },
+    { slot: '2', time: undefined },
+  ])
+  expect(dosesBetween(medication([], undefined, { frequency: { timesPerPeriod: 3, period: 'week' } }), YEAR)).toEqual(
+    [],
+  )
 })
 
 test('a new dose from 12 April leaves March with its amount and its ticks', () => {
@@ -52,8 +66,17 @@ test('a new dose from 12 April leaves March with its amount and its ticks', () =
 })
 
 test('a dose taken before the day’s change was entered keeps its amount', () => {
-  const change = { kind: 'dose', from: '2027-03-02', doseAmount: 900, doseUnit: 'mg', madeAt: '2027-03-02T14:00:00.000Z' }
-  const rows = doseRows(withChange(capecitabine, change), [mark('2027-03-02', '08:00', '08:10')], { from: '2027-03-02', to: '2027-03-02' })
+  const change = {
+    kind: 'dose',
+    from: '2027-03-02',
+    doseAmount: 900,
+    doseUnit: 'mg',
+    madeAt: '2027-03-02T14:00:00.000Z',
+  }
+  const rows = doseRows(withChange(capecitabine, change), [mark('2027-03-02', '08:00', '08:10')], {
+    from: '2027-03-02',
+    to: '2027-03-02',
+  })
   expect(rows.map(({ amount }) => amount.doseAmount)).toEqual([1800, 900])
 })
 
@@ -65,7 +88,11 @@ test('correcting a typo mends the dose that applies today, and no other', () => 
 
 test('a delay moves its cycle and those after it, and loses no dose', () => {
   expect(dosesBetween(delayed, YEAR)).toHaveLength(224)
-  expect([daysOf(delayed)[27], daysOf(delayed)[28], lastDoseDay(delayed)]).toEqual(['2027-04-04', '2027-04-19', '2027-08-15'])
+  expect([daysOf(delayed)[27], daysOf(delayed)[28], lastDoseDay(delayed)]).toEqual([
+    '2027-04-04',
+    '2027-04-19',
+    '2027-08-15',
+  ])
 })
 
 test('a delay is offered for medications on the same cycle only', () => {
@@ -76,7 +103,10 @@ test('a delay is offered for medications on the same cycle only', () => {
     medication(['09:00'], { kind: 'interval', every: 3 }, { id: 'patch' }),
   ]
   const offered = companionsOf(capecitabine, [capecitabine, ...others], '2027-04-12')
-  expect(offered.map(other => [other.medication.id, other.cycle])).toEqual([['infusion', 3], ['joined later', 2]])
+  expect(offered.map(other => [other.medication.id, other.cycle])).toEqual([
+    ['infusion', 3],
+    ['joined later', 2],
+  ])
 })
 
 test('a pause takes out its days and moves nothing', () => {
@@ -117,6 +147,9 @@ test.each([
   expect(readCycleDays(typed, 21)).toEqual({ value })
 })
 
-test.each(['', '22', '0-3', '14-1', '1.8', '1-', '14 on 7 off', '1-999999999999'])('the cycle days %j are refused', typed => {
-  expect(readCycleDays(typed, 21)).toHaveProperty('problem')
-})
+test.each(['', '22', '0-3', '14-1', '1.8', '1-', '14 on 7 off', '1-999999999999'])(
+  'the cycle days %j are refused',
+  typed => {
+    expect(readCycleDays(typed, 21)).toHaveProperty('problem')
+  },
+)

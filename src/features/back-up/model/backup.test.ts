@@ -4,7 +4,15 @@ import { numbersFrom } from '@/shared/lib'
 import { addToCalendar, agendaOf, enterMedication, start } from '../../../../test/support/actions'
 import { fillEveryField, PHOTOS } from '../../../../test/support/everyField'
 import { createTestDevice } from '../../../../test/support/testDevice'
-import { backupState, passphraseRules, pickBackup, readBackup, restoreBackup, watchForUnbackedRecords, writeBackup } from '..'
+import {
+  backupState,
+  passphraseRules,
+  pickBackup,
+  readBackup,
+  restoreBackup,
+  watchForUnbackedRecords,
+  writeBackup,
+} from '..'
 
 const PASSPHRASE = 'café by the old mill'
 
@@ -16,8 +24,10 @@ async function backUp(services, alter = entries => entries) {
   return archive
 }
 
-const read = async (archive, { records }, passphrase = PASSPHRASE) => readBackup(await pickBackup(archive), passphrase, records.kinds)
-const replacing = (from, to) => entries => entries.map(entry => ('text' in entry ? { ...entry, text: entry.text.replace(from, to) } : entry))
+const read = async (archive, { records }, passphrase = PASSPHRASE) =>
+  readBackup(await pickBackup(archive), passphrase, records.kinds)
+const replacing = (from, to) => entries =>
+  entries.map(entry => ('text' in entry ? { ...entry, text: entry.text.replace(from, to) } : entry))
 
 test('a backup of 11 medications with the fourth damaged is refused, and the 2 on the phone are unchanged', async () => {
   const [first, second] = [await start(), await start()]
@@ -101,7 +111,10 @@ test('the oldest change that no backup holds is noted, until a backup is confirm
   await enterMedication(services, 'first', {})
   device.clock.set('2027-03-20T10:00:00Z')
   await enterMedication(services, 'second', {})
-  await writeBackup({ records, device: { ...device, archive: { save: () => Promise.resolve('cancelled') } } }, PASSPHRASE)
+  await writeBackup(
+    { records, device: { ...device, archive: { save: () => Promise.resolve('cancelled') } } },
+    PASSPHRASE,
+  )
   expect(records.single(backupState)).toEqual({ id: 'backup', unbackedSince: '2027-03-10T15:00:00.000Z' })
 
   await backUp(services)

@@ -20,7 +20,10 @@ beforeEach(async () => {
 const times = async () => (await agendaOf(device)).map(({ startsAt }) => startsAt.slice(11, 16))
 const storedId = () => records.get(medications, 'drug').calendarEventId
 const state = () =>
-  linkState(records.get(calendarLinks, 'drug'), subjectOf(services, 'drug'), { today: dayOf(device.clock.now()), timeZone: device.clock.timeZone() })
+  linkState(records.get(calendarLinks, 'drug'), subjectOf(services, 'drug'), {
+    today: dayOf(device.clock.now()),
+    timeZone: device.clock.timeZone(),
+  })
 
 test('events say nothing of the record until details are included', async () => {
   await enterMedication(services, 'drug', { name: 'Tamoxifen' })
@@ -51,7 +54,12 @@ test('an as-needed medication gets one event with no alarm', async () => {
   await enterMedication(services, 'drug', { period: 'as_needed' })
   await addToCalendar(services, 'drug')
   const [event, ...others] = await agendaOf(device)
-  expect([event.title, event.repeat, event.alarmMinutesBefore, others]).toEqual(['Medication, only if needed', undefined, undefined, []])
+  expect([event.title, event.repeat, event.alarmMinutesBefore, others]).toEqual([
+    'Medication, only if needed',
+    undefined,
+    undefined,
+    [],
+  ])
 })
 
 test('a write that fails half-way leaves no stray event, and keeps the earlier ones', async () => {

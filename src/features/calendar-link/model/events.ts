@@ -73,7 +73,8 @@ export function writeEvents({ records, device }: Services, subject: Subject, pla
       await store({ ...unsure, eventIds: [...made, ...stuck] })
       throw new ExplainedError('Some old reminders are still in the calendar. Please update it again.')
     }
-    await store(made.length > 0 ? { ...unsure, eventIds: made, basis: JSON.stringify(drafts) } : undefined)
+    // Kept even with no events, so that reminders are offered again when a pause ends.
+    await store({ ...unsure, eventIds: made, basis: JSON.stringify(drafts) })
   })
 }
 

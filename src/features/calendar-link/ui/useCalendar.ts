@@ -15,10 +15,20 @@ export function useCalendar() {
 
   const linkedIds = () => records.all(calendarLinks).flatMap(link => (isLeftover(link) ? [] : [link.id]))
 
+  const isAhead = (id: string) => {
+    const subject = subjectOf(services, id)
+    return subject !== undefined && liesAhead(subject, dayOf(device.clock.now()))
+  }
+
+  const mayHaveEvents = (id: string) => {
+    const link = records.get(calendarLinks, id)
+    return !link?.basis || link.eventIds.length > 0
+  }
+
   // The record's own change is saved by now, so a fault in the calendar must not read as a failed save.
   const offer = async (ids: readonly string[], run: (linked: string[]) => Promise<unknown>) => {
     const wanted = new Set(ids)
-    const linked = linkedIds().filter(id => wanted.has(id))
+    const linked = linkedIds().filter(id => wanted.has(id) && (mayHaveEvents(id) || isAhead(id)))
     await (linked.length > 0 && run(linked).catch(explainFailure('The calendar is out of date')))
   }
 
@@ -26,7 +36,7 @@ export function useCalendar() {
     offerUpdate: (ids: readonly string[]) =>
       offer(ids, async linked => {
         const action = await ask(
-          { title: 'Update your calendar too?', message: 'It has events from before this change.', no: 'Not now' },
+          { title: 'Update your calendar too?', message: 'It does not have this change yet.', no: 'Not now' },
           [
             { value: update, label: 'Update calendar' },
             { value: remove, label: 'Remove from calendar' },
@@ -59,8 +69,7 @@ export function useCalendar() {
 
     /** After a restore, for the records that had events and still have something ahead. */
     offerAgain() {
-      const subjects = linkedIds().flatMap(id => subjectOf(services, id) ?? [])
-      const ids = subjects.filter(subject => liesAhead(subject, dayOf(device.clock.now()))).map(({ id }) => id)
+      const ids = linkedIds().filter(isAhead)
       return offer(ids, async () => {
         const agreed = await confirm({
           title: 'Add your reminders again?',

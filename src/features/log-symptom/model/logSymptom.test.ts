@@ -7,7 +7,8 @@ let services
 beforeEach(async () => (services = await start()))
 
 let lastId = 0
-const log = (name, severity, at) => saveEntry(services, `entry${++lastId}`, { name, severity, recordedAt: `2027-03-${at}:00.000Z` })
+const log = (name, severity, at) =>
+  saveEntry(services, `entry${++lastId}`, { name, severity, recordedAt: `2027-03-${at}:00.000Z` })
 const entries = async (query = {}) => (await start(services.device)).records.readLog(symptomEntries, query)
 const severities = async query => (await entries(query)).map(({ severity }) => severity)
 
@@ -16,7 +17,10 @@ test('an entry added for an earlier time takes its place in the chart', async ()
   await log('Pain', 0, '10T12:00')
   await log('Pain', 5, '10T09:00')
   const { points, figures } = severitySeries(await entries())
-  expect([points.map(({ value }) => value), figures.map(({ figure }) => figure)]).toEqual([[8, 5, 0], [0, 8, 3]])
+  expect([points.map(({ value }) => value), figures.map(({ figure }) => figure)]).toEqual([
+    [8, 5, 0],
+    [0, 8, 3],
+  ])
 })
 
 test('on 10 March, 7 days start at midnight on 4 March', async () => {

@@ -10,7 +10,8 @@ function edit(services, typed) {
 
 test('the answer’s date is set at the first answer, can be edited, and is cleared with it', async () => {
   const services = await start()
-  const state = async typed => (({ status, answeredAt }) => [status, answeredAt?.slice(0, 10)])(await edit(services, typed))
+  const state = async typed =>
+    (({ status, answeredAt }) => [status, answeredAt?.slice(0, 10)])(await edit(services, typed))
 
   expect(await state({ answer: '  \n ' })).toEqual(['open', undefined])
   expect(await state({ answer: 'Because' })).toEqual(['answered', '2027-03-10'])
@@ -25,11 +26,18 @@ test('the next appointment’s questions are those of every doctor seen that day
     ([id, at]) => ({ id, nextAppointmentAt: `2027-${at}:00:00.000Z` }),
   )
   const all = [
-    ...[...doctors.map(({ id }) => id), undefined].map(doctorId => ({ ...newQuestion(doctorId ?? 'anyone', '?', 0), doctorId })),
+    ...[...doctors.map(({ id }) => id), undefined].map(doctorId => ({
+      ...newQuestion(doctorId ?? 'anyone', '?', 0),
+      doctorId,
+    })),
     { ...newQuestion('unflagged', '?', 0), forNextAppointment: false },
     { ...newQuestion('answered', '?', 0), status: 'answered' },
   ]
-  const shownOn = today => forVisitWith(all, seenNext(doctors, today).map(({ doctor }) => doctor.id)).map(({ id }) => id)
+  const shownOn = today =>
+    forVisitWith(
+      all,
+      seenNext(doctors, today).map(({ doctor }) => doctor.id),
+    ).map(({ id }) => id)
 
   expect(shownOn('2027-03-10')).toEqual(['morning', 'evening', 'anyone'])
   expect(shownOn('2027-03-12')).toEqual(['past', 'morning', 'evening', 'later', 'anyone'])

@@ -19,6 +19,7 @@ function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
   return (
     <Modal
       aria-label={label}
+      aria-hidden={above.length > 0}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -22,7 +22,9 @@ function ToastCard({ message, failed, undo }: Toast) {
         <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />
         <Text variant='label'>{message}</Text>
       </Row>
-      {undo && <Button look='plain' label='Undo' disabled={!settled} onPress={() => undo().then(() => show('Undone'))} />}
+      {undo && (
+        <Button look='plain' label='Undo' disabled={!settled} onPress={() => undo().then(() => show('Undone'))} />
+      )}
       {failed && <Button look='plain' tone='danger' label='OK' onPress={hide} />}
     </View>
   )
