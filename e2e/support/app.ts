@@ -42,6 +42,7 @@ export class App {
     if (/^http/.test(options.guides)) {
       this.origins.add(new URL(options.guides).origin)
     }
+    this.options = options
     await this.page.goto(`/?${new URLSearchParams(options)}`)
   }
 
@@ -61,6 +62,8 @@ export class App {
 
   /** Moves the clock as if the app had been in the background meanwhile. */
   async setClock(instant) {
+    // Playwright sets its clock in every frame, and a guide's frame reports that it blocked the script.
+    this.expectedErrors.push(/^Blocked script execution in 'about:srcdoc'/)
     await this.page.clock.setSystemTime(new Date(instant))
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
   }
@@ -84,6 +87,27 @@ export class App {
 
   tap(name) {
     return this.button(name).click()
+  }
+
+  /** Taps a button of the dialog, once it is there. */
+  confirm(name) {
+    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click()
+  }
+
+  choose(name) {
+    return this.role('radio', name).click()
+  }
+
+  card(kind, hasText) {
+    return this.page.getByTestId(kind).filter({ hasText, visible: true })
+  }
+
+  openCard(kind, text) {
+    return this.card(kind, text).getByRole('button').first().click()
+  }
+
+  seeError(hasText) {
+    return expect(this.page.getByRole('alert').filter({ hasText })).toBeVisible()
   }
 
   tab(name) {
@@ -113,6 +137,23 @@ export class App {
       await this.page.locator(`input[type=${value.includes(':') ? 'time' : 'date'}]`).fill(value)
       await this.tap('Done')
     }
+  }
+
+  /** Taps a button that opens the file chooser, which stands in for the camera and the document picker. */
+  async upload(name, files) {
+    const chooser = this.page.waitForEvent('filechooser')
+    await this.tap(name)
+    await (await chooser).setFiles(files)
+  }
+
+  /** On the Back up screen. Gives the saved file's path. */
+  async saveBackup(passphrase) {
+    await this.fill('Passphrase', passphrase)
+    await this.fill('Passphrase again', passphrase)
+    const download = this.page.waitForEvent('download')
+    await this.tap('Save backup')
+    await this.see(/^Last saved/)
+    return (await download).path()
   }
 
   turn(positions) {
