@@ -31,6 +31,7 @@ globalThis.nativeCallSyncHook = () => undefined
 // Node has these and Hermes does not, so code that leans on one fails here as it would on a phone.
 delete globalThis.crypto
 delete Array.prototype.toSorted
+delete Object.groupBy
 for (const name of ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
   Reflect.deleteProperty(Intl, name)
 }

@@ -8,7 +8,7 @@ import { addressOf, discard, discardTemporary, pathOf } from './files'
 import { expecting } from './nativeErrors'
 
 const PAPER_POINTS = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } }
-const MARGIN_POINTS = 36
+const MARGIN_POINTS = 34
 
 function printOptions({ html, paper }: Printout) {
   return {
