@@ -19,12 +19,14 @@ function boot() {
   render(<Fernway />)
 }
 
-const find = (role, name, options) => screen.findByRole(role, { name, ...options }, PATIENTLY)
+const find = (role, name) => screen.findByRole(role, { name }, PATIENTLY)
 
-async function tap(name, role = 'button', options = {}) {
-  fireEvent.press(await find(role, name, options))
+async function press(control) {
+  fireEvent.press(control)
   await act(() => new Promise(resolve => setTimeout(resolve)))
 }
+
+const tap = async (name, role = 'button') => press(await find(role, name))
 
 async function pickTime(field, time) {
   phone.pickedTime = Date.parse(`2024-01-15T${time}`)
@@ -33,7 +35,7 @@ async function pickTime(field, time) {
     const { onChange } = screen.UNSAFE_getByType('RNDateTimePicker').props
     act(() => onChange({ nativeEvent: { timestamp: phone.pickedTime } }))
     // The testing library heeds the `aria-hidden` of the sheet underneath, which a native modal never receives.
-    await tap('Done', 'button', { includeHiddenElements: true })
+    await press(screen.getByLabelText('Done', { includeHiddenElements: true }))
   }
 }
 
