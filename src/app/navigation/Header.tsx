@@ -17,16 +17,17 @@ interface HeaderProps {
 export function Header({ title, onBack, children }: HeaderProps) {
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
-  const { width, fontScale } = useTextRoom()
+  const { width, fontScale, cramped } = useTextRoom()
+  const usual = cramped ? 'strong' : 'heading'
   const large = !onBack && width / fontScale >= ROOM_FOR_LARGE_TITLE
   return (
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Row gap='xs' wrap={!onBack} style={styles.row}>
         {onBack && <IconButton icon='chevron-left' label='Back' color='text' onPress={() => onBack()} />}
-        <Text role='heading' variant={large ? 'title' : 'heading'} style={[styles.title, !onBack && styles.inset]}>
+        <Text role='heading' variant={large ? 'title' : usual} style={[styles.title, !onBack && styles.inset]}>
           {title}
         </Text>
-        {children}
+        <Row gap='xs'>{children}</Row>
       </Row>
     </View>
   )

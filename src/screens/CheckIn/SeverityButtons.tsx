@@ -2,7 +2,7 @@ import { useStore } from 'zustand'
 import { describeSeverity, MAX_SEVERITY, type SymptomType } from '@/entities/symptom'
 import type { CheckIn } from '@/features/log-symptom'
 import { useTextRoom } from '@/shared/device'
-import { formatTime, numbersFrom, timeOf } from '@/shared/lib'
+import { numbersFrom } from '@/shared/lib'
 import { Section, SegmentGrid, useToast } from '@/shared/ui'
 
 const WIDTH_FOR_SIX = 370
@@ -14,7 +14,7 @@ export function SeverityButtons({ type: { id, name }, checkIn }: { type: Symptom
   const spoken = (severity: number) => `${name} ${describeSeverity({ severity })}`
 
   return (
-    <Section title={name} aside={entry && `${entry.severity} saved at ${formatTime(timeOf(entry.recordedAt))}`}>
+    <Section title={name}>
       <SegmentGrid
         label={name}
         options={numbersFrom(0, MAX_SEVERITY).map(value => ({ value, label: String(value), spoken: spoken(value) }))}

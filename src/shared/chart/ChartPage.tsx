@@ -1,10 +1,12 @@
-import { useMemo, type ReactNode } from 'react'
+import { useMemo, useState, type ReactNode } from 'react'
 import { dayOf, formatNearDay, formatTime, groupBy, instantAt, instantsOf, timeOf, type DayRange } from '@/shared/lib'
 import { Card, EmptyState, Icon, ListPage, Loading, Note, RecordCard, Segments, Text, Tiles } from '@/shared/ui'
 import { ChartExplorer, type Charted } from './ChartExplorer'
 import { ChartMarks, useChartMarks, type MarkLayer } from './ChartMarks'
 import { describeFigures, type Series } from './series'
 import { RANGES, type useChartRange } from './useChartRange'
+
+const ENTRIES_AT_A_TIME = 60
 
 interface ChartPageProps<T> {
   name: string
@@ -33,13 +35,14 @@ export function ChartPage<T extends Charted>(props: ChartPageProps<T>) {
     return { ...series, from: Date.parse(span.from), to: Date.parse(span.to) }
   }, [series, days])
 
+  const [listed, setListed] = useState(ENTRIES_AT_A_TIME)
   const groups = useMemo(
     () =>
-      [...groupBy([...(entries ?? [])].reverse(), entry => dayOf(entry.recordedAt))].map(([day, items]) => ({
+      [...groupBy((entries ?? []).slice(-listed).reverse(), entry => dayOf(entry.recordedAt))].map(([day, items]) => ({
         title: formatNearDay(day, today),
         items,
       })),
-    [entries, today],
+    [entries, listed, today],
   )
 
   const label = `${name} chart. ${describeFigures(series)}.`
@@ -68,6 +71,7 @@ export function ChartPage<T extends Charted>(props: ChartPageProps<T>) {
       header={header}
       groups={groups}
       firstRows={3}
+      onEndReached={() => entries && listed < entries.length && setListed(listed + ENTRIES_AT_A_TIME)}
       renderItem={entry => (
         <RecordCard testID='entry' trailing={<Icon name='edit-2' color='quiet' />} onPress={() => onOpen(entry)}>
           <Text variant='strong'>{`${formatTime(timeOf(entry.recordedAt))} · ${describe(entry)}`}</Text>

@@ -24,7 +24,8 @@ interface LineChartProps {
 export function LineChart({ data, label, height = 200, marks = [], selected = -1, onSelect }: LineChartProps) {
   const { brand, rule, quiet, warning, text } = usePalette()
   const [fullWidth, setFullWidth] = useState(0)
-  const fontSize = TYPE.caption.fontSize * Math.min(useTextRoom().fontScale, LARGEST_LABEL_SCALE)
+  const { fontScale, cramped } = useTextRoom()
+  const fontSize = TYPE.caption.fontSize * Math.min(fontScale, LARGEST_LABEL_SCALE)
   const gutter = Math.ceil(fontSize * 0.6 * String(data.scale.at(-1)).length)
   const width = Math.max(fullWidth - gutter, 0)
   const { xOf, yOf, line, dots, nearest } = useMemo(
@@ -32,7 +33,8 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
     [data, width, height],
   )
   const chosen = data.points[selected]
-  const ends = [...new Set([dayOf(data.from), dayOf(data.to)])]
+  const dates = [...new Set([data.from, data.to].map(time => formatDay(dayOf(time))))]
+  const ends = cramped ? [dates.join(' to ')] : dates
 
   return (
     <View accessible role='img' aria-label={label} onLayout={event => setFullWidth(event.nativeEvent.layout.width)}>
@@ -77,9 +79,9 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
         )}
       </View>
       <Row wrap style={{ paddingLeft: gutter, justifyContent: ends.length > 1 ? 'space-between' : 'center' }}>
-        {ends.map(day => (
-          <Note key={day} variant='caption'>
-            {formatDay(day)}
+        {ends.map(date => (
+          <Note key={date} variant='caption'>
+            {date}
           </Note>
         ))}
       </Row>

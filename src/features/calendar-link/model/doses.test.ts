@@ -30,16 +30,14 @@ const plans = fc.record({
     fc.constant(undefined),
     fc.record({ kind: fc.constant('weekdays'), weekdays: someOf(7) }),
     fc.record({ kind: fc.constant('interval'), every: fc.integer({ min: 2, max: 42 }) }),
-    fc
-      .integer({ min: 2, max: 42 })
-      .chain(length =>
-        fc.record({
-          kind: fc.constant('cycle'),
-          length: fc.constant(length),
-          doseDays: someOf(length),
-          cycles: maybe(fc.integer({ min: 1, max: 9 })),
-        }),
-      ),
+    fc.integer({ min: 2, max: 42 }).chain(length =>
+      fc.record({
+        kind: fc.constant('cycle'),
+        length: fc.constant(length),
+        doseDays: someOf(length),
+        cycles: maybe(fc.integer({ min: 1, max: 9 })),
+      }),
+    ),
   ),
   pauses: fc.array(fc.record({ from: offset, lasts: fc.option(fc.integer({ min: 1, max: 30 }), { nil: undefined }) }), {
     maxLength: 2,

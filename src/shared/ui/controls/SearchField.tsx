@@ -1,5 +1,6 @@
 import { TextInput, View } from 'react-native'
 import { CORNER, SIZE, SPACE, themedStyles, TYPE, TYPEFACE, usePalette } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
 import { Icon } from '../basics/Icon'
 import { IconButton } from './IconButton'
 
@@ -14,12 +15,13 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const styles = useStyles()
   const palette = usePalette()
+  const { cramped } = useTextRoom()
   return (
     <View style={styles.box}>
       <Icon name='search' size={18} color='label' />
       <TextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={cramped ? 'Search' : label}
         placeholderTextColor={palette.label}
         value={value}
         onChangeText={onChange}

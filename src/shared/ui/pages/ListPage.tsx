@@ -20,6 +20,7 @@ export interface ListPageProps<T> {
   footer?: ReactElement
   /** Rows and headings in the first frame. Fewer will do under a tall header. */
   firstRows?: number
+  onEndReached?(): void
 }
 
 /** A page of grouped cards that draws only the rows near the screen. */
@@ -30,6 +31,7 @@ export function ListPage<T extends { id: string }>({
   empty,
   footer,
   firstRows = 7,
+  onEndReached,
 }: ListPageProps<T>) {
   const pageStyle = usePageStyle()
   const rows = useMemo(
@@ -55,6 +57,7 @@ export function ListPage<T extends { id: string }>({
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
       windowSize={5}
+      onEndReached={onEndReached}
       keyboardShouldPersistTaps='handled'
       automaticallyAdjustKeyboardInsets
     />
