@@ -15,7 +15,6 @@ async function start() {
   scaleText(options.textScale)
   await (options.sample && addSampleOnce(device, options.sample))
   showPanel(device)
-  performance.mark('launch')
   // Keeps the controls of hidden tabs out of the focus order.
   enableScreens(true)
   // Browser tests read the stand-ins and turn their switches through this.

@@ -29,7 +29,7 @@ for (const [name, setup] of Object.entries(SETUPS)) {
       test(leg, async ({ app, page }) => {
         await app.launch({ sample: 'treatment', at: SAMPLE_DAY, text: setup.viewport ? 200 : 100 })
         await walk(app, async stop => {
-          await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve)))
+          await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 })))
           await expect
             .configure({ soft: true })
             .poll(() => page.evaluate(layoutFaults), { message: stop, timeout: 6000 })
