@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack'
 import { useMemo, type ComponentType } from 'react'
 import { medicationDrafts } from '@/features/edit-medication'
+import { DamageNotice } from '@/features/report-damage'
 import { WelcomeScreen } from '@/screens/Welcome'
 import { DARK, usePalette, type Palette } from '@/shared/appearance'
 import { useRecords } from '@/shared/records'
@@ -23,11 +24,14 @@ function navigationTheme(palette: Palette): Theme {
   }
 }
 
-function stackHeader({ options, navigation }: NativeStackHeaderProps) {
+function stackHeader({ options, navigation, route }: NativeStackHeaderProps) {
   return (
-    <Header title={options.title ?? ''} onBack={navigation.goBack}>
-      {options.headerRight?.({})}
-    </Header>
+    <>
+      <Header title={options.title ?? ''} onBack={navigation.goBack}>
+        {options.headerRight?.({})}
+      </Header>
+      {route.name !== 'Restore' && <DamageNotice />}
+    </>
   )
 }
 

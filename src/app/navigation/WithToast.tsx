@@ -7,12 +7,14 @@ import { ToastBar } from '@/shared/ui'
 /** Shows notices over the screen in front, clear of the tab bar, the add button, a guide's toolbar and the home bar. */
 export function WithToast({ inTab, children }: { inTab?: boolean; children: ReactNode }) {
   const focused = useIsFocused()
-  const toolbar = useRoute().name === 'GuideDetail' ? SIZE.touch + SPACE.md : 0
-  const bottom = useSafeAreaInsets().bottom + toolbar
+  const { name } = useRoute()
+  const { bottom } = useSafeAreaInsets()
+  const toolbar = name === 'GuideDetail' ? SIZE.touch + SPACE.md : 0
+  const addButton = inTab || name.endsWith('Chart') ? SIZE.addButton + SPACE.md : 0
   return (
     <>
       {children}
-      {focused && (inTab ? <ToastBar bottom={0} right={SIZE.addButton + SPACE.md} /> : <ToastBar bottom={bottom} />)}
+      {focused && <ToastBar bottom={inTab ? 0 : bottom + toolbar} right={addButton} />}
     </>
   )
 }

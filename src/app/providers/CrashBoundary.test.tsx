@@ -5,8 +5,7 @@ import { createApp } from '../createApp'
 const mockScreen = jest.fn()
 jest.mock('@/screens/GuideList', () => ({ GuideListScreen: () => mockScreen() }))
 
-// The page's button needs an `OverlayProvider` above it, and has none.
-test.failing('a screen that fails to draw gives way to a calm page, and the way back loses nothing', async () => {
+test('a screen that fails to draw gives way to a calm page, and the way back loses nothing', async () => {
   jest.spyOn(console, 'error').mockImplementation(() => undefined)
   mockScreen.mockImplementation(() => {
     throw new Error('Cannot read the dose of undefined')

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react'
-import { Button, EmptyState, Page } from '@/shared/ui'
+import { Button, EmptyState, OverlayProvider, Page } from '@/shared/ui'
 
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   state = { crashed: false }
@@ -13,15 +13,17 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
       return this.props.children
     }
     return (
-      <Page>
-        <EmptyState
-          icon='life-buoy'
-          title='This screen could not be shown'
-          message='Everything you have saved is safe.'
-        >
-          <Button label='Back to Fernway' onPress={() => this.setState({ crashed: false })} />
-        </EmptyState>
-      </Page>
+      <OverlayProvider>
+        <Page>
+          <EmptyState
+            icon='life-buoy'
+            title='This screen could not be shown'
+            message='Everything you have saved is safe.'
+          >
+            <Button label='Back to Fernway' onPress={() => this.setState({ crashed: false })} />
+          </EmptyState>
+        </Page>
+      </OverlayProvider>
     )
   }
 }

@@ -17,8 +17,6 @@ export {
   medications,
   photoPath,
   useMedications,
-  type Amount,
-  type Frequency,
   type Medication,
   type MedicationChange,
   type Regimen,

@@ -1,5 +1,5 @@
 export { suggestNames } from './model/commonNames'
-export { describeSeverity, SEVERITY_SCALE, severityPoints, severitySeries, TREND_LENGTH } from './model/severity'
+export { describeSeverity, severityPoints, severitySeries, TREND_LENGTH } from './model/severity'
 export {
   findByName,
   MAX_SEVERITY,

@@ -1,4 +1,4 @@
-export { reconcileCalendar, unlink, writeEvents } from './model/events'
+export { reconcileCalendar, writeEvents } from './model/events'
 export { subjectOf } from './model/subjects'
 export { CalendarButton } from './ui/CalendarButton'
 export { CalendarChoiceRow } from './ui/CalendarChoiceRow'

@@ -1,2 +1,2 @@
-export { factsOf, type DocumentItem, type DocumentSection, type PrintedDocument } from './model/document'
+export { factsOf, type DocumentItem, type PrintedDocument } from './model/document'
 export { DocumentPage } from './ui/DocumentPage'

@@ -1,11 +1,11 @@
 import { View } from 'react-native'
 import { upcomingAppointment, type Doctor } from '@/entities/doctor'
-import { VisitLink, type Visit } from '@/entities/visit'
+import { VisitLinks, type Visit } from '@/entities/visit'
 import { SPACE, themedStyles } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
-import { countOf, formatNearInstant } from '@/shared/lib'
+import { formatNearInstant } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
-import { Detail, Disc, Fold, ListRow, Note, RecordCard, Text, useOpenLink } from '@/shared/ui'
+import { Detail, Disc, ListRow, Note, RecordCard, Text, useOpenLink } from '@/shared/ui'
 
 export function DoctorCard({ doctor, past }: { doctor: Doctor; past: readonly Visit[] }) {
   const styles = useStyles()
@@ -26,13 +26,7 @@ export function DoctorCard({ doctor, past }: { doctor: Doctor; past: readonly Vi
           onPress={() => dial(phone)}
         />
       ) : null}
-      {past.length > 0 && (
-        <Fold icon='clock' label={countOf(past.length, 'past visit')}>
-          {past.map(visit => (
-            <VisitLink key={visit.id} visit={visit} />
-          ))}
-        </Fold>
-      )}
+      <VisitLinks newestFirst={past} />
     </View>
   )
 

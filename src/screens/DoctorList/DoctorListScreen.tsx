@@ -1,6 +1,6 @@
 import { carePlan } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
-import { pastVisits, VisitLink, visits } from '@/entities/visit'
+import { pastVisits, VisitLinks, visits } from '@/entities/visit'
 import { fold, groupBy, sortBy } from '@/shared/lib'
 import { useAll, useSingle } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
@@ -42,9 +42,7 @@ export function DoctorListScreen() {
       footer={
         withFormerDoctors && (
           <Section title='Visits with former doctors'>
-            {withFormerDoctors.map(visit => (
-              <VisitLink key={visit.id} visit={visit} />
-            ))}
+            <VisitLinks newestFirst={withFormerDoctors} />
           </Section>
         )
       }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react'
+import { useEffect, useMemo } from 'react'
 import { DoctorField } from '@/entities/doctor'
 import { isStopped, medications } from '@/entities/medication'
 import { CalendarButton, useCalendar } from '@/features/calendar-link'
@@ -34,7 +34,10 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
     rules: medicationRules,
     save: clean => saveMedication(services, id, clean),
   })
-  const regimen = previewOf(form.values, medication, device.clock.now())
+  const regimen = useMemo(
+    () => previewOf(form.values, medication, device.clock.now()),
+    [form.values, medication, device],
+  )
 
   useEffect(
     () => () => {

@@ -9,9 +9,16 @@ import {
   type Treatment,
 } from '@/entities/care-plan'
 import type { Doctor } from '@/entities/doctor'
-import { describeDosing, firstDayOf, isStopped, milestonesOf, type Medication } from '@/entities/medication'
+import {
+  describeDosing,
+  describeProgress,
+  firstDayOf,
+  isStopped,
+  milestonesOf,
+  type Medication,
+} from '@/entities/medication'
 import { factsOf, type DocumentItem, type PrintedDocument } from '@/features/print-document'
-import { formatDay, joinParts, sortBy } from '@/shared/lib'
+import { countOf, formatDay, joinParts, sortBy } from '@/shared/lib'
 
 interface Sources {
   plan: CarePlan
@@ -23,6 +30,11 @@ interface Sources {
 }
 
 const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' }
+
+function describeCourse({ schedule }: Medication): string | undefined {
+  const cycles = schedule?.days?.kind === 'cycle' ? schedule.days.cycles : undefined
+  return cycles ? `${countOf(cycles, 'cycle')} planned` : undefined
+}
 
 export function treatmentSummary({
   plan,
@@ -43,7 +55,12 @@ export function treatmentSummary({
     ).map(medication => ({
       title: medication.name,
       lines: [
-        joinParts([describeDosing(medication, today), doctorName(medication.doctorId)]),
+        joinParts([
+          describeDosing(medication, today),
+          describeCourse(medication),
+          !stopped && describeProgress(medication, today),
+          doctorName(medication.doctorId),
+        ]),
         joinParts(
           milestonesOf(medication, ALL_TIME).map(
             ({ day, text }) => `${formatDay(day)}: ${text}${day > today ? ' (planned)' : ''}`,

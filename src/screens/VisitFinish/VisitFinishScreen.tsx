@@ -20,9 +20,10 @@ function Finish({ doctor }: { doctor: Doctor }) {
   const carried = forVisitWith(useAll(questions), [doctor.id]).map(({ id }) => id)
   const bookedFor = doctor.nextAppointmentAt && dayOf(doctor.nextAppointmentAt)
   const justPassed = bookedFor && bookedFor <= today && bookedFor >= lastDays(RECENT_DAYS, today).from
+  const stillAhead = bookedFor && bookedFor > today ? doctor.nextAppointmentAt : undefined
 
   const form = useForm({
-    initial: { day: justPassed ? bookedFor : today, nextAppointmentAt: undefined as string | undefined },
+    initial: { day: justPassed ? bookedFor : today, nextAppointmentAt: stillAhead },
     rules: ({ now }) =>
       z.object({
         day: typed.optionalPastDay(now).pipe(z.string()),

@@ -101,7 +101,7 @@ export function visitSheet(sources: Sources): PrintedDocument {
         layout: 'rows',
         items: medications.map(medication => medicationItem(medication, sources)),
       },
-      { heading: 'Also', layout: 'rows', items: facts },
+      { heading: 'Allergies and diagnosis', layout: 'rows', items: facts },
     ],
     footnote:
       'Logged by the patient or a caregiver in Fernway. Unmarked means not ticked in the app; it does not mean missed.',

@@ -61,7 +61,7 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
             ))}
             <Polyline points={line} fill='none' stroke={brand} strokeWidth={2} strokeLinejoin='round' />
             {dots.map(({ x, y }, index) => (
-              <Circle key={index} testID='chart-point' cx={x} cy={y} r={dots.length > 40 ? 2.5 : 4} fill={brand} />
+              <Circle key={index} testID='chart-point' cx={x} cy={y} r={4} fill={brand} />
             ))}
             {chosen && (
               <Circle cx={xOf(chosen.time)} cy={yOf(chosen.value)} r={9} fill='none' stroke={text} strokeWidth={2} />

@@ -22,6 +22,7 @@ export interface Box {
 }
 
 const COLUMN_WIDTH = 3
+const DOT_WIDTH = 6
 
 /** The first and last points, and the lowest and highest of each column, so that thinning hides no peak. */
 function thin(points: readonly Point[], columnOf: (time: number) => number): Point[] {
@@ -60,7 +61,7 @@ export function plot({ points, scale, from, to }: ChartData, { width, height, in
     xOf,
     yOf,
     line: spots.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' '),
-    dots: crowded ? spots.slice(-1) : spots,
+    dots: points.length > width / DOT_WIDTH ? spots.slice(-1) : spots,
     /** The index of the point nearest a place in the box. */
     nearest(x: number, y: number): number {
       const distances = points.map(({ time, value }) => Math.hypot(xOf(time) - x, yOf(value) - y))

@@ -1,6 +1,6 @@
 export { ChartPage } from './ChartPage'
-export { plot, scaleAround, type ChartData, type Point, type Scale } from './geometry'
+export { plot, scaleAround, type ChartData, type Point } from './geometry'
 export { LineChart } from './LineChart'
 export { describeFigures, type Series } from './series'
 export { TrendLine } from './TrendLine'
-export { useChartRange } from './useChartRange'
+export { useChartAhead, useChartRange } from './useChartRange'

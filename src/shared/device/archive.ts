@@ -1,5 +1,5 @@
 /** A file at the top of the archive: text, or a stored photo's bytes. */
-export type ArchiveEntry = { name: string; text: string } | { name: string; photoPath: string }
+type ArchiveEntry = { name: string; text: string } | { name: string; photoPath: string }
 
 export interface ArchiveRequest {
   fileName: string

@@ -1,4 +1,4 @@
-export type { ArchiveEntry, ArchivePort, ArchiveRequest, ListedEntry, PickedArchive } from './archive'
+export type { ArchivePort, ArchiveRequest, ListedEntry, PickedArchive } from './archive'
 export type { CalendarPort, EventDraft, FoundEvent, PhoneCalendar, Repeat } from './calendar'
 export { DeviceContext, useDevice } from './device'
 export type { ClockPort, Device, GuideService, NetworkPort, SystemPort } from './device'

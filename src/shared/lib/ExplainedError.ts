@@ -4,3 +4,8 @@ export class ExplainedError extends Error {}
 export function explain(error: unknown): string {
   return error instanceof ExplainedError ? error.message : 'That did not work. Please try again.'
 }
+
+/** The fault under the given words, unless it already has its own. */
+export function explained(cause: unknown, message: string): ExplainedError {
+  return cause instanceof ExplainedError ? cause : new ExplainedError(message, { cause })
+}

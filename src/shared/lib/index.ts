@@ -17,9 +17,9 @@ export {
   weekdayOf,
 } from './days'
 export type { DayRange } from './days'
-export { explain, ExplainedError } from './ExplainedError'
+export { explain, explained, ExplainedError } from './ExplainedError'
 export { groupBy, numbersFrom, sortBy, toggled } from './lists'
-export { numberToText, readNumber } from './numbers'
+export { numberToText } from './numbers'
 export { dialUrlOf } from './phoneNumber'
 export { createQueue } from './queue'
 export { formatDay, formatInstant, formatNearDay, formatNearInstant, formatNumber, formatTime, REGION } from './region'

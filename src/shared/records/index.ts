@@ -1,7 +1,7 @@
 export type { Change } from './change'
 export { RecordsContext, useAll, useLog, useRecord, useRecords, useServices, useSingle, type Services } from './hooks'
-export { defineKind, defineLog, defineSingle, monthOf } from './kinds'
-export type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
-export type { LogQuery } from './logQuery'
+export { defineKind, defineLog, defineSingle } from './kinds'
+export type { LogKind, RecordKind, Stored } from './kinds'
+
 export { decodePage, encodePages } from './pages'
 export { Records, type Damage } from './records'

@@ -145,6 +145,7 @@ export class Records {
       throw new ExplainedError('Not saved. The phone’s storage may be full. Free some space and try again.', { cause })
     })
     this.asideKeys = change.erases ? [] : asideKeys
+    this.journal.lostChange &&= !change.replaces
     shows.forEach(show => show())
     drafts.forEach(({ collection }) => collection.announceWrite())
     if (!change.replaces && drafts.some(({ collection }) => collection.kind.scope === 'personal')) {

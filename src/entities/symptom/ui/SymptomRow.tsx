@@ -1,4 +1,4 @@
-import { TrendLine } from '@/shared/chart'
+import { TrendLine, useChartAhead } from '@/shared/chart'
 import { useToday } from '@/shared/device'
 import { formatNearInstant } from '@/shared/lib'
 import { useLog } from '@/shared/records'
@@ -14,6 +14,7 @@ export function SymptomRow({ type }: { type: SymptomType }) {
   const entries = useLog(symptomEntries, { parentIds: [type.id], newest: TREND_LENGTH })
   const latest = entries?.at(-1)
   const withoutEntry = entries ? 'No entries yet' : ' '
+  useChartAhead(symptomEntries, latest?.symptomTypeId)
 
   return (
     <RecordCard

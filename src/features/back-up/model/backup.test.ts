@@ -87,6 +87,19 @@ test('on a new phone with the same synced calendar, no dose rings twice', async 
   expect((await agendaOf(second.device)).map(({ startsAt }) => startsAt.slice(11, 16))).toEqual(['08:00', '20:00'])
 })
 
+test('reminders that the old phone added after its backup do not ring twice either', async () => {
+  const first = await start()
+  await enterMedication(first, 'tablet', { times: ['08:00'] })
+  const archive = await backUp(first)
+  await addToCalendar(first, 'tablet')
+  const second = await start({ ...createTestDevice(), calendar: first.device.calendar })
+
+  await restoreBackup(second, await read(archive, second))
+  await addToCalendar(second, 'tablet')
+
+  expect(await agendaOf(second.device)).toHaveLength(1)
+})
+
 test('a passphrase opens the file however its accents and trailing space were typed, and no other does', async () => {
   const services = await start()
   const archive = await backUp(services)

@@ -1,5 +1,6 @@
 import { calendarLinks } from '@/entities/calendar-event'
 import { keepPhotos, loosePhotos, medications, releasePhotos, sweepPhotos } from '@/entities/medication'
+import { settings } from '@/entities/settings'
 import { ExplainedError } from '@/shared/lib'
 import type { Change, Services } from '@/shared/records'
 import { backupState } from './backupState'
@@ -34,6 +35,7 @@ function replaceRecords(change: Change, { holdings, madeAt }: Backup) {
     }
   }
   keepPhotos(change, photosInUse())
+  change.patchSingle(settings, { restored: true })
   change.put(backupState, { id: 'backup', lastSavedAt: madeAt })
 }
 

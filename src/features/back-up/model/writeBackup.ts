@@ -1,5 +1,5 @@
 import { medications } from '@/entities/medication'
-import { dayOf, ExplainedError, isoOf } from '@/shared/lib'
+import { dayOf, explained, isoOf } from '@/shared/lib'
 import { encodePages, type RecordKind, type Records, type Services, type Stored } from '@/shared/records'
 import { backupState } from './backupState'
 import { BACKUP_FORMAT, MANIFEST_ENTRY, type Manifest } from './format'
@@ -57,7 +57,7 @@ export async function writeBackup(
       onProgress,
     })
     .catch((cause: unknown) => {
-      throw new ExplainedError('The backup was not saved. The phone’s storage may be full.', { cause })
+      throw explained(cause, 'The backup was not saved. The phone’s storage may be full.')
     })
 
   if (outcome === 'saved') {

@@ -8,7 +8,8 @@ import {
   type CalendarLink,
   type Written,
 } from '@/entities/calendar-event'
-import { createQueue, dayOf, ExplainedError } from '@/shared/lib'
+import { settings } from '@/entities/settings'
+import { createQueue, dayOf, explained, ExplainedError } from '@/shared/lib'
 import type { Change, Services } from '@/shared/records'
 import { OWNER_KINDS, type Subject } from './subjects'
 
@@ -52,20 +53,21 @@ export function writeEvents({ records, device }: Services, subject: Subject, pla
     const before = records.get(calendarLinks, id)
     const unsure = { id, kindKey, written, eventIds: before?.eventIds ?? [] }
     const store = (link: CalendarLink | undefined) => records.change(change => setLink(change, unsure, link))
+    const mayComeFromOldPhone = subject.scheduled && records.single(settings).restored
     const made: string[] = []
     let old: string[]
 
     // Saved first, so that events are looked for by their mark if the app is killed before their ids are.
     await store(unsure)
     try {
-      old = before || subject.scheduled ? ((await findOwnEvents(device, [before ?? unsure])).get(id) ?? []) : []
+      old = before || mayComeFromOldPhone ? ((await findOwnEvents(device, [before ?? unsure])).get(id) ?? []) : []
       for (const draft of drafts) {
         made.push(await calendar.create(placement.calendarId, draft))
       }
     } catch (cause) {
       const stuck = await removeEach(calendar, made)
       await store(stuck.length > 0 ? { ...unsure, eventIds: [...unsure.eventIds, ...stuck] } : before)
-      throw new ExplainedError('The calendar could not be changed. Please try again.', { cause })
+      throw explained(cause, 'The calendar could not be changed. Please try again.')
     }
 
     const stuck = await removeEach(calendar, old)

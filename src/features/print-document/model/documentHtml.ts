@@ -8,7 +8,7 @@ const GUTTER = 16
 // Black on white with no fills, since printers drop backgrounds and many have no colour.
 const STYLE = `
 @page { margin: 12mm }
-body { margin: 0; font: 9.5pt/1.3 Roboto, -apple-system, Helvetica, Arial, sans-serif; color: #000; background: #fff }
+body { margin: 0; font: 10pt/1.3 Roboto, -apple-system, Helvetica, Arial, sans-serif; color: #000; background: #fff }
 h1 { margin: 0; font-size: 16pt }
 h2 { margin: 8pt 0 2pt; border-bottom: 1pt solid; font-size: 11pt; break-after: avoid }
 p, b { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
@@ -19,7 +19,7 @@ p, b { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
 .rows div div { min-width: 0 }
 .questions b { font-weight: normal }
 .questions .starred b { font-weight: bold }
-.questions .item { padding-bottom: 17pt; border-bottom: 0.5pt dotted }
+.questions .item { padding-bottom: 20pt; border-bottom: 0.5pt dotted }
 .charts .item { display: inline-block; box-sizing: border-box; width: 25%; padding-right: 6pt; vertical-align: top }
 .charts p, footer { font-size: 8.5pt }
 svg { display: block; width: 100%; font-size: 9px }

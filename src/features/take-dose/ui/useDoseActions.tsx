@@ -5,7 +5,7 @@ import { useDialogs, useToast } from '@/shared/ui'
 import { markDose, type Outcome } from '../model/markDose'
 import { DoseSheet } from './DoseSheet'
 
-const NOTICES = { taken: 'marked as taken', skipped: 'marked as skipped', unmarked: 'is no longer marked' }
+const NOTICES = { taken: 'Marked as taken', skipped: 'Marked as skipped', unmarked: 'No longer marked' }
 
 export function useDoseActions() {
   const { records, device } = useServices()
@@ -14,7 +14,7 @@ export function useDoseActions() {
 
   async function save(row: DoseRow, outcome: Outcome) {
     const undo = await markDose(records, row, outcome)
-    toast.show(`${row.medication.name} ${NOTICES[typeof outcome === 'object' ? 'taken' : outcome]}`, undo)
+    toast.show(NOTICES[typeof outcome === 'object' ? 'taken' : outcome], undo)
   }
 
   return {
