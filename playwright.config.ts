@@ -5,6 +5,7 @@ const port = process.env.E2E_PORT ?? '8190'
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: `*.${process.env.E2E_SUITE ?? 'spec'}.ts`,
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -222,7 +222,7 @@ test('a medication moves to Stopped when the app stays open into its stop date',
 })
 
 test.describe('after travel', () => {
-  test.use({ timezoneId: [({ browserName: _ }, run) => run(undefined), { scope: 'test' }] })
+  test.use({ timezoneId: '' })
 
   test('the reminders can move to local time', async ({ app, page }) => {
     const browser = await page.context().newCDPSession(page)

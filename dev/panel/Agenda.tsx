@@ -24,7 +24,7 @@ export function Agenda({ calendar }: { calendar: Calendar }) {
         <b>{title}</b>
         {`, ${formatInstant(startsAt)}`}
         {repeat &&
-          `, every ${countOf(repeat.every, repeat.unit)}, ${repeat.count ? `${repeat.count} times` : 'with no end'}`}
+          `, every ${repeat.every > 1 ? countOf(repeat.every, repeat.unit) : repeat.unit}, ${repeat.count ? `${repeat.count} times` : 'with no end'}`}
       </summary>
       <button onClick={() => calendar.remove(id).catch(alert)}>Delete in the calendar app</button>
       <ol>

@@ -55,11 +55,16 @@ body {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  min-height: 32px;
+  min-height: 38px;
 }
 #panel button,
 #panel select {
-  min-height: 28px;
+  min-width: 140px;
+  min-height: 32px;
+  padding: 0 10px;
+  border: 1px solid #8a8a8a;
+  border-radius: 8px;
+  background: light-dark(#fff, #2a2a2a);
   font: inherit;
 }
 #panel button {

@@ -7,7 +7,7 @@ import { createSeeding, type Seeding } from './seeding'
 import { addTreatment } from './treatment'
 
 /** The last three share one present week, so that a benchmark compares only the history behind it. */
-export const SAMPLES: Record<string, (seeding: Seeding) => void> = {
+const SAMPLES: Record<string, (seeding: Seeding) => void> = {
   treatment: seeding => addTreatment(seeding, 51),
   'one-week': seeding => addTreatment(seeding, 7),
   'five-years': seeding => addHistory(addTreatment(seeding, 7), 5),

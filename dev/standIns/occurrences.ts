@@ -10,7 +10,7 @@ export function occurrencesOf({ startsAt, repeat }: Pick<EventDraft, 'startsAt' 
         freq: repeat.unit === 'day' ? RRule.DAILY : RRule.WEEKLY,
         interval: repeat.every,
         count: repeat.count ?? null,
-        byweekday: repeat.weekdays?.map(weekday => weekday - 1) ?? null,
+        byweekday: repeat.weekdays?.length ? repeat.weekdays.map(weekday => weekday - 1) : null,
       })
         .all(date => date <= new Date(dayOf(until)))
         .map(date => date.toISOString().slice(0, 10))
