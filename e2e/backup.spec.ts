@@ -146,3 +146,14 @@ test('damaged storage opens with all that is sound, says what is not, and offers
   await expect(app.text('could not be read')).toBeHidden()
   expect(await storedPhotos(app)).toHaveLength(3)
 })
+
+test('sound entries can be listed again when their symptoms’ names are damaged', async ({ app, page }) => {
+  await app.launch({ sample: 'treatment', at })
+  await page.evaluate(() => window.fernway.storage.write('symptomTypes', ''))
+  await app.restart()
+
+  await app.tab('Symptoms')
+  await app.tap('List them')
+
+  await expect(app.card('symptom')).toHaveText(Array(4).fill(/^Unnamed symptom \d+ out of 10/))
+})

@@ -4,6 +4,7 @@ import { sortBy } from '@/shared/lib'
 import { useLog } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { Button, Columns, Section, TabList } from '@/shared/ui'
+import { NamelessEntries, useNamelessIds } from './NamelessEntries'
 
 export function SymptomListScreen() {
   const router = useRouter()
@@ -11,7 +12,8 @@ export function SymptomListScreen() {
   const readings = useLog(measurements, { newest: 1 })
   const current = types.filter(({ inCheckIn }) => inCheckIn)
   const past = types.filter(({ inCheckIn }) => !inCheckIn)
-  const empty = types.length === 0 && readings?.length === 0
+  const namelessIds = useNamelessIds()
+  const empty = types.length + namelessIds.length === 0 && readings?.length === 0
 
   const logButtons = (['temperature', 'weight'] as const).map(measure => (
     <Button
@@ -31,6 +33,7 @@ export function SymptomListScreen() {
       prompt={{ when: empty, icon: 'activity', title: 'Note a symptom to see how it changes', more: logButtons }}
       header={
         <>
+          {namelessIds.length > 0 && <NamelessEntries ids={namelessIds} />}
           <Button icon='check-circle' label='Check in' large onPress={() => router.navigate('CheckIn')} />
           <Columns>{logButtons}</Columns>
         </>

@@ -49,6 +49,16 @@ test('a key that could not be read is not written, and Retry brings it back', as
   expect([causes(records), records.all(notes)]).toEqual([[], [{ id: 'a', text: 'a' }]])
 })
 
+test('a record is not deleted while those that may link to it cannot be read', async () => {
+  const schema = z.object({ id: z.string(), noteId: z.string().optional() })
+  const tags = defineKind({ ...declared, key: 'tags', schema, links: { noteId: 'notes' } })
+  await add(await open(), 'a')
+  device.values.set('tags', 'x'.repeat(3e6))
+
+  const records = await open([notes, tags])
+  await expect(records.remove(notes, records.get(notes, 'a'))).rejects.toThrow('Nothing was deleted')
+})
+
 test('an invalid record is carried through later saves unchanged', async () => {
   device.values.set(
     'notes',

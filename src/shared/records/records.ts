@@ -71,6 +71,11 @@ export class Records {
       .map(partKey => partKey.slice(kind.key.length + 1))
   }
 
+  /** The parents that a log has records for, known without reading them. */
+  parentIds(log: RecordKind): string[] {
+    return this.collection(log.key).parentIds()
+  }
+
   /** The sound records of one part, or of the whole kind. */
   read<T extends Stored>(kind: RecordKind<T>, partName?: string): Promise<T[]> {
     return this.run(async () => {
