@@ -35,7 +35,7 @@ export function addHistory(seeding: Seeding, years: number) {
     change.put(symptomEntries, {
       id: id(),
       symptomTypeId: pick(offset < -span / 2 && random() < 0.5 ? past : current),
-      severity: Math.floor(random() * random() * 11),
+      severity: Math.floor(2.5 + 2 * Math.sin(offset / 90) + 2 * random() + 4.4 * random() ** 60),
       recordedAt: near(offset, `${10 + (index % 11)}:00`),
       notes: random() < 0.1 ? 'Worse after the walk to the shops, and better once I had rested.' : undefined,
     }),

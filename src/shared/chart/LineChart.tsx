@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
-import Svg, { Circle, Line, Polyline, Text as SvgText } from 'react-native-svg'
+import Svg, { Circle, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg'
 import { TYPE, TYPEFACE, usePalette } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { dayOf, formatDay } from '@/shared/lib'
@@ -28,7 +28,7 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
   const fontSize = TYPE.caption.fontSize * Math.min(fontScale, LARGEST_LABEL_SCALE)
   const gutter = Math.ceil(fontSize * 0.6 * String(data.scale.at(-1)).length)
   const width = Math.max(fullWidth - gutter, 0)
-  const { xOf, yOf, line, dots, nearest } = useMemo(
+  const { xOf, yOf, line, band, dots, nearest } = useMemo(
     () => plot(data, { width, height, inset: INSET }),
     [data, width, height],
   )
@@ -59,6 +59,7 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
             {[...new Set(marks.map(time => Math.round(xOf(time))))].map(x => (
               <Line key={x} testID='chart-mark' x1={x} x2={x} y2={height} stroke={warning} strokeDasharray='4 3' />
             ))}
+            {band ? <Polygon points={band} fill={brand} fillOpacity={0.25} /> : null}
             <Polyline points={line} fill='none' stroke={brand} strokeWidth={2} strokeLinejoin='round' />
             {dots.map(({ x, y }, index) => (
               <Circle key={index} testID='chart-point' cx={x} cy={y} r={4} fill={brand} />
@@ -85,6 +86,9 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
           </Note>
         ))}
       </Row>
+      <Note centered>
+        {width > 0 && band && 'The line follows the highest entries. The shading reaches the lowest.'}
+      </Note>
     </View>
   )
 }

@@ -17,13 +17,14 @@ test('thousands of points are thinned, in time order, without hiding a peak or a
   const places = fc.uniqueArray(fc.nat(4999), { minLength: 2, maxLength: 2 })
   fc.assert(
     fc.property(places, ([peak, dip]) => {
-      const { line, xOf } = chart(
+      const { line, band, xOf } = chart(
         Array.from({ length: 5000 }, (_, index) => ({ [peak]: 10, [dip]: 0 })[index] ?? 3 + (index % 4)),
       )
       const spots = line.split(' ')
       const xs = spots.map(parseFloat)
-      expect(spots.length).toBeLessThan(200)
-      expect(spots).toEqual(expect.arrayContaining([`${xOf(peak).toFixed(1)},10.0`, `${xOf(dip).toFixed(1)},110.0`]))
+      expect(spots.length).toBeLessThan(50)
+      expect(spots).toContain(`${xOf(peak).toFixed(1)},10.0`)
+      expect(band.split(' ')).toContain(`${xOf(dip).toFixed(1)},110.0`)
       expect(xs).toEqual([...xs].sort((a, b) => a - b))
     }),
     { seed: 3, numRuns: 30 },

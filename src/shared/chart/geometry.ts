@@ -21,30 +21,25 @@ export interface Box {
   inset: number
 }
 
-const COLUMN_WIDTH = 3
 const DOT_WIDTH = 6
+const MOST_POINTS_PER_DOT = 3
 
-/** The first and last points, and the lowest and highest of each column, so that thinning hides no peak. */
-function thin(points: readonly Point[], columnOf: (time: number) => number): Point[] {
-  const kept = new Set(points.slice(0, 1))
-  let column: { index: number; low: Point; high: Point } | undefined
-  const keepExtremes = ({ low, high }: { low: Point; high: Point }) =>
-    low.time <= high.time ? kept.add(low).add(high) : kept.add(high).add(low)
-
+/** The lowest and highest point of each column. */
+function extremesOf(points: readonly Point[], columnOf: (time: number) => number) {
+  const columns: { index: number; low: Point; high: Point }[] = []
+  let column: (typeof columns)[number] | undefined
   for (const point of points) {
     const index = columnOf(point.time)
     if (column?.index !== index) {
-      if (column) {
-        keepExtremes(column)
-      }
       column = { index, low: point, high: point }
+      columns.push(column)
     } else if (point.value > column.high.value) {
       column.high = point
     } else if (point.value < column.low.value) {
       column.low = point
     }
   }
-  return column ? [...keepExtremes(column).add(points.at(-1) ?? column.high)] : []
+  return columns
 }
 
 /** Places points in a box. It knows nothing of what draws them, so the screen and the printout share it. */
@@ -53,15 +48,22 @@ export function plot({ points, scale, from, to }: ChartData, { width, height, in
   const high = scale.at(-1) ?? 1
   const xOf = (time: number) => (to > from ? inset + ((time - from) / (to - from)) * (width - 2 * inset) : width / 2)
   const yOf = (value: number) => height - inset - ((value - low) / (high - low)) * (height - 2 * inset)
-  const crowded = points.length > width / COLUMN_WIDTH
-  const shown = crowded ? thin(points, time => Math.floor(xOf(time) / COLUMN_WIDTH)) : points
-  const spots = shown.map(({ time, value }) => ({ x: xOf(time), y: yOf(value) }))
+  const spotOf = ({ time, value }: Point) => ({ x: xOf(time), y: yOf(value) })
+  const through = (some: readonly Point[]) =>
+    some.map(({ time, value }) => `${xOf(time).toFixed(1)},${yOf(value).toFixed(1)}`).join(' ')
+
+  // A line through thousands of points is a scribble. It then follows the peaks, over a band that reaches the dips.
+  const room = width / DOT_WIDTH
+  const crowded = points.length > room * MOST_POINTS_PER_DOT
+  const columns = crowded ? extremesOf(points, time => Math.floor(xOf(time) / DOT_WIDTH)) : undefined
+  const line = through(columns?.map(column => column.high) ?? points)
 
   return {
     xOf,
     yOf,
-    line: spots.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' '),
-    dots: points.length > width / DOT_WIDTH ? spots.slice(-1) : spots,
+    line,
+    band: columns && `${line} ${through(columns.map(column => column.low).reverse())}`,
+    dots: (points.length > room ? points.slice(-1) : points).map(spotOf),
     /** The index of the point nearest a place in the box. */
     nearest(x: number, y: number): number {
       const distances = points.map(({ time, value }) => Math.hypot(xOf(time) - x, yOf(value) - y))

@@ -5,7 +5,7 @@ import { linesOf, type DocumentItem, type DocumentSection, type PrintedDocument 
 const CHART = { width: 150, height: 50, inset: 4 }
 const GUTTER = 16
 
-// Black on white with no fills, since printers drop backgrounds and many have no colour.
+// Black on white with no backgrounds, since printers drop them and many have no colour.
 const STYLE = `
 @page { margin: 12mm }
 body { margin: 0; font: 10pt/1.3 Roboto, -apple-system, Helvetica, Arial, sans-serif; color: #000; background: #fff }
@@ -28,14 +28,14 @@ footer { margin-top: 8pt }`
 const escaped = (text: string) => text.replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`)
 
 function chartSvg(data: ChartData): string {
-  const { line, dots, yOf } = plot(data, CHART)
+  const { line, band = '', dots, yOf } = plot(data, CHART)
   const { width, height } = CHART
   const axis = [data.scale[0] ?? 0, data.scale.at(-1) ?? 0].map(
     value =>
       `<path d="M0 ${yOf(value)}H${width}" stroke="#888" stroke-width="0.5"/><text x="-2" y="${yOf(value) + 3}" text-anchor="end">${value}</text>`,
   )
   return `<svg aria-hidden="true" viewBox="${-GUTTER} 0 ${width + GUTTER} ${height + 10}">${axis.join('')}
-<polyline points="${line}" fill="none" stroke="#000"/>
+<polygon points="${band}" fill="#ccc"/><polyline points="${line}" fill="none" stroke="#000"/>
 ${dots.map(({ x, y }) => `<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="1.5"/>`).join('')}
 <text y="${height + 8}">${formatDay(dayOf(data.from), 'short')}</text>
 <text x="${width}" y="${height + 8}" text-anchor="end">${formatDay(dayOf(data.to), 'short')}</text></svg>`
