@@ -1,4 +1,4 @@
-import { useFormik } from 'formik'
+import { useFormik, type FormikErrors } from 'formik'
 import { useRef, useState } from 'react'
 import type * as z from 'zod'
 import { useDevice } from '@/shared/device'
@@ -59,12 +59,14 @@ export function useForm<Values extends object, Clean, Saved extends object>({
   const latest = useRef(draft ?? initial)
   const schemaFor = (values: Values) => rules({ values, now: clock.now() })
 
+  function errorsOf(values: Values) {
+    const issues = schemaFor(values).safeParse(values).error?.issues ?? []
+    return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]).reverse()) as FormikErrors<Values>
+  }
+
   const formik = useFormik({
     initialValues: draft ?? initial,
-    validate(values) {
-      const issues = schemaFor(values).safeParse(values).error?.issues ?? []
-      return Object.fromEntries(issues.map(({ path, message }) => [String(path[0]), message] as const).reverse())
-    },
+    validate: errorsOf,
     async onSubmit() {
       const values = latest.current
       const saved = await save(schemaFor(values).parse(values))
@@ -85,7 +87,9 @@ export function useForm<Values extends object, Clean, Saved extends object>({
 
   async function check() {
     await pending?.catch(() => undefined)
-    const sound = Object.keys(await formik.validateForm(latest.current)).length === 0
+    const found = errorsOf(latest.current)
+    const sound = Object.keys(found).length === 0
+    formik.setErrors(found)
     if (!sound) {
       setRefusals(count => count + 1)
     }

@@ -20,10 +20,7 @@ beforeEach(async () => {
 const times = async () => (await agendaOf(device)).map(({ startsAt }) => startsAt.slice(11, 16))
 const storedId = () => records.get(medications, 'drug').calendarEventId
 const state = () =>
-  linkState(records.get(calendarLinks, 'drug'), subjectOf(services, 'drug'), {
-    today: dayOf(device.clock.now()),
-    timeZone: device.clock.timeZone(),
-  })
+  linkState(records.get(calendarLinks, 'drug'), subjectOf(services, 'drug'), dayOf(device.clock.now()))
 
 test('events say nothing of the record until details are included', async () => {
   await enterMedication(services, 'drug', { name: 'Tamoxifen' })
@@ -116,7 +113,7 @@ test('on another phone, someone else’s event with the same id is left alone', 
 test('after a change of time zone the reminders can move to local time', async () => {
   await addToCalendar(services, 'drug')
   setTimeZone('America/New_York')
-  expect(state()).toBe('other-zone')
+  expect(state()).toBe('outdated')
   await addToCalendar(services, 'drug')
   expect([await times(), state()]).toEqual([['13:00', '01:00'], 'current'])
 })

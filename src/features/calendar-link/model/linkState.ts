@@ -14,8 +14,8 @@ export function liesAhead(subject: Subject, today: string): boolean {
 export function linkState(
   link: CalendarLink | undefined,
   subject: Subject | undefined,
-  { today, timeZone }: { today: string; timeZone: string },
-): 'none' | 'current' | 'outdated' | 'other-zone' {
+  today: string,
+): 'none' | 'current' | 'outdated' {
   if (!link || !subject || isLeftover(link) || (link.eventIds.length === 0 && !liesAhead(subject, today))) {
     return 'none'
   }
@@ -23,8 +23,6 @@ export function linkState(
   if (!written || !basis) {
     return 'outdated'
   }
-  if (basis === JSON.stringify(subject.events({ ...written, startsAt: startOf(subject, written, today) }))) {
-    return 'current'
-  }
-  return subject.scheduled && written.timeZone !== timeZone ? 'other-zone' : 'outdated'
+  const wanted = subject.events({ ...written, startsAt: startOf(subject, written, today) })
+  return basis === JSON.stringify(wanted) ? 'current' : 'outdated'
 }

@@ -30,7 +30,7 @@ export function CalendarButton({ id, form, onDone }: CalendarButtonProps) {
           In your calendar. Adding it again updates it.
         </Detail>
       )}
-      {state !== 'current' && state !== 'none' && (
+      {state === 'outdated' && (
         <Detail icon='alert-circle' color='warning'>
           The calendar is out of date. Add it again to update it.
         </Detail>

@@ -18,8 +18,7 @@ function OutOfDate({ id }: { id: string }) {
 
 /** The foot of a record's card, while its events no longer match it. */
 export function CalendarNotice({ id }: { id: string }) {
-  const state = useLinkState(id)
-  return state === 'outdated' || state === 'other-zone' ? <OutOfDate id={id} /> : null
+  return useLinkState(id) === 'outdated' ? <OutOfDate id={id} /> : null
 }
 
 const useStyles = themedStyles(palette => ({

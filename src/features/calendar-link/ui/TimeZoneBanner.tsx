@@ -9,11 +9,12 @@ import { useCalendarWrites } from './useCalendarWrites'
 export function TimeZoneBanner() {
   const services = useServices()
   const { update } = useCalendarWrites()
-  const here = { today: useToday(), timeZone: useTimeZone() }
-  const ids = useAll(calendarLinks)
-    .filter(link => link.written?.timeZone !== here.timeZone)
-    .filter(link => linkState(link, subjectOf(services, link.id), here) === 'other-zone')
-    .map(({ id }) => id)
+  const today = useToday()
+  const timeZone = useTimeZone()
+  const ids = useAll(calendarLinks).flatMap(link => {
+    const subject = link.written && link.written.timeZone !== timeZone ? subjectOf(services, link.id) : undefined
+    return subject?.scheduled && linkState(link, subject, today) === 'outdated' ? link.id : []
+  })
 
   return ids.length > 0 ? (
     <Banner

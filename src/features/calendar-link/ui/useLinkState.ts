@@ -1,5 +1,5 @@
 import { calendarLinks } from '@/entities/calendar-event'
-import { useTimeZone, useToday } from '@/shared/device'
+import { useToday } from '@/shared/device'
 import { useRecord, useServices } from '@/shared/records'
 import { linkState } from '../model/linkState'
 import { subjectOf } from '../model/subjects'
@@ -8,5 +8,5 @@ import { subjectOf } from '../model/subjects'
 export function useLinkState(id: string) {
   const services = useServices()
   const link = useRecord(calendarLinks, id)
-  return linkState(link, link && subjectOf(services, id), { today: useToday(), timeZone: useTimeZone() })
+  return linkState(link, link && subjectOf(services, id), useToday())
 }
