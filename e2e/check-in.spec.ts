@@ -41,6 +41,9 @@ test('one symptom takes three taps from launch, and four take six', async ({ app
   await expect.poll(() => loggedToday(app)).toEqual([0, 2, 3, 7])
   await app.tap('Undo')
   await expect.poll(() => loggedToday(app)).toEqual([0, 2, 3, 6])
+
+  await app.setClock('2027-03-10T15:10:00+01:00')
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0)
 })
 
 test('dialling the team takes two taps from any tab, offline', async ({ app, page }) => {

@@ -6,6 +6,8 @@ export const TOUR = {
     await app.see(/cancer types/)
     await app.page.getByRole('progressbar').waitFor({ state: 'hidden' })
     await stop('guides')
+    await app.fill('Search guides', 'diabetes')
+    await stop('no guide found')
     await app.fill('Search guides', 'bowel')
     await stop('guide search')
     await app.page
@@ -14,6 +16,9 @@ export const TOUR = {
       .click()
     await app.see('Ask about this')
     await stop('guide')
+    await app.tap('Text size')
+    await stop('text size picker')
+    await app.tap('Close')
     await app.tap('Ask about this')
     await app.tap('Save')
     await stop('question with an error')
@@ -78,7 +83,8 @@ export const TOUR = {
     await stop('history')
     await app.tap('Back')
     await app.tap('Pause or change')
-    await app.role('radio', 'Delay').click()
+    await stop('pause')
+    await app.choose('Delay')
     await app.fill('Days of delay', '7')
     await stop('delay')
   },

@@ -1,3 +1,3 @@
-export { createCheckIn, type CheckIn } from './model/checkIn'
+export { correctable, createCheckIn, type CheckIn } from './model/checkIn'
 export { entryRules, saveEntry } from './model/entryForm'
 export { mergeTypes } from './model/mergeTypes'

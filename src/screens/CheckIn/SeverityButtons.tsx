@@ -1,7 +1,7 @@
 import { useStore } from 'zustand'
 import { describeSeverity, MAX_SEVERITY, type SymptomType } from '@/entities/symptom'
-import type { CheckIn } from '@/features/log-symptom'
-import { useTextRoom } from '@/shared/device'
+import { correctable, type CheckIn } from '@/features/log-symptom'
+import { useNow, useTextRoom } from '@/shared/device'
 import { numbersFrom } from '@/shared/lib'
 import { Section, SegmentGrid, useToast } from '@/shared/ui'
 
@@ -10,7 +10,10 @@ const WIDTH_FOR_SIX = 370
 export function SeverityButtons({ type: { id, name }, checkIn }: { type: SymptomType; checkIn: CheckIn }) {
   const toast = useToast()
   const { width, cramped } = useTextRoom()
-  const entry = useStore(checkIn.latest, latest => latest[id])
+  const entry = correctable(
+    useStore(checkIn.latest, latest => latest[id]),
+    useNow(),
+  )
   const spoken = (severity: number) => `${name} ${describeSeverity({ severity })}`
 
   return (

@@ -5,6 +5,11 @@ import type { Services } from '@/shared/records'
 
 const CORRECTION_WINDOW = 5 * MINUTE
 
+/** The entry, while a tap would still correct it. */
+export function correctable(entry: SymptomEntry | undefined, now: number) {
+  return entry && now - Date.parse(entry.recordedAt) <= CORRECTION_WINDOW ? entry : undefined
+}
+
 /** One sitting at the check-in screen. `latest` holds the entry that it last made for each symptom. */
 export function createCheckIn({ records, device }: Services) {
   const latest = createStore<Record<string, SymptomEntry | undefined>>(() => ({}))
@@ -15,7 +20,7 @@ export function createCheckIn({ records, device }: Services) {
     inTurn(async () => {
       const now = device.clock.now()
       const previous = latest.getState()[symptomTypeId]
-      const corrected = previous && now - Date.parse(previous.recordedAt) <= CORRECTION_WINDOW ? previous : undefined
+      const corrected = correctable(previous, now)
       const entry = { id: newId(), symptomTypeId, recordedAt: isoOf(now), ...corrected, severity }
 
       await records.change(change => change.put(symptomEntries, entry))
