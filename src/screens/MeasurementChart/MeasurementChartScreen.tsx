@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useState } from 'react'
+import { useCallback, useLayoutEffect, useMemo, useState } from 'react'
 import {
   convert,
   formatReading,
@@ -24,6 +24,10 @@ export function MeasurementChartScreen({ route, navigation }: ScreenProps<'Measu
   const [chosenUnit, setUnit] = useState<Unit>()
   const unit = chosenUnit ?? entries?.at(-1)?.unit ?? usualUnit(measure)
   const series = useMemo(() => measurementSeries(entries ?? [], unit), [entries, unit])
+  const handleOpen = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('MeasurementEdit', { measure, id }),
+    [navigation, measure],
+  )
 
   useLayoutEffect(() => navigation.setOptions({ title: name }), [navigation, name])
 
@@ -34,11 +38,7 @@ export function MeasurementChartScreen({ route, navigation }: ScreenProps<'Measu
 
   return (
     <>
-      <ChartPage
-        {...{ name, range, entries, series, describe }}
-        layer={useMilestoneLayer()}
-        onOpen={({ id }) => navigation.navigate('MeasurementEdit', { measure, id })}
-      >
+      <ChartPage {...{ name, range, entries, series, describe }} layer={useMilestoneLayer()} onOpen={handleOpen}>
         <Segments label='Show in' options={unitOptions(measure)} value={unit} onChange={setUnit} />
       </ChartPage>
       <AddButton label={`Log ${measure}`} onPress={() => navigation.navigate('MeasurementEdit', { measure })} />

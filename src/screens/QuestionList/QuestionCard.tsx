@@ -1,3 +1,4 @@
+import { memo } from 'react'
 import { doctors } from '@/entities/doctor'
 import { useGuideTitle } from '@/entities/guide'
 import { medications } from '@/entities/medication'
@@ -12,7 +13,7 @@ import { Detail, IconButton, RecordCard, Text } from '@/shared/ui'
 const namesOf = (all: readonly { id: string; name: string }[], ids: string[]) =>
   all.flatMap(({ id, name }) => (ids.includes(id) ? [name] : [])).join(', ')
 
-export function QuestionCard({ question }: { question: Question }) {
+export const QuestionCard = memo(function QuestionCard({ question }: { question: Question }) {
   const router = useRouter()
   const records = useRecords()
   const { id, text, answer, answeredAt, starred } = question
@@ -52,4 +53,4 @@ export function QuestionCard({ question }: { question: Question }) {
       </Detail>
     </RecordCard>
   )
-}
+})

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react'
+import { useCallback, useLayoutEffect, useMemo } from 'react'
 import { useMilestoneLayer } from '@/entities/medication'
 import { describeSeverity, severitySeries, symptomEntries, symptomTypes, type SymptomEntry } from '@/entities/symptom'
 import { ChartPage, useChartRange } from '@/shared/chart'
@@ -13,6 +13,10 @@ export function SymptomChartScreen({ route, navigation }: ScreenProps<'SymptomCh
   const range = useChartRange()
   const entries = useLog(symptomEntries, { parentIds: [symptomTypeId], from: range.from })
   const series = useMemo(() => severitySeries(entries ?? []), [entries])
+  const handleOpen = useCallback(
+    ({ id }: { id: string }) => navigation.navigate('SymptomEntryEdit', { id }),
+    [navigation],
+  )
 
   useLayoutEffect(() => {
     if (type) {
@@ -29,7 +33,7 @@ export function SymptomChartScreen({ route, navigation }: ScreenProps<'SymptomCh
         series={series}
         layer={useMilestoneLayer()}
         describe={describeSeverity}
-        onOpen={({ id }) => navigation.navigate('SymptomEntryEdit', { id })}
+        onOpen={handleOpen}
       />
       <AddButton label='Add entry' onPress={() => navigation.navigate('SymptomEntryEdit', { symptomTypeId })} />
     </>

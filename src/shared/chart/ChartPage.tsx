@@ -1,8 +1,9 @@
 import { useMemo, useState, type ReactNode } from 'react'
-import { dayOf, formatNearDay, formatTime, groupBy, instantAt, instantsOf, timeOf, type DayRange } from '@/shared/lib'
-import { Card, EmptyState, Icon, ListPage, Loading, Note, RecordCard, Segments, Text, Tiles } from '@/shared/ui'
+import { dayOf, formatNearDay, groupBy, instantAt, instantsOf, type DayRange } from '@/shared/lib'
+import { Card, EmptyState, ListPage, Loading, Segments, Tiles } from '@/shared/ui'
 import { ChartExplorer, type Charted } from './ChartExplorer'
 import { ChartMarks, useChartMarks, type MarkLayer } from './ChartMarks'
+import { EntryCard } from './EntryCard'
 import { describeFigures, type Series } from './series'
 import { RANGES, type useChartRange } from './useChartRange'
 
@@ -16,7 +17,7 @@ interface ChartPageProps<T> {
   series: Series
   layer: MarkLayer
   describe(entry: T): string
-  onOpen(entry: T): void
+  onOpen(entry: Charted): void
   /** Controls between the chart and the list. */
   children?: ReactNode
 }
@@ -72,12 +73,7 @@ export function ChartPage<T extends Charted>(props: ChartPageProps<T>) {
       groups={groups}
       firstRows={3}
       onEndReached={() => entries && listed < entries.length && setListed(listed + ENTRIES_AT_A_TIME)}
-      renderItem={entry => (
-        <RecordCard testID='entry' trailing={<Icon name='edit-2' color='quiet' />} onPress={() => onOpen(entry)}>
-          <Text variant='strong'>{`${formatTime(timeOf(entry.recordedAt))} · ${describe(entry)}`}</Text>
-          <Note numberOfLines={3}>{entry.notes}</Note>
-        </RecordCard>
-      )}
+      renderItem={entry => <EntryCard entry={entry} reading={describe(entry)} onOpen={onOpen} />}
     />
   )
 }

@@ -37,7 +37,12 @@ export function LineChart({ data, label, height = 200, marks = [], selected = -1
   const ends = cramped ? [dates.join(' to ')] : dates
 
   return (
-    <View accessible role='img' aria-label={label} onLayout={event => setFullWidth(event.nativeEvent.layout.width)}>
+    <View
+      accessible
+      role='img'
+      aria-label={label}
+      onLayout={event => setFullWidth(event.nativeEvent.layout.width || fullWidth)}
+    >
       <View style={{ height }}>
         {width > 0 && (
           <Svg width={fullWidth} height={height} viewBox={`${-gutter} 0 ${fullWidth} ${height}`}>

@@ -56,7 +56,7 @@ export function ListPage<T extends { id: string }>({
       contentContainerStyle={pageStyle}
       initialNumToRender={firstRows}
       maxToRenderPerBatch={6}
-      windowSize={5}
+      windowSize={3}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps='handled'
       automaticallyAdjustKeyboardInsets
