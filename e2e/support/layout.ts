@@ -1,4 +1,4 @@
-/** Runs in the page. Lists controls that are too small or out of reach, and text that is cut off. */
+/** Runs in the page. Lists controls that are too small or out of reach, and text that is cut off or split. */
 export function layoutFaults() {
   const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body
   const shown = element => element.checkVisibility({ opacityProperty: true, visibilityProperty: true })
@@ -30,6 +30,12 @@ export function layoutFaults() {
       ) {
         faults.push(`Cut off: ${nameOf(holder)}`)
       }
+      const broken = [...walker.currentNode.data.matchAll(/\w{4,}/g)].filter(({ 0: word, index }) => {
+        range.setStart(walker.currentNode, index)
+        range.setEnd(walker.currentNode, index + word.length)
+        return [...range.getClientRects()].filter(({ width }) => width > 0).length > 1
+      })
+      faults.push(...broken.map(([word]) => `Split across lines: ${word}`))
     }
   }
 

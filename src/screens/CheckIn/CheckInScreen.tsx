@@ -3,7 +3,7 @@ import { findByName, suggestNames, symptomTypes, typeNamed } from '@/entities/sy
 import { createCheckIn } from '@/features/log-symptom'
 import { useAll, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { Button, Chip, Fold, Note, Page, Row } from '@/shared/ui'
+import { Button, Chip, Fold, Note, Page, Row, Stack } from '@/shared/ui'
 import { SeverityButtons } from './SeverityButtons'
 
 export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
@@ -20,12 +20,12 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
 
   return (
     <Page>
-      <Note variant='body'>
-        How bad is each one now? 0 is none, and 10 is the worst you can imagine. A tap saves it.
-      </Note>
-      {asked.map(type => (
-        <SeverityButtons key={type.id} type={type} checkIn={checkIn} />
-      ))}
+      <Stack gap='sm'>
+        <Note variant='body'>Tap how bad it is now: 0 is none, 10 is the worst.</Note>
+        {asked.map(type => (
+          <SeverityButtons key={type.id} type={type} checkIn={checkIn} />
+        ))}
+      </Stack>
       <Fold icon='plus' label='Add a symptom' wanted={asked.length === 0}>
         <Row wrap>
           {offered.map(name => (

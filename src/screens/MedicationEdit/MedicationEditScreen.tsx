@@ -64,7 +64,7 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
   return (
     <FormPage refusals={form.refusals}>
       {medication && (
-        <Columns>
+        <Columns fitted>
           <Button look='outlined' label='History' onPress={() => navigation.navigate('MedicationHistory', { id })} />
           {!isStopped(medication, today) && <Button look='outlined' label='Pause or change' onPress={handleChange} />}
         </Columns>

@@ -23,7 +23,7 @@ export function PhotoViewer({ path, onClose }: { path: string; onClose(): void }
         </ScrollView>
       </ScrollView>
       <View style={styles.buttons}>
-        <Columns>
+        <Columns fitted>
           <Button
             look='outlined'
             icon={zoomed ? 'zoom-out' : 'zoom-in'}

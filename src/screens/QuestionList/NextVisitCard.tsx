@@ -34,7 +34,7 @@ export function NextVisitCard({ doctor: { id: doctorId, name }, at, begun }: Vis
       title={name}
       subtitle={joinParts([at && formatNearInstant(at, today, 'full'), `${countOf(count, 'question')} to ask`], '\n')}
     >
-      <Columns>
+      <Columns fitted>
         <Button look='outlined' label='Visit sheet' onPress={() => router.navigate('VisitSheet', { doctorId })} />
         <Button
           label={begun ? 'Continue visit' : 'Start visit'}

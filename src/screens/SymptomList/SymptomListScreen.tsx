@@ -35,7 +35,7 @@ export function SymptomListScreen() {
         <>
           {namelessIds.length > 0 && <NamelessEntries ids={namelessIds} />}
           <Button icon='check-circle' label='Check in' large onPress={() => router.navigate('CheckIn')} />
-          <Columns>{logButtons}</Columns>
+          <Columns fitted>{logButtons}</Columns>
         </>
       }
       groups={[

@@ -3,15 +3,15 @@ import { StyleSheet, View } from 'react-native'
 import { SPACE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 
-/** Equal columns, which stack when enlarged text needs the width. */
-export function Columns({ children }: { children: ReactNode }) {
+/** Equal columns, which stack when enlarged text needs the width. `fitted` ones take the width of their words. */
+export function Columns({ fitted, children }: { fitted?: boolean; children: ReactNode }) {
   const { cramped } = useTextRoom()
   return (
     <View style={[styles.box, !cramped && styles.row]}>
       {Children.toArray(children)
         .filter(isValidElement)
         .map(child => (
-          <View key={child.key} style={!cramped && styles.column}>
+          <View key={child.key} style={!cramped && (fitted ? styles.fitted : styles.column)}>
             {child}
           </View>
         ))}
@@ -21,6 +21,7 @@ export function Columns({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   box: { gap: SPACE.sm },
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', flexWrap: 'wrap' },
   column: { flex: 1 },
+  fitted: { flexGrow: 1 },
 })

@@ -1,5 +1,6 @@
 import { View } from 'react-native'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
 import { Icon } from '../basics/Icon'
 import { Note } from '../basics/Note'
 import { Stack } from '../basics/Stack'
@@ -16,6 +17,7 @@ interface SwitchRowProps {
 /** The whole row is the switch, so there is nothing small to aim at. */
 export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
   const styles = useStyles()
+  const { cramped } = useTextRoom()
   return (
     <Touchable
       role='switch'
@@ -23,9 +25,9 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
       aria-label={label}
       accessibilityHint={hint}
       onPress={() => onChange(!value)}
-      style={styles.row}
+      style={cramped ? styles.stacked : styles.row}
     >
-      <Stack gap='xs' grow>
+      <Stack gap='xs' grow={!cramped}>
         <Text variant='strong'>{label}</Text>
         <Note>{hint}</Note>
       </Stack>
@@ -38,6 +40,7 @@ export function SwitchRow({ label, hint, value, onChange }: SwitchRowProps) {
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+  stacked: { gap: SPACE.sm },
   track: { width: 52, padding: SPACE.xs, borderRadius: CORNER.round, backgroundColor: palette.outline },
   on: { alignItems: 'flex-end', backgroundColor: palette.brand },
   thumb: {
