@@ -1,4 +1,5 @@
 export { markDose, unscheduledRow } from './model/markDose'
+export { useTodaysDoses } from './model/useTodaysDoses'
 export { DoseCard } from './ui/DoseCard'
 export { Today } from './ui/Today'
 export { useDoseActions } from './ui/useDoseActions'

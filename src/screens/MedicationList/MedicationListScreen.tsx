@@ -1,15 +1,21 @@
 import { isStopped, MedicationCard, useMedications } from '@/entities/medication'
 import { CalendarNotice, TimeZoneBanner } from '@/features/calendar-link'
-import { Today } from '@/features/take-dose'
+import { Today, useTodaysDoses } from '@/features/take-dose'
 import { useToday } from '@/shared/device'
 import { sortBy } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
-import { TabList } from '@/shared/ui'
+import { Loading, TabList } from '@/shared/ui'
 
 export function MedicationListScreen() {
   const router = useRouter()
   const today = useToday()
   const all = useMedications()
+  const doses = useTodaysDoses(all)
+  // Today arriving late would slide a tick under a finger that was aimed at the list.
+  if (!doses) {
+    return <Loading label='Reading today’s doses' />
+  }
+
   const active = all.filter(medication => !isStopped(medication, today))
   const stopped = sortBy(
     all.filter(medication => isStopped(medication, today)),
@@ -24,7 +30,7 @@ export function MedicationListScreen() {
       header={
         <>
           <TimeZoneBanner />
-          <Today medications={all} />
+          <Today {...doses} />
         </>
       }
       groups={[

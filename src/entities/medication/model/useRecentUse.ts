@@ -19,5 +19,7 @@ export function useRecentUse({ id, frequency }: Medication, now: number) {
       ? `${since(instantAt(weekStart))} of ${frequency.timesPerPeriod} taken in the last 7 days`
       : `${countOf(since(now - DAY), 'dose')} in the last 24 hours`
 
-  return { last: last && `Last taken: ${formatNearInstant(last, today)}`, count: marks && count }
+  // Blank lines hold the card's height while the marks are read.
+  const lastTaken = last ? `Last taken: ${formatNearInstant(last, today)}` : 'No dose logged yet'
+  return marks ? { last: lastTaken, count } : { last: ' ', count: ' ' }
 }

@@ -23,9 +23,9 @@ export function SymptomRow({ type }: { type: SymptomType }) {
       onPress={() => router.navigate('SymptomChart', { symptomTypeId: type.id })}
     >
       <Text variant='strong'>{type.name}</Text>
-      {latest && (
+      {entries?.length !== 0 && (
         <Text variant='heading' color='brand'>
-          {describeSeverity(latest)}
+          {latest ? describeSeverity(latest) : ' '}
         </Text>
       )}
       <Note>{latest ? formatNearInstant(latest.recordedAt, today) : withoutEntry}</Note>
