@@ -18,6 +18,7 @@ export {
 } from './days'
 export type { DayRange } from './days'
 export { explain, explained, ExplainedError } from './ExplainedError'
+export { escapeHtml } from './html'
 export { groupBy, numbersFrom, sortBy, toggled } from './lists'
 export { numberToText } from './numbers'
 export { dialUrlOf } from './phoneNumber'

@@ -1,5 +1,5 @@
 import { plot, type ChartData } from '@/shared/chart'
-import { dayOf, formatDay } from '@/shared/lib'
+import { dayOf, escapeHtml, formatDay } from '@/shared/lib'
 import { linesOf, type DocumentItem, type DocumentSection, type PrintedDocument } from './document'
 
 const CHART = { width: 150, height: 50, inset: 4 }
@@ -25,8 +25,6 @@ p, b { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
 svg { display: block; width: 100%; font-size: 9px }
 footer { margin-top: 8pt }`
 
-const escaped = (text: string) => text.replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`)
-
 function chartSvg(data: ChartData): string {
   const { line, band = '', dots, yOf } = plot(data, CHART)
   const { width, height } = CHART
@@ -42,14 +40,14 @@ ${dots.map(({ x, y }) => `<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="1
 }
 
 function itemHtml(item: DocumentItem, prefix: string): string {
-  const lines = linesOf(item).map(line => `<p dir="auto">${escaped(line)}</p>`)
-  const title = `<b>${prefix}${item.starred ? '★ ' : ''}<bdi>${escaped(item.title)}</bdi></b>`
+  const lines = linesOf(item).map(line => `<p dir="auto">${escapeHtml(line)}</p>`)
+  const title = `<b>${prefix}${item.starred ? '★ ' : ''}<bdi>${escapeHtml(item.title)}</bdi></b>`
   return `<div class="item${item.starred ? ' starred' : ''}">${title}${item.chart ? chartSvg(item.chart) : ''}<div>${lines.join('')}</div></div>`
 }
 
 function sectionHtml({ heading, layout, items }: DocumentSection): string {
   const rows = items.map((item, index) => itemHtml(item, layout === 'questions' ? `${index + 1}. ` : ''))
-  return items.length > 0 ? `<section class="${layout}"><h2>${escaped(heading)}</h2>${rows.join('')}</section>` : ''
+  return items.length > 0 ? `<section class="${layout}"><h2>${escapeHtml(heading)}</h2>${rows.join('')}</section>` : ''
 }
 
 /** A page that loads nothing and runs nothing. */
@@ -57,7 +55,7 @@ export function documentHtml({ title, subtitle, sections, footnote }: PrintedDoc
   return `<!doctype html><html lang="en"><head><meta charset="utf-8">
 <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escaped(title)}</title><style>${STYLE}</style></head><body>
-<h1>${escaped(title)}</h1><p>${escaped(subtitle)}</p>${sections.map(sectionHtml).join('')}
-<footer>${escaped(footnote)}</footer></body></html>`
+<title>${escapeHtml(title)}</title><style>${STYLE}</style></head><body>
+<h1>${escapeHtml(title)}</h1><p>${escapeHtml(subtitle)}</p>${sections.map(sectionHtml).join('')}
+<footer>${escapeHtml(footnote)}</footer></body></html>`
 }

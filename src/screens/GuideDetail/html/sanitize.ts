@@ -1,4 +1,5 @@
-import { escapeAttrValue, filterXSS, friendlyAttrValue, type IWhiteList } from 'xss'
+import { filterXSS, friendlyAttrValue, type IWhiteList } from 'xss'
+import { escapeHtml } from '@/shared/lib'
 
 const names = (list: string) => list.split(' ')
 
@@ -34,7 +35,7 @@ const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,[\w+/=]+$/
 /** Keeps the publisher's ids apart from the page's own. */
 const PLACE_PREFIX = 'at-'
 
-const attribute = (name: string, value: string) => `${name}="${escapeAttrValue(value.replace(/&/g, '&amp;'))}"`
+const attribute = (name: string, value: string) => `${name}="${escapeHtml(value)}"`
 const decoded = (value: string) => friendlyAttrValue(value).replace(/&amp;/g, '&')
 
 function webAddressOf(link: string, base: string | undefined): string | undefined {

@@ -1,6 +1,5 @@
-import { escapeHtml } from 'xss'
 import type { Palette } from '@/shared/appearance'
-import { formatDay } from '@/shared/lib'
+import { escapeHtml, formatDay } from '@/shared/lib'
 import { readerStyle } from './readerStyle'
 
 /** A second guard: a remote picture would tell its host which cancer someone is reading about. */
@@ -16,8 +15,6 @@ interface SectionPage {
   scale: number
 }
 
-const asText = (text: string) => escapeHtml(text.replace(/&/g, '&amp;'))
-
 export function sectionPage({ body, sectionName, guideTitle, reviewedAt, palette, scale }: SectionPage): string {
   return `<!doctype html>
 <html lang="en">
@@ -31,7 +28,7 @@ export function sectionPage({ body, sectionName, guideTitle, reviewedAt, palette
 </head>
 <body id="top" tabindex="-1">
 <header>
-${guideTitle ? `<p class="guide">${asText(guideTitle)}</p>` : ''}
+${guideTitle ? `<p class="guide">${escapeHtml(guideTitle)}</p>` : ''}
 <h1>${sectionName}</h1>
 <p>${reviewedAt ? `Reviewed ${formatDay(reviewedAt)}` : 'No review date given'}</p>
 </header>
