@@ -3,17 +3,20 @@ import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { usePalette, type ColorName } from '@/shared/appearance'
 
-// Feather has no capsule, scales or filled star, so these are drawn on its grid.
+// Feather has no capsule, scales, text size or filled star, so these are drawn on its grid.
 const DRAWN = {
   pill: { path: 'M4 13l9-9a4.95 4.95 0 0 1 7 7l-9 9a4.95 4.95 0 0 1-7-7zM8.5 8.5l7 7', filled: false },
   scales: {
     path: 'M6 3h12a3 3 0 0 1 3 3v12a3 3 0 0 1-3 3H6a3 3 0 0 1-3-3V6a3 3 0 0 1 3-3zM7 9a7 7 0 0 1 10 0M12 12l1.5-4',
     filled: false,
   },
+  'text-size': { path: 'M1 19l4-9 4 9M2.4 16h5.2M11.5 19L17 5l5.5 14M13.3 14.5h7.4', filled: false },
   'star-filled': { path: 'M12 2.5l3 6.1 6.7 1-4.9 4.7 1.2 6.6-6-3.1-6 3.1 1.2-6.6-4.9-4.7 6.7-1z', filled: true },
 } as const
 
 export type IconName = FeatherIconName | keyof typeof DRAWN
+
+const isDrawn = (name: IconName): name is keyof typeof DRAWN => name in DRAWN
 
 interface IconProps {
   name: IconName
@@ -23,12 +26,19 @@ interface IconProps {
 
 export function Icon({ name, size = 20, color = 'brand' }: IconProps) {
   const ink = usePalette()[color]
-  if (name === 'pill' || name === 'scales' || name === 'star-filled') {
+  if (isDrawn(name)) {
     const { path, filled } = DRAWN[name]
     return (
       <View aria-hidden>
         <Svg width={size} height={size} viewBox='0 0 24 24'>
-          <Path d={path} fill={filled ? ink : 'none'} stroke={ink} strokeWidth={2} strokeLinejoin='round' />
+          <Path
+            d={path}
+            fill={filled ? ink : 'none'}
+            stroke={ink}
+            strokeWidth={2}
+            strokeLinecap='round'
+            strokeLinejoin='round'
+          />
         </Svg>
       </View>
     )
