@@ -11,6 +11,7 @@ export {
 export { readCycleDays, writeCycleDays } from './model/cycleDays'
 export { countDoses, doseMarks, doseRows, type DoseMark, type DoseRow } from './model/doseMark'
 export {
+  cycleOf,
   DOSE_UNITS,
   isStopped,
   MEDICATION_LIMITS,

@@ -1,4 +1,11 @@
-import { cycleStart, cyclesToDelay, MEDICATION_LIMITS, medications, type Medication } from '@/entities/medication'
+import {
+  cycleOf,
+  cycleStart,
+  cyclesToDelay,
+  MEDICATION_LIMITS,
+  medications,
+  type Medication,
+} from '@/entities/medication'
 import { useToday } from '@/shared/device'
 import type { Form } from '@/shared/forms'
 import { addDays, formatDay, joinParts, typed } from '@/shared/lib'
@@ -8,7 +15,7 @@ import { companionsFor, type ChangeValues } from './changeForm'
 
 export function DelayFields({ form, medication }: { form: Form<ChangeValues>; medication: Medication }) {
   const { values } = form
-  const inCycles = medication.schedule?.days?.kind === 'cycle'
+  const inCycles = cycleOf(medication) !== undefined
   const days = typed.wholeNumber(1, MEDICATION_LIMITS.days).safeParse(values.days).data
   const companions = companionsFor(medication, useAll(medications), values)
 

@@ -10,6 +10,7 @@ import {
 } from '@/entities/care-plan'
 import type { Doctor } from '@/entities/doctor'
 import {
+  cycleOf,
   describeDosing,
   describeProgress,
   firstDayOf,
@@ -31,8 +32,8 @@ interface Sources {
 
 const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' }
 
-function describeCourse({ schedule }: Medication): string | undefined {
-  const cycles = schedule?.days?.kind === 'cycle' ? schedule.days.cycles : undefined
+function describeCourse(medication: Medication): string | undefined {
+  const cycles = cycleOf(medication)?.cycles
   return cycles ? `${countOf(cycles, 'cycle')} planned` : undefined
 }
 

@@ -104,6 +104,11 @@ export function isStopped({ stopDate }: Pick<Medication, 'stopDate'>, today: str
   return stopDate !== undefined && stopDate <= today
 }
 
+/** Nothing for a medication that is not given in cycles. */
+export function cycleOf({ schedule }: Pick<Medication, 'schedule'>) {
+  return schedule?.days?.kind === 'cycle' ? schedule.days : undefined
+}
+
 /** In alphabetical order. */
 export function useMedications(): Medication[] {
   const all = useAll(medications)

@@ -1,6 +1,6 @@
 import { useMemo } from 'react'
 import { addDays, sortBy, type DayRange } from '@/shared/lib'
-import { isStopped, useMedications, type Medication } from './medication'
+import { cycleOf, isStopped, useMedications, type Medication } from './medication'
 import { amountOn, cycleStart, dosesBetween } from './schedule'
 import { describeChange, formatAmount } from './words'
 
@@ -29,9 +29,9 @@ export function milestonesOf(medication: Medication, range: DayRange): Milestone
 }
 
 function cycleStartsOf(medication: Medication, range: DayRange): Milestone[] {
-  const days = medication.schedule?.days
+  const rhythm = cycleOf(medication)
   // A cycle that starts in the range may have its first dose after it.
-  const doses = days?.kind === 'cycle' ? dosesBetween(medication, { ...range, to: addDays(range.to, days.length) }) : []
+  const doses = rhythm ? dosesBetween(medication, { ...range, to: addDays(range.to, rhythm.length) }) : []
   return [...new Set(doses.map(({ cycle }) => cycle))].map(cycle => ({
     day: cycleStart(medication, cycle),
     text: `cycle ${cycle} began`,

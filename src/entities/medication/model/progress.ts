@@ -1,13 +1,13 @@
 import { daysBetween, formatDay, joinParts } from '@/shared/lib'
 import { pauseToEnd } from './changes'
-import { isStopped, type Regimen } from './medication'
+import { cycleOf, isStopped, type Regimen } from './medication'
 import { dosesBetween, lastDoseDay, nextDoseDay, rhythmOf } from './schedule'
 
 const DAYS_WITHOUT_YEAR = 180
 
 /** Where the user is in the schedule today. Nothing when there is nothing to add to the dose and frequency. */
 export function describeProgress(regimen: Regimen, today: string): string | undefined {
-  const { startDate, stopDate, schedule } = regimen
+  const { startDate, stopDate } = regimen
   const named = (day: string) => formatDay(day, daysBetween(today, day) > DAYS_WITHOUT_YEAR ? 'full' : 'weekday')
   const pause = pauseToEnd(regimen, today)
 
@@ -26,7 +26,7 @@ export function describeProgress(regimen: Regimen, today: string): string | unde
     return undefined
   }
 
-  const inCycles = schedule?.days?.kind === 'cycle'
+  const inCycles = cycleOf(regimen) !== undefined
   const [dose] = dosesBetween(regimen, { from: today, to: today })
   if (dose) {
     return inCycles ? `Cycle ${dose.cycle}, day ${dose.cycleDay}` : undefined

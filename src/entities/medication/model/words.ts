@@ -1,6 +1,6 @@
 import { countOf, formatDay, formatNumber, formatTime, joinParts, listInWords } from '@/shared/lib'
 import { writeCycleDays } from './cycleDays'
-import type { Amount, MedicationChange, Regimen, Schedule } from './medication'
+import { cycleOf, type Amount, type MedicationChange, type Regimen, type Schedule } from './medication'
 import { amountOn, lastDoseDay } from './schedule'
 import { dosesPerDay } from './timing'
 
@@ -46,7 +46,7 @@ export function describeDosing(regimen: Regimen, day: string): string {
 /** The whole schedule in one sentence. */
 export function describeSchedule(regimen: Regimen, today: string): string {
   const { schedule, startDate, stopDate } = regimen
-  const cycles = schedule?.days?.kind === 'cycle' ? schedule.days.cycles : undefined
+  const cycles = cycleOf(regimen)?.cycles
   const last = cycles || stopDate ? lastDoseDay(regimen) : undefined
   const withoutLast = stopDate ? `stopping on ${formatDay(stopDate)}` : 'with no end date'
   const clauses = [
@@ -60,12 +60,12 @@ export function describeSchedule(regimen: Regimen, today: string): string {
 }
 
 /** What happened on the change's date, in lower case. */
-export function describeChange(change: MedicationChange, { schedule }: Regimen): string {
+export function describeChange(change: MedicationChange, regimen: Regimen): string {
   switch (change.kind) {
     case 'pause':
       return change.until ? `paused, resuming ${formatDay(change.until)}` : 'paused'
     case 'delay':
-      return `${schedule?.days?.kind === 'cycle' ? `cycle ${change.cycle}` : 'dose'} delayed by ${countOf(change.days, 'day')}`
+      return `${cycleOf(regimen) ? `cycle ${change.cycle}` : 'dose'} delayed by ${countOf(change.days, 'day')}`
     case 'dose':
       return `dose changed to ${formatAmount(change)}`
   }

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { amountOn, amountValues, DOSE_UNITS, writeCycleDays, type Medication } from '@/entities/medication'
+import { amountOn, amountValues, cycleOf, DOSE_UNITS, writeCycleDays, type Medication } from '@/entities/medication'
 
 /** The form as typed. It has a schema because a draft of it is stored. */
 export const valuesSchema = z.object({
@@ -29,7 +29,7 @@ export type MedicationValues = z.infer<typeof valuesSchema>
 /** The form shows the dose that applies today. */
 export function medicationValues(medication: Medication | undefined, today: string): MedicationValues {
   const days = medication?.schedule?.days
-  const cycle = days?.kind === 'cycle' ? days : undefined
+  const cycle = medication && cycleOf(medication)
   return {
     name: medication?.name ?? '',
     ...amountValues(medication && amountOn(medication, today)),
