@@ -48,6 +48,8 @@ const notNativeOnly = {
       'fs',
       'get-random-values',
       'image-picker',
+      'localize',
+      'notify-kit',
       'permissions',
       'share',
       'webview',
@@ -55,6 +57,35 @@ const notNativeOnly = {
     ].map(name => `react-native-${name}`),
   ],
   message: 'Only src/app/phone imports native-only libraries. Use a device port.',
+}
+
+const SHOWN =
+  '/^(aria-label|accessibilityHint|accessibilityLabel|label|title|subtitle|heading|message|hint|detail|placeholder|done|question|yes|no)$/'
+const TWO_WORDS = '/[A-Za-z]{2}[,.:]? [a-z]{2}/'
+const NOT_FOR_USERS = ':not(NewExpression[callee.name="Error"] *)'
+
+const literalText = [
+  'JSXText[value=/[A-Za-z]/]',
+  `JSXAttribute[name.name=${SHOWN}] > Literal[value=/[A-Za-z]/]`,
+  `:matches(JSXAttribute[name.name=${SHOWN}], Property[key.name=${SHOWN}]) Literal[value=/^[A-Z][a-z]/]`,
+  'JSXElement > JSXExpressionContainer > Literal[value=/[A-Za-z]/]',
+  'JSXElement > JSXExpressionContainer > :matches(ConditionalExpression, LogicalExpression) > Literal[value=/^[A-Z]/]',
+  `Literal[value=${TWO_WORDS}]:not([regex])${NOT_FOR_USERS}`,
+  `TemplateElement[value.raw=${TWO_WORDS}]:not([value.raw=/[<>{};=]/])${NOT_FOR_USERS}`,
+].map(selector => ({ selector, message: 'Text that users see belongs in the catalogue, in src/shared/i18n.' }))
+
+const plainCode = [
+  { selector: 'AwaitExpression > LogicalExpression[operator="&&"]', message: 'Write it as an if.' },
+  {
+    selector: 'CallExpression[callee.name="t"]:not(:function *)',
+    message: 'A text made as the module loads would not follow the language.',
+  },
+]
+
+const noWrites = {
+  selector:
+    'CallExpression > MemberExpression.callee:matches([property.name="change"], [property.name="remove"]:matches([object.name="records"], [object.property.name="records"]))',
+  message: 'Screens do not write. Put it in a feature.',
 }
 
 export default defineConfig(
@@ -93,12 +124,20 @@ export default defineConfig(
     },
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': ['error', ...plainCode, ...literalText],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
       'import-x/no-restricted-paths': ['error', { zones: [...downwardOnly, ...noSiblings, nothingUnshipped] }],
       'no-restricted-imports': ['error', { patterns: [throughIndex, notPhone, notNativeOnly] }],
     },
   },
+  {
+    files: ['src/screens/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-syntax': ['error', ...plainCode, ...literalText, noWrites] },
+  },
+  // A vocabulary holds words that people type, not words that we show.
+  { files: ['src/shared/i18n/e[ns]/**', 'src/**/*{v,V}ocabulary.ts'], rules: { 'no-restricted-syntax': 'off' } },
   { files: ['src/app/phone/**'], rules: { 'no-restricted-imports': ['error', { patterns: [throughIndex] }] } },
   { files: ['index.js'], rules: { 'no-restricted-imports': ['error', { patterns: [notNativeOnly] }] } },
   { files: ['**/*.js', ...TESTS], rules: { '@typescript-eslint/no-require-imports': 'off' } },

@@ -3,7 +3,10 @@ import { systemClock, type Device } from '@/shared/device'
 import { createGuideStandIn } from '../guides/guideStandIn'
 import { createArchive } from '../standIns/archive'
 import { createCalendar } from '../standIns/calendar'
+import { createLocale } from '../standIns/locale'
+import { createLock } from '../standIns/lock'
 import { createNetwork } from '../standIns/network'
+import { createNotifications } from '../standIns/notifications'
 import { createPhotos } from '../standIns/photos'
 import { createStorage } from '../standIns/storage'
 import { browserCamera } from './browserCamera'
@@ -14,11 +17,12 @@ import { chooseFiles, download } from './files'
 import { HtmlFrame } from './HtmlFrame'
 import type { PreviewOptions } from './options'
 
-export function createBrowserDevice({ switches, guidesUrl, textScale }: PreviewOptions) {
+export function createBrowserDevice({ switches, guidesUrl, guidesEsUrl, textScale }: PreviewOptions) {
   const shelves = {
     storage: browserShelf<string>('storage'),
     photos: browserShelf<Blob>('photos'),
     calendar: browserShelf<string>('calendar'),
+    notifications: browserShelf<string>('notifications'),
   }
   const network = createNetwork(switches, () => navigator.onLine)
   window.ononline = window.onoffline = () => switches.setState({})
@@ -29,6 +33,10 @@ export function createBrowserDevice({ switches, guidesUrl, textScale }: PreviewO
     photos: createPhotos(shelves.photos, switches, browserCamera),
     network,
     guides: network.guard(guidesUrl ? createGuideClient(guidesUrl) : createGuideStandIn(switches)),
+    guidesEs: guidesEsUrl ? network.guard(createGuideClient(guidesEsUrl)) : undefined,
+    notifications: createNotifications(shelves.notifications, switches, systemClock),
+    lock: createLock(switches),
+    locale: createLocale(() => navigator.languages),
     documents: browserDocuments,
     archive: createArchive(shelves.photos, { save: download, choose: async () => (await chooseFiles({}))[0] }),
     clock: systemClock,
@@ -37,7 +45,8 @@ export function createBrowserDevice({ switches, guidesUrl, textScale }: PreviewO
         window.open(url, '_blank', 'noopener')
         return Promise.resolve(true)
       },
-      openSettings: () => Promise.resolve(switches.setState({ calendar: 'allowed', camera: 'allowed' })),
+      openSettings: () =>
+        Promise.resolve(switches.setState({ calendar: 'allowed', camera: 'allowed', notifications: 'allowed' })),
       hideLaunchScreen: () => Promise.resolve(),
       fontScale: () => textScale,
     },

@@ -4,6 +4,8 @@ export interface PreviewOptions {
   switches: Switches
   /** An address for the real guide client, in place of the stand-in. */
   guidesUrl?: string
+  /** The same for Spanish guides. Without it there are none. */
+  guidesEsUrl?: string
   sample?: string
   textScale: number
 }
@@ -21,6 +23,7 @@ export function readOptions(search: string): PreviewOptions {
   return {
     switches,
     guidesUrl: /^https?:/.test(guides) ? guides : undefined,
+    guidesEsUrl: query.get('guidesEs') ?? undefined,
     sample: query.get('sample') ?? undefined,
     textScale: (Number(query.get('text')) || 100) / 100,
   }

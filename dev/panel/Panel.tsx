@@ -10,10 +10,12 @@ const LABELS: Record<SwitchName, string> = {
   offline: 'Airplane mode',
   calendar: 'Calendar',
   camera: 'Camera',
+  notifications: 'Notifications',
+  lock: 'Face or passcode',
   storage: 'Storage',
 }
 
-const POSITION_NAMES: Record<string, string> = { 0: 'off', 1: 'on', none: 'no calendars' }
+const POSITION_NAMES: Record<string, string> = { 0: 'off', 1: 'on' }
 
 /** Kept in the address, so that it outlasts a reload. */
 function setOption(name: string, value: string) {

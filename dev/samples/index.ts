@@ -1,4 +1,4 @@
-import { createRecords } from '@/app/recordKinds'
+import { createRecords } from '@/app/createRecords'
 import { doctors } from '@/entities/doctor'
 import { settings } from '@/entities/settings'
 import type { Device } from '@/shared/device'

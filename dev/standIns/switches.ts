@@ -6,7 +6,9 @@ export const SWITCH_POSITIONS = {
   offline: ['0', '1'],
   calendar: ['allowed', 'denied', 'failing', 'none'],
   camera: ['allowed', 'denied'],
-  storage: ['working', 'full', 'unreadable'],
+  notifications: ['allowed', 'denied', 'inexact'],
+  lock: ['passes', 'fails', 'none'],
+  storage: ['working', 'full', 'unreadable', 'failing'],
 } as const
 
 export type SwitchName = keyof typeof SWITCH_POSITIONS
@@ -21,6 +23,8 @@ export function createSwitches(): Switches {
     offline: '0',
     calendar: 'allowed',
     camera: 'allowed',
+    notifications: 'allowed',
+    lock: 'passes',
     storage: 'working',
   }))
 }

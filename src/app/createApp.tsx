@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
+import { followLanguage } from '@/features/choose-language'
 import { GuideDownloadsProvider } from '@/features/refresh-guides'
 import { DeviceContext, type Device } from '@/shared/device'
 import { OverlayProvider } from '@/shared/ui'
@@ -10,13 +11,16 @@ import { RootStack } from './navigation/RootStack'
 import { CrashBoundary } from './providers/CrashBoundary'
 import { Housekeeping } from './providers/Housekeeping'
 import { OpenRecords } from './providers/OpenRecords'
+import { createReminders } from './providers/Reminders'
 import { SystemPalette } from './providers/SystemPalette'
-import { createRecords } from './recordKinds'
+import { createRecords } from './createRecords'
 
 /** The whole app on a given device. A second app on the same storage is a restart. */
 export function createApp(device: Device): ComponentType {
   const records = createRecords(device)
   records.open()
+  followLanguage({ records, device })
+  const Reminders = createReminders({ records, device })
 
   return function Fernway() {
     return (
@@ -30,7 +34,9 @@ export function createApp(device: Device): ComponentType {
                   <CrashBoundary>
                     <GuideDownloadsProvider>
                       <OverlayProvider>
-                        <RootStack />
+                        <Reminders>
+                          <RootStack />
+                        </Reminders>
                       </OverlayProvider>
                     </GuideDownloadsProvider>
                   </CrashBoundary>

@@ -42,6 +42,7 @@ test('every record kind in the source is registered, under a key of its own', ()
 test('only these kinds are left out of a backup', () => {
   expect(RECORD_KINDS.filter(({ scope }) => scope !== 'personal').map(({ key, scope }) => `${key}: ${scope}`)).toEqual([
     'settings: device',
+    'lastTab: device',
     'guideIndex: cache',
     'guides: cache',
     'calendarLinks: device',

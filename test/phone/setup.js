@@ -2,6 +2,7 @@ const { AppState, NativeModules } = require('react-native')
 const { calendarModule } = require('./doubles/calendar')
 const { documentPickerModule, printModule, shareModule } = require('./doubles/documents')
 const { fileModule, installApp, uninstallApp } = require('./doubles/files')
+const { localeModule } = require('./doubles/locale')
 const { phone, resetPhone } = require('./doubles/phone')
 const { imageManipulatorModule, imagePickerModule, permissionsModule } = require('./doubles/photos')
 const { systemModules } = require('./doubles/system')
@@ -14,6 +15,7 @@ const nativeModules = {
   RNCalendarEvents: calendarModule,
   RNDocumentPicker: documentPickerModule,
   RNFSManager: fileModule,
+  RNLocalize: localeModule,
   RNPermissions: permissionsModule,
   RNShare: shareModule,
   RNZipArchive: zipModule,

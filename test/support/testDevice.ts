@@ -2,12 +2,15 @@ import { Text } from 'react-native'
 import { createGuideStandIn } from '@dev/guides/guideStandIn'
 import { createArchive } from '@dev/standIns/archive'
 import { createCalendar } from '@dev/standIns/calendar'
+import { createLocale } from '@dev/standIns/locale'
+import { createLock } from '@dev/standIns/lock'
 import { createNetwork } from '@dev/standIns/network'
+import { createNotifications } from '@dev/standIns/notifications'
 import { createPhotos } from '@dev/standIns/photos'
 import { memoryShelf } from '@dev/standIns/shelf'
 import { createStorage } from '@dev/standIns/storage'
 import { createSwitches } from '@dev/standIns/switches'
-import { createRecords } from '@/app/recordKinds'
+import { createRecords } from '@/app/createRecords'
 import { systemClock } from '@/shared/device'
 
 const camera = {
@@ -26,6 +29,7 @@ export function createTestDevice(startsAt = '2027-03-10T15:00:00Z') {
   const network = createNetwork(switches)
   const done = () => Promise.resolve()
   let now = new Date(startsAt).getTime()
+  const clock = { ...systemClock, now: () => now, set: instant => (now = new Date(instant).getTime()) }
   return {
     switches,
     values,
@@ -41,7 +45,11 @@ export function createTestDevice(startsAt = '2027-03-10T15:00:00Z') {
       save: file => savedFiles.push(file),
       choose: () => Promise.resolve(savedFiles.at(-1)),
     }),
-    clock: { ...systemClock, now: () => now, set: instant => (now = new Date(instant).getTime()) },
+    clock,
+    guidesEs: undefined,
+    notifications: createNotifications(memoryShelf(), switches, clock),
+    lock: createLock(switches),
+    locale: createLocale(() => ['en-US']),
     system: {
       openUrl: jest.fn(() => Promise.resolve(true)),
       openSettings: done,

@@ -3,6 +3,7 @@ import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SIZE, SPACE, themedStyles } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { IconButton, Row, Text } from '@/shared/ui'
 
 const ROOM_FOR_LARGE_TITLE = 375
@@ -23,7 +24,7 @@ export function Header({ title, onBack, children }: HeaderProps) {
   return (
     <View style={[styles.bar, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Row gap='xs' wrap={!onBack} style={styles.row}>
-        {onBack && <IconButton icon='chevron-left' label='Back' color='text' onPress={() => onBack()} />}
+        {onBack && <IconButton icon='chevron-left' label={t('common.back')} color='text' onPress={() => onBack()} />}
         <Text role='heading' variant={large ? 'title' : usual} style={[styles.title, !onBack && styles.inset]}>
           {title}
         </Text>

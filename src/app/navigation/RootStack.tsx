@@ -5,15 +5,26 @@ import { medicationDrafts } from '@/features/edit-medication'
 import { DamageNotice } from '@/features/report-damage'
 import { WelcomeScreen } from '@/screens/Welcome'
 import { DARK, usePalette, type Palette } from '@/shared/appearance'
+import { t, useLanguage } from '@/shared/i18n'
 import { useRecords } from '@/shared/records'
-import type { StackParams } from '@/shared/routes'
+import { rootNavigation, type StackParams } from '@/shared/routes'
+import { ScreenFrame } from '@/shared/ui'
 import { Header } from './Header'
 import { MainTabs } from './MainTabs'
 import { SCREENS } from './screens'
 import { useDisclaimer } from './useDisclaimer'
-import { WithToast } from './WithToast'
 
 const Stack = createNativeStackNavigator<StackParams>()
+
+/** Each draws again in a new language, and keeps what was typed. */
+const COVERING = Object.entries(SCREENS).map(([name, [screen, title]]) => {
+  const Screen = screen as ComponentType
+  function InCurrentLanguage(props: object) {
+    useLanguage()
+    return <Screen {...props} />
+  }
+  return { name: name as keyof StackParams, component: InCurrentLanguage, title }
+})
 
 function navigationTheme(palette: Palette): Theme {
   const { brand, page, text, rule, danger } = palette
@@ -47,18 +58,22 @@ function stateWithDraft(id: string) {
 
 export function RootStack() {
   const [draft] = useRecords().all(medicationDrafts)
+  useLanguage()
   const palette = usePalette()
   const theme = useMemo(() => navigationTheme(palette), [palette])
   const { accepted, accept } = useDisclaimer()
   return (
     <NavigationContainer
+      ref={rootNavigation}
       theme={theme}
       initialState={draft && accepted ? stateWithDraft(draft.id) : undefined}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
         screenOptions={{ header: stackHeader }}
-        screenLayout={({ route, children }) => (route.name === 'Tabs' ? children : <WithToast>{children}</WithToast>)}
+        screenLayout={({ route, children }) =>
+          route.name === 'Tabs' ? children : <ScreenFrame>{children}</ScreenFrame>
+        }
       >
         {accepted ? (
           <Stack.Screen name='Tabs' component={MainTabs} options={{ headerShown: false }} />
@@ -67,13 +82,8 @@ export function RootStack() {
             {() => <WelcomeScreen onAccept={accept} />}
           </Stack.Screen>
         )}
-        {Object.entries(SCREENS).map(([name, [screen, title]]) => (
-          <Stack.Screen
-            key={name}
-            name={name as keyof StackParams}
-            component={screen as ComponentType}
-            options={{ title }}
-          />
+        {COVERING.map(({ title, ...screen }) => (
+          <Stack.Screen key={screen.name} {...screen} options={{ title: title && t(title) }} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

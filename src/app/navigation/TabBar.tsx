@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs'
 import { View } from 'react-native'
 import { CORNER, SIZE, SPACE, themedStyles, TYPE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import type { TabParams } from '@/shared/routes'
 import { Icon, Text, Touchable, type IconName } from '@/shared/ui'
 
@@ -29,16 +30,20 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     >
       {state.routes.map(({ key, name }, index) => {
         const selected = index === state.index
+        const label = t(`shell.tab.${name as keyof TabParams}`)
         const color = selected ? 'brand' : 'quiet'
         return (
           <Touchable
             key={key}
             role='tab'
             aria-selected={selected}
-            aria-label={name}
+            aria-label={label}
             accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={name}
-            onPress={() => navigation.navigate(name)}
+            accessibilityLargeContentTitle={label}
+            onPress={() => {
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
+              navigation.navigate(name)
+            }}
             style={styles.tab}
           >
             <View style={[styles.halo, selected && styles.selected]}>
@@ -50,7 +55,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               allowFontScaling={false}
               style={{ fontSize, lineHeight: fontSize * 1.35 }}
             >
-              {name}
+              {label}
             </Text>
           </Touchable>
         )

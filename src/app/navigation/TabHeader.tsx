@@ -3,6 +3,7 @@ import { BackupReminder } from '@/features/back-up'
 import { DamageNotice } from '@/features/report-damage'
 import { CORNER, SPACE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { Button, IconButton } from '@/shared/ui'
 import { Header } from './Header'
@@ -14,7 +15,7 @@ export function TabHeader({ title }: { title: string }) {
   const { width, fontScale } = useTextRoom()
   const call = {
     icon: 'phone',
-    label: 'Call my team',
+    label: t('shell.callTeam'),
     look: 'outlined',
     onPress: () => router.navigate('CallTeam'),
   } as const
@@ -23,7 +24,12 @@ export function TabHeader({ title }: { title: string }) {
     <>
       <Header title={title}>
         {width / fontScale >= ROOM_FOR_WORDS ? <Button {...call} style={styles.call} /> : <IconButton {...call} />}
-        <IconButton icon='settings' label='Settings' color='quiet' onPress={() => router.navigate('Settings')} />
+        <IconButton
+          icon='settings'
+          label={t('shell.settings')}
+          color='quiet'
+          onPress={() => router.navigate('Settings')}
+        />
       </Header>
       <DamageNotice />
       <BackupReminder />

@@ -9,19 +9,28 @@ import { datePicker } from './datePicker'
 import { documents } from './documents'
 import { isGuideAddress } from './guideAddress'
 import { HtmlView } from './HtmlView'
+import { locale } from './locale'
+import { lock } from './lock'
 import { createNetwork } from './network'
+import { createNotifications } from './notifications'
 import { photos } from './photos'
 import { storage } from './storage'
 import { system } from './system'
 
+const guideServiceAt = (address = '') =>
+  isGuideAddress(address, __DEV__ ? 'debug' : 'release') ? createGuideClient(address) : undefined
+
 export function createPhoneDevice(): Device {
-  const address = process.env.EXPO_PUBLIC_GUIDES_URL ?? ''
   return {
     storage,
     calendar,
     photos,
     network: createNetwork(),
-    guides: isGuideAddress(address, __DEV__ ? 'debug' : 'release') ? createGuideClient(address) : undefined,
+    guides: guideServiceAt(process.env.EXPO_PUBLIC_GUIDES_URL),
+    guidesEs: guideServiceAt(process.env.EXPO_PUBLIC_GUIDES_ES_URL),
+    notifications: createNotifications(),
+    lock,
+    locale,
     documents,
     archive,
     clock: createClock(),

@@ -16,7 +16,9 @@ test('a screen that fails to draw gives way to a calm page, and the way back los
   fireEvent.press(await screen.findByRole('button', { name: 'I understand' }))
 
   expect(await screen.findByText('Everything you have saved is safe.')).toBeOnTheScreen()
-  expect(screen.queryByText(/undefined/)).toBeNull()
+  fireEvent.press(screen.getByRole('button', { name: 'Show details' }))
+  expect(screen.getByText(/^Error\smockScreen/)).toBeOnTheScreen()
+  expect(screen.queryByText(/dose|undefined/)).toBeNull()
   const saved = new Map(device.values)
   expect(saved.size).toBeGreaterThan(0)
 

@@ -1,6 +1,7 @@
 import { useEffect, type ReactNode } from 'react'
 import { useStore } from 'zustand'
 import { useDevice } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { RecordsContext, type Records } from '@/shared/records'
 import { Loading } from '@/shared/ui'
 
@@ -15,5 +16,5 @@ export function OpenRecords({ records, children }: { records: Records; children:
     }
   }, [opened, system])
 
-  return opened ? <RecordsContext value={records}>{children}</RecordsContext> : <Loading label='Opening Fernway' />
+  return opened ? <RecordsContext value={records}>{children}</RecordsContext> : <Loading label={t('shell.opening')} />
 }

@@ -31,7 +31,7 @@ export function BackupScreen() {
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <HeroCard
         icon='lock'
         title='One locked file'

@@ -31,7 +31,7 @@ export function CarePlanEditScreen() {
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label='Diagnosis' {...form.field('diagnosis')} />
       <GuideLinkField diagnosis={form.values.diagnosis} {...form.field('guideId')} />
       <TextField label='Stage' autoCorrect={false} {...form.field('stage')} />

@@ -12,7 +12,7 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
   const services = useServices()
   const { records, device } = services
   const calendar = useCalendar()
-  const [id, doctor] = useEdited(doctors, route.params.id, 'doctor')
+  const [id, doctor] = useEdited(doctors, route.params.id, ['New doctor', 'Edit doctor'])
   const form = useForm({
     initial: doctorValues(doctor),
     rules: () => doctorRules,
@@ -36,7 +36,7 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
     (await form.store()) && form.leave(() => navigation.replace(screen, { doctorId: id }))
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label='Name' autoCapitalize='words' autoCorrect={false} {...form.field('name')} />
       <TextField label='Specialty' {...form.field('specialty')} />
       <TextField label='Phone' inputMode='tel' {...form.field('phone')} />
@@ -50,7 +50,8 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
           </View>
           <DeleteButton
             form={form}
-            noun='doctor'
+            question='Delete this doctor?'
+            done='Doctor deleted'
             message='Your questions, medications and past visits are kept.'
             onDelete={() => records.remove(doctors, doctor)}
           />

@@ -27,7 +27,7 @@ export function EraseAllScreen({ navigation }: ScreenProps<'EraseAll'>) {
   }
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <Banner
         tone='danger'
         icon='alert-triangle'

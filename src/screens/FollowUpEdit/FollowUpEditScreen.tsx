@@ -13,7 +13,7 @@ const UNITS = FOLLOW_UP_UNITS.map(unit => ({ value: unit, label: `${capitalised(
 export function FollowUpEditScreen({ route }: ScreenProps<'FollowUpEdit'>) {
   const records = useRecords()
   const calendar = useCalendar()
-  const [id, followUp] = useEdited(followUps, route.params.id, 'follow-up')
+  const [id, followUp] = useEdited(followUps, route.params.id, ['New follow-up', 'Edit follow-up'])
   const { name = '', notes = '', doctorId, repeat, nextDue, lastDone } = followUp ?? {}
 
   const form = useForm({
@@ -48,7 +48,7 @@ export function FollowUpEditScreen({ route }: ScreenProps<'FollowUpEdit'>) {
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label='Name' hint='The test or check-up.' {...form.field('name')} />
       <DoctorField label='Who arranges it' {...form.field('doctorId')} />
       <TextField
@@ -66,7 +66,8 @@ export function FollowUpEditScreen({ route }: ScreenProps<'FollowUpEdit'>) {
       {followUp && (
         <DeleteButton
           form={form}
-          noun='follow-up'
+          question='Delete this follow-up?'
+          done='Follow-up deleted'
           onDelete={() => records.remove(followUps, followUp).then(() => calendar.offerRemoval([id]))}
         />
       )}

@@ -21,7 +21,7 @@ export function MeasurementEditScreen({ route }: ScreenProps<'MeasurementEdit'>)
   const router = useRouter()
   const { ask } = useDialogs()
   const threshold = feverThresholdOf(useSingle(carePlan))
-  const [id, entry] = useEdited(measurements, route.params.id, measure)
+  const [id, entry] = useEdited(measurements, route.params.id, [`New ${measure}`, `Edit ${measure}`])
   const last = useLog(measurements, { parentIds: [measure], newest: 2 })?.findLast(each => each.id !== id)
   const suggestedUnit = last?.unit ?? usualUnit(measure)
   const callsForTeam = (reading: Omit<Measurement, 'id'>) => isRecentFever(reading, threshold, device.clock.now())
@@ -50,7 +50,7 @@ export function MeasurementEditScreen({ route }: ScreenProps<'MeasurementEdit'>)
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label={MEASURES[measure].name} inputMode='decimal' {...form.field('value')} />
       <Segments
         label='Unit'
@@ -65,7 +65,14 @@ export function MeasurementEditScreen({ route }: ScreenProps<'MeasurementEdit'>)
         done={`${MEASURES[measure].name} saved`}
         onLeave={saved => (callsForTeam(saved) ? router.popTo('CallTeam') : router.goBack())}
       />
-      {entry && <DeleteButton form={form} noun='entry' onDelete={() => records.remove(measurements, entry)} />}
+      {entry && (
+        <DeleteButton
+          form={form}
+          question='Delete this entry?'
+          done='Entry deleted'
+          onDelete={() => records.remove(measurements, entry)}
+        />
+      )}
     </FormPage>
   )
 }

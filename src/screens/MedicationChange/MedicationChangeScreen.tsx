@@ -31,7 +31,7 @@ function ChangeForm({ medication }: { medication: Medication }) {
   const outcome = changeRules({ values, now: device.clock.now(), kind, medication, all }).safeParse(values).data
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <Stack gap='xs'>
         <Text role='heading' variant='title'>
           {medication.name}

@@ -26,7 +26,7 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
   const { records, device } = services
   const calendar = useCalendar()
   const today = useToday()
-  const [id, medication] = useEdited(medications, route.params.id, 'medication')
+  const [id, medication] = useEdited(medications, route.params.id, ['New medication', 'Edit medication'])
 
   const form = useForm({
     initial: medicationValues(medication, today),
@@ -62,7 +62,7 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
     (await storeForNext()) && form.leave(() => navigation.replace('MedicationChange', { id }))
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       {medication && (
         <Columns fitted>
           <Button look='outlined' label='History' onPress={() => navigation.navigate('MedicationHistory', { id })} />
@@ -86,7 +86,8 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
       {medication && (
         <DeleteButton
           form={form}
-          noun='medication'
+          question='Delete this medication?'
+          done='Medication deleted'
           message='Its photos and dose history go too. To keep them, set a stop date instead.'
           onDelete={() => deleteMedication(services, id).then(() => calendar.offerRemoval([id]))}
         />

@@ -10,6 +10,7 @@ import {
 } from '@/entities/medication'
 import { DoseCard, unscheduledRow, useDoseActions } from '@/features/take-dose'
 import { useNow } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { addDays, addMonths, dayOf, formatDay, formatNearDay, groupBy, monthAround } from '@/shared/lib'
 import { useLog, useRecord } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
@@ -42,7 +43,8 @@ function History({ medication }: { medication: Medication }) {
             {name}
           </Text>
           <Stepper
-            noun='month'
+            previous={t('dates.previousMonth')}
+            next={t('dates.nextMonth')}
             atEnd={month.to >= today}
             onStep={by => setMonth(monthAround(addMonths(month.from, by)))}
           >

@@ -20,7 +20,7 @@ export function PastVisitScreen({ route, navigation }: ScreenProps<'PastVisit'>)
 
   return (
     visit && (
-      <FormPage refusals={form.refusals}>
+      <FormPage failedChecks={form.failedChecks}>
         <HeroCard icon='user' title={visit.doctorName} subtitle={formatDay(visit.day, 'full')} />
         {asked.map(({ id, text, answer = 'No answer' }) => (
           <RecordCard key={id} onPress={() => navigation.navigate('QuestionEdit', { id })}>
@@ -32,7 +32,8 @@ export function PastVisitScreen({ route, navigation }: ScreenProps<'PastVisit'>)
         {form.dirty && <SaveButton form={form} done='Notes saved' />}
         <DeleteButton
           form={form}
-          noun='visit'
+          question='Delete this visit?'
+          done='Visit deleted'
           message='Its notes are deleted. Its questions and answers are kept.'
           onDelete={() => records.remove(visits, visit)}
         />

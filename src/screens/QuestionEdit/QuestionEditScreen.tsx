@@ -16,7 +16,7 @@ export function QuestionEditScreen({ route: { params }, navigation }: ScreenProp
   const services = useServices()
   const calendar = useCalendar()
   const today = useToday()
-  const [id, question] = useEdited(questions, params.id, 'question')
+  const [id, question] = useEdited(questions, params.id, ['New question', 'Edit question'])
   const { symptomTypeId, medicationId } = params
 
   const form = useForm({
@@ -42,7 +42,7 @@ export function QuestionEditScreen({ route: { params }, navigation }: ScreenProp
   }))
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       {blank && (
         <Chip icon='list' label='Suggested questions' onPress={() => navigation.replace('SuggestedQuestions')} />
       )}
@@ -74,7 +74,8 @@ export function QuestionEditScreen({ route: { params }, navigation }: ScreenProp
       {question && (
         <DeleteButton
           form={form}
-          noun='question'
+          question='Delete this question?'
+          done='Question deleted'
           onDelete={() => services.records.remove(questions, question).then(() => calendar.offerRemoval([id]))}
         />
       )}

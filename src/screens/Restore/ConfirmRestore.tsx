@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { restoreBackup, type Backup, type Holding } from '@/features/back-up'
 import { reconcileCalendar, useCalendar } from '@/features/calendar-link'
+import { t } from '@/shared/i18n'
 import { capitalised, formatInstant } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
@@ -12,7 +13,9 @@ export interface Checked {
 }
 
 const countsOf = (holdings: readonly Holding[]) =>
-  holdings.flatMap(({ kind, records }) => (records.length > 0 ? `${capitalised(kind.label)}: ${records.length}` : []))
+  holdings.flatMap(({ kind, records }) =>
+    records.length > 0 ? `${capitalised(t(kind.label))}: ${records.length}` : [],
+  )
 
 export function ConfirmRestore({ backup, onPhone }: Checked) {
   const services = useServices()

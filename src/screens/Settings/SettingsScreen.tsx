@@ -1,37 +1,23 @@
 import { View } from 'react-native'
 import { Disclaimer } from '@/entities/settings'
-import { backupState } from '@/features/back-up'
-import { CalendarChoiceRow, LeftoverBanner } from '@/features/calendar-link'
+import { LanguageRow } from '@/features/choose-language'
 import { RefreshGuidesRow } from '@/features/refresh-guides'
-import { formatInstant } from '@/shared/lib'
-import { useSingle } from '@/shared/records'
-import type { ScreenProps } from '@/shared/routes'
-import { ListRow, Note, Page } from '@/shared/ui'
+import { t } from '@/shared/i18n'
+import { Note, Page } from '@/shared/ui'
+import { DataRows } from './DataRows'
+import { ReminderRows } from './ReminderRows'
 
-export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
-  const { lastSavedAt } = useSingle(backupState)
+export function SettingsScreen() {
   return (
     <Page>
-      <LeftoverBanner />
       <View>
-        <CalendarChoiceRow />
+        <ReminderRows />
+        <LanguageRow />
         <RefreshGuidesRow />
-        <ListRow
-          icon='download'
-          label='Back up'
-          detail={lastSavedAt ? `Last saved ${formatInstant(lastSavedAt)}` : 'No backup has been saved'}
-          onPress={() => navigation.navigate('Backup')}
-        />
-        <ListRow
-          icon='upload'
-          label='Restore'
-          detail='From a backup file'
-          onPress={() => navigation.navigate('Restore')}
-        />
-        <ListRow icon='trash-2' danger label='Delete all my data' onPress={() => navigation.navigate('EraseAll')} />
+        <DataRows />
       </View>
       <Disclaimer />
-      <Note centered>Fernway has no accounts and no analytics, and sends nothing that you enter.</Note>
+      <Note centered>{t('shell.privacy')}</Note>
     </Page>
   )
 }

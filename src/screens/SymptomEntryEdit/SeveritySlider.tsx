@@ -31,6 +31,7 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
           icon='minus'
           look='outlined'
           label='Lower severity'
+          repeatable
           disabled={value === 0}
           onPress={() => step(-1)}
         />
@@ -58,6 +59,7 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
           icon='plus'
           look='outlined'
           label='Raise severity'
+          repeatable
           disabled={value === MAX_SEVERITY}
           onPress={() => step(1)}
         />

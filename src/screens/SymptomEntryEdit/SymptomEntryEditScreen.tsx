@@ -15,7 +15,7 @@ export function SymptomEntryEditScreen({ route: { params }, navigation }: Screen
   const calendar = useCalendar()
   const { choose } = useDialogs()
   const types = useSymptomTypes()
-  const [id, entry] = useEdited(symptomEntries, params.id, 'symptom entry')
+  const [id, entry] = useEdited(symptomEntries, params.id, ['New symptom entry', 'Edit symptom entry'])
 
   const form = useForm({
     initial: {
@@ -49,7 +49,7 @@ export function SymptomEntryEditScreen({ route: { params }, navigation }: Screen
   }
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label='Name' {...form.field('name')} />
       {offered.length > 0 && (
         <Row wrap>
@@ -68,7 +68,8 @@ export function SymptomEntryEditScreen({ route: { params }, navigation }: Screen
       {entry && (
         <DeleteButton
           form={form}
-          noun='entry'
+          question='Delete this entry?'
+          done='Entry deleted'
           onDelete={() => services.records.remove(symptomEntries, entry).then(() => calendar.offerRemoval([id]))}
         />
       )}

@@ -32,8 +32,8 @@ export function TeamEditScreen() {
     },
     rules: ({ values, now }) =>
       texts.rules().extend({
-        dayPhone: typed.optionalPhone,
-        afterHoursPhone: typed.optionalPhone,
+        dayPhone: typed.optionalPhone(),
+        afterHoursPhone: typed.optionalPhone(),
         feverThreshold: typed.when(values.feverThreshold.trim() !== '', thresholdRule(values.unit)),
         lastTreatmentDay: typed.optionalPastDay(now),
       }),
@@ -41,7 +41,7 @@ export function TeamEditScreen() {
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <TextField label='Day number' inputMode='tel' {...form.field('dayPhone')} />
       <TextField label='After-hours number' inputMode='tel' {...form.field('afterHoursPhone')} />
       <TextField

@@ -13,7 +13,7 @@ const STATUSES = [
 
 export function TreatmentEditScreen({ route }: ScreenProps<'TreatmentEdit'>) {
   const records = useRecords()
-  const [id, treatment] = useEdited(treatments, route.params.id, 'treatment')
+  const [id, treatment] = useEdited(treatments, route.params.id, ['New treatment', 'Edit treatment'])
   const {
     type = 'surgery',
     status = 'planned',
@@ -39,7 +39,7 @@ export function TreatmentEditScreen({ route }: ScreenProps<'TreatmentEdit'>) {
   })
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <Segments label='Kind of treatment' options={TREATMENT_TYPES} {...form.field('type')} />
       <TextField label='Name' hint='What is done, and to which part of the body.' {...form.field('name')} />
       <Segments label='Planned or had' options={STATUSES} {...form.field('status')} />
@@ -49,7 +49,12 @@ export function TreatmentEditScreen({ route }: ScreenProps<'TreatmentEdit'>) {
       <TextField label='Notes' multiline {...form.field('notes')} />
       <SaveButton form={form} done='Treatment saved' />
       {treatment && (
-        <DeleteButton form={form} noun='treatment' onDelete={() => records.remove(treatments, treatment)} />
+        <DeleteButton
+          form={form}
+          question='Delete this treatment?'
+          done='Treatment deleted'
+          onDelete={() => records.remove(treatments, treatment)}
+        />
       )}
     </FormPage>
   )

@@ -37,7 +37,7 @@ function Finish({ doctor }: { doctor: Doctor }) {
   const next = form.values.nextAppointmentAt
 
   return (
-    <FormPage refusals={form.refusals}>
+    <FormPage failedChecks={form.failedChecks}>
       <Text role='heading' variant='heading'>{`When do you see ${doctor.name} next?`}</Text>
       <AppointmentField
         label='Next appointment'

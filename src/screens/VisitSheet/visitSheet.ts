@@ -70,7 +70,7 @@ function medicationItem(medication: Medication, { marks, range, now }: Sources):
         rhythmOf(medication) ? `${taken} taken, ${skipped} skipped, ${unmarked} unmarked` : use,
         // Up to today, so that an earlier period's ticks are not read as today's dose.
         ...milestonesOf(medication, { from: range.from, to: today }).map(
-          ({ day, text }) => `${formatDay(day, 'short')}: ${text}`,
+          ({ day, text }) => `${formatDay(day)}: ${text}`,
         ),
       ]),
     ],

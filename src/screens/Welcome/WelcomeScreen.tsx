@@ -3,14 +3,15 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 import { Disclaimer } from '@/entities/settings'
 import { DamageNotice } from '@/features/report-damage'
 import { SIZE, SPACE } from '@/shared/appearance'
+import { t, type LabelKey } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { Button, Disc, Row, Stack, Text, type Action, type IconName } from '@/shared/ui'
 import { FernMark } from './FernMark'
 
-const PROMISES: { icon: IconName; text: string }[] = [
-  { icon: 'book-open', text: 'Read about your cancer, even offline.' },
-  { icon: 'edit-3', text: 'Keep questions, medications and symptoms together.' },
-  { icon: 'lock', text: 'No account. What you write stays on this phone.' },
+const PROMISES: { icon: IconName; text: LabelKey }[] = [
+  { icon: 'book-open', text: 'shell.promiseGuides' },
+  { icon: 'edit-3', text: 'shell.promiseLog' },
+  { icon: 'lock', text: 'shell.promisePrivacy' },
 ]
 
 export function WelcomeScreen({ onAccept }: { onAccept: Action }) {
@@ -22,18 +23,18 @@ export function WelcomeScreen({ onAccept }: { onAccept: Action }) {
         <Stack style={styles.story}>
           <FernMark />
           <Text role='heading' variant='display' centered>
-            Welcome to Fernway
+            {t('shell.welcome')}
           </Text>
           {PROMISES.map(({ icon, text }) => (
             <Row key={icon} gap='md'>
               <Disc icon={icon} size={40} />
-              <Text>{text}</Text>
+              <Text>{t(text)}</Text>
             </Row>
           ))}
         </Stack>
         <Disclaimer />
-        <Button label='I understand' onPress={onAccept} />
-        <Button look='plain' label='Restore from a backup' onPress={() => router.navigate('Restore')} />
+        <Button label={t('shell.accept')} onPress={onAccept} />
+        <Button look='plain' label={t('shell.restore')} onPress={() => router.navigate('Restore')} />
       </ScrollView>
     </SafeAreaView>
   )

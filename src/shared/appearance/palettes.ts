@@ -13,6 +13,16 @@ export const LIGHT = {
   brandTint: '#EFF6F0',
   warningTint: '#FFF3E0',
   dangerTint: '#FFEBEE',
+  blue: '#1F65B0',
+  blueTint: '#EAF2FB',
+  violet: '#6F4BB8',
+  violetTint: '#F3EFFB',
+  teal: '#0B7078',
+  tealTint: '#E6F5F6',
+  plum: '#A03A78',
+  plumTint: '#FBEEF5',
+  slate: '#526273',
+  slateTint: '#EFF2F5',
   outline: '#8A8A8A',
   rule: '#E0E0E0',
   backdrop: '#00000080',
@@ -21,6 +31,9 @@ export const LIGHT = {
 export type Palette = typeof LIGHT
 export type ColorName = keyof Palette
 export type Tone = 'brand' | 'warning' | 'danger'
+
+/** Tells one kind of thing from another. It never grades a value. */
+export type Hue = 'brand' | 'blue' | 'violet' | 'teal' | 'plum' | 'slate'
 
 export const DARK: Palette = {
   page: '#1A1A1A',
@@ -37,6 +50,16 @@ export const DARK: Palette = {
   brandTint: '#1F2C22',
   warningTint: '#312717',
   dangerTint: '#352121',
+  blue: '#7DB4F0',
+  blueTint: '#1C2937',
+  violet: '#B9A0F0',
+  violetTint: '#292339',
+  teal: '#5CC4CC',
+  tealTint: '#182D2F',
+  plum: '#E795C6',
+  plumTint: '#34212D',
+  slate: '#A9B7C6',
+  slateTint: '#24292F',
   outline: '#737373',
   rule: '#3D3D3D',
   backdrop: '#000000B3',

@@ -34,7 +34,8 @@ export function ChartExplorer<T extends Charted>({ entries, describe, onOpen, ..
       <LineChart {...chart} selected={index} onSelect={pick} />
       {entry && (
         <Stepper
-          noun='entry'
+          previous='Previous entry'
+          next='Next entry'
           atStart={index === 0}
           atEnd={index === entries.length - 1}
           onStep={by => pick(index + by)}

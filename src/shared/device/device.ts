@@ -1,8 +1,11 @@
 import { createContext, type ComponentType } from 'react'
+import type { Region } from '@/shared/i18n'
 import { useProvided } from '@/shared/lib'
 import type { ArchivePort } from './archive'
 import type { CalendarPort } from './calendar'
 import type { DocumentPort } from './documents'
+import type { LockPort } from './lock'
+import type { NotificationPort } from './notifications'
 import type { PhotoPort } from './photos'
 import type { StoragePort } from './storage'
 import type { DatePickerPort, HtmlViewProps } from './views'
@@ -25,6 +28,12 @@ export interface ClockPort {
   timeZone(): string
 }
 
+export interface LocalePort {
+  /** The user's languages, such as "es", the preferred one first. */
+  languages(): string[]
+  region(): Region
+}
+
 export interface SystemPort {
   /** False when no app on the phone can open the address. */
   openUrl(url: string): Promise<boolean>
@@ -42,6 +51,11 @@ export interface Device {
   network: NetworkPort
   /** Absent in a build that has no guide service address. */
   guides: GuideService | undefined
+  /** The optional second service, with guides in Spanish. */
+  guidesEs: GuideService | undefined
+  notifications: NotificationPort
+  lock: LockPort
+  locale: LocalePort
   documents: DocumentPort
   archive: ArchivePort
   clock: ClockPort

@@ -11,7 +11,7 @@ export function watchForeground(onReturn: () => void) {
   return () => subscription.remove()
 }
 
-function watchClock(onTick: () => void) {
+export function watchClock(onTick: () => void) {
   const timer = setInterval(onTick, CLOCK_CHECK_MS)
   const stopWatching = watchForeground(onTick)
   return () => {

@@ -1,10 +1,21 @@
-export type { ArchivePort, ArchiveRequest, ListedEntry, PickedArchive } from './archive'
-export type { CalendarPort, EventDraft, FoundEvent, PhoneCalendar, Repeat } from './calendar'
+export type * from './archive'
+export type * from './calendar'
 export { DeviceContext, useDevice } from './device'
-export type { ClockPort, Device, GuideService, NetworkPort, SystemPort } from './device'
-export type { DocumentPort, Printout } from './documents'
-export { useForeground, useNow, useOnline, useTextRoom, useTimeZone, useToday, watchForeground } from './hooks'
-export type { PhotoEncoding, PhotoPort, PhotoSize, PhotoSource, PickOutcome } from './photos'
-export type { StoragePort } from './storage'
+export type { ClockPort, Device, GuideService, LocalePort, NetworkPort, SystemPort } from './device'
+export type * from './documents'
+export {
+  useForeground,
+  useNow,
+  useOnline,
+  useTextRoom,
+  useTimeZone,
+  useToday,
+  watchClock,
+  watchForeground,
+} from './hooks'
+export type * from './lock'
+export type * from './notifications'
+export type * from './photos'
+export * from './storage'
 export { systemClock } from './systemClock'
-export type { DateControlProps, DatePickerPort, DateRequest, HtmlViewProps } from './views'
+export type * from './views'

@@ -1,26 +1,34 @@
-import { capitalised } from '@/shared/lib'
+import { t } from '@/shared/i18n'
 import { Button, useDialogs, useToast } from '@/shared/ui'
 import type { FormControls } from './useForm'
 
 interface DeleteButtonProps {
-  form: FormControls<unknown>
-  noun: string
+  form: Pick<FormControls<unknown>, 'leave'>
+  question: string
   /** What else goes, or stays. */
   message?: string
+  /** The notice once it is deleted. */
+  done: string
   onDelete(): Promise<unknown>
 }
 
-export function DeleteButton({ form, noun, message = 'This cannot be undone.', onDelete }: DeleteButtonProps) {
+export function DeleteButton({
+  form,
+  question,
+  message = t('common.cannotBeUndone'),
+  done,
+  onDelete,
+}: DeleteButtonProps) {
   const { confirm } = useDialogs()
   const toast = useToast()
 
   const handlePress = async () => {
-    if (await confirm({ title: `Delete this ${noun}?`, message, yes: 'Delete', danger: true })) {
+    if (await confirm({ title: question, message, yes: t('common.delete'), danger: true })) {
       await onDelete()
-      toast.show(`${capitalised(noun)} deleted`)
+      toast.show(done)
       form.leave()
     }
   }
 
-  return <Button label='Delete' icon='trash-2' look='plain' tone='danger' onPress={handlePress} />
+  return <Button label={t('common.delete')} icon='trash-2' look='plain' tone='danger' onPress={handlePress} />
 }

@@ -1,3 +1,4 @@
+import { t } from '@/shared/i18n'
 import { Button, useToast } from '@/shared/ui'
 import type { FormControls } from './useForm'
 
@@ -12,7 +13,13 @@ interface SaveButtonProps<Saved> {
   onLeave?(saved: Saved): void
 }
 
-export function SaveButton<Saved>({ form, label = 'Save', done, onChanged, onLeave }: SaveButtonProps<Saved>) {
+export function SaveButton<Saved>({
+  form,
+  label = t('common.save'),
+  done,
+  onChanged,
+  onLeave,
+}: SaveButtonProps<Saved>) {
   const toast = useToast()
 
   const handlePress = async () => {

@@ -21,7 +21,7 @@ export interface FormControls<Saved> {
   dirty: boolean
   saving: boolean
   /** Counts the times that errors stopped a save. */
-  refusals: number
+  failedChecks: number
   /** Shows any errors, and says whether there were none. */
   check(): Promise<boolean>
   /** Saves and stays. Gives nothing when the form has errors. */
@@ -53,7 +53,7 @@ export function useForm<Values extends object, Clean, Saved extends object>({
   const { clock } = useDevice()
   const router = useRouter()
   const [savedValues, setSavedValues] = useState(initial)
-  const [refusals, setRefusals] = useState(0)
+  const [failedChecks, setFailedChecks] = useState(0)
   const [pending, setPending] = useState<Promise<void>>()
   // Ahead of formik's values, which wait for the next render.
   const latest = useRef(draft ?? initial)
@@ -82,7 +82,7 @@ export function useForm<Values extends object, Clean, Saved extends object>({
   const set: Form<Values>['set'] = changed => {
     latest.current = { ...latest.current, ...(typeof changed === 'function' ? changed(latest.current) : changed) }
     // Once errors have been shown, they follow the typing.
-    formik.setValues(latest.current, refusals > 0)
+    formik.setValues(latest.current, failedChecks > 0)
   }
 
   async function check() {
@@ -91,7 +91,7 @@ export function useForm<Values extends object, Clean, Saved extends object>({
     const sound = Object.keys(found).length === 0
     formik.setErrors(found)
     if (!sound) {
-      setRefusals(count => count + 1)
+      setFailedChecks(count => count + 1)
     }
     return sound
   }
@@ -100,7 +100,7 @@ export function useForm<Values extends object, Clean, Saved extends object>({
     values,
     errors,
     dirty,
-    refusals,
+    failedChecks,
     saving: formik.isSubmitting || pending !== undefined,
     set,
     check,

@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native'
 import { useRef } from 'react'
+import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { useDialogs } from '@/shared/ui'
 
@@ -13,10 +14,10 @@ export function useLeaveGuard(unsaved: boolean) {
     const agreed =
       leaving.current ||
       (await confirm({
-        title: 'Discard your changes?',
-        message: 'What you changed here has not been saved.',
-        yes: 'Discard',
-        no: 'Keep editing',
+        title: t('common.discardTitle'),
+        message: t('common.discardMessage'),
+        yes: t('common.discard'),
+        no: t('common.keepEditing'),
         danger: true,
       }))
     if (agreed) {

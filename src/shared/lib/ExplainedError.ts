@@ -1,8 +1,10 @@
+import { t } from '@/shared/i18n'
+
 /** A fault whose message is written for the user. */
 export class ExplainedError extends Error {}
 
 export function explain(error: unknown): string {
-  return error instanceof ExplainedError ? error.message : 'That did not work. Please try again.'
+  return error instanceof ExplainedError ? error.message : t('common.failed')
 }
 
 /** The fault under the given words, unless it already has its own. */

@@ -31,11 +31,13 @@ export function timeOf(instant: Instant): string {
 
 /** A time that a clock change skips moves on by the gap; one that it repeats is the first of the two. */
 export function instantAt(day: string, time = '00:00'): number {
-  return moment(`${day} ${time}`, `${DAY_FORMAT} HH:mm`, true).valueOf()
+  const [year = NaN, month = NaN, date = NaN] = day.split('-').map(Number)
+  const [hour = NaN, minute = NaN] = time.split(':').map(Number)
+  return new Date(year, month - 1, date, hour, minute).getTime()
 }
 
 export function addDays(day: string, days: number): string {
-  return bareDay(day).add(days, 'days').format(DAY_FORMAT)
+  return dayOfNumber(dayNumberOf(day) + days)
 }
 
 export function addMonths(day: string, months: number): string {
@@ -43,7 +45,7 @@ export function addMonths(day: string, months: number): string {
 }
 
 export function daysBetween(from: string, to: string): number {
-  return bareDay(to).diff(bareDay(from), 'days')
+  return dayNumberOf(to) - dayNumberOf(from)
 }
 
 /** Days since 1970, for loops that would be slow on moment. */
@@ -67,7 +69,7 @@ export function lastDays(count: number, today: string): DayRange {
 
 /** 1 is Monday and 7 is Sunday. */
 export function weekdayOf(day: string): number {
-  return bareDay(day).isoWeekday()
+  return new Date(day).getUTCDay() || 7
 }
 
 /** Local days, both ends included. */

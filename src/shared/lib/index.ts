@@ -17,13 +17,24 @@ export {
   weekdayOf,
 } from './days'
 export type { DayRange } from './days'
+export { plainDigits } from './digits'
 export { explain, explained, ExplainedError } from './ExplainedError'
+export {
+  formatBriefDay,
+  formatDay,
+  formatInstant,
+  formatNearDay,
+  formatNearInstant,
+  formatNumber,
+  formatTime,
+  formatWeekday,
+} from './formats'
 export { escapeHtml } from './html'
 export { groupBy, numbersFrom, sortBy, toggled } from './lists'
-export { numberToText } from './numbers'
+export { doubtIn, numberToText, readNumber, splitUnit, visibleNumber } from './numbers'
 export { dialUrlOf } from './phoneNumber'
 export { createQueue } from './queue'
-export { formatDay, formatInstant, formatNearDay, formatNearInstant, formatNumber, formatTime, REGION } from './region'
+export { formatStamp, formatStampTime, stampAt, stampDay, stampsAt, stampTime, type Stamp } from './stamps'
 export { newId, stored } from './storedFields'
 export { capitalised, countOf, fold, joinParts, listInWords, tidy } from './text'
 export { PHONE_LIMIT, typed } from './typedFields'

@@ -8,6 +8,8 @@ export const stored = {
   id: z.string().regex(/^[\w:.-]{1,100}$/),
   /** Always as `toISOString` writes it, so that instants sort as text. */
   instant: z.iso.datetime({ precision: 3 }),
+  /** Minutes ahead of UTC. */
+  offset: z.int().min(-1080).max(1080),
   day: z.iso.date(),
   time: z.iso.time({ precision: -1 }),
   text: (limit: number) => z.string().min(1).max(limit),

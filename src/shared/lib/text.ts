@@ -1,3 +1,5 @@
+import { isolate, t } from '@/shared/i18n'
+
 /** Lower case without accents or stray spaces, for comparing what people type. */
 export function fold(text: string): string {
   return tidy(text)
@@ -20,10 +22,11 @@ export function countOf(count: number, one: string, many = `${one}s`): string {
 
 /** "a, b and c" */
 export function listInWords(items: readonly string[]): string {
-  return items.length > 1 ? `${items.slice(0, -1).join(', ')} and ${items.at(-1)}` : items.join('')
+  const others = joinParts(items.slice(0, -1), ', ')
+  return others ? t('common.list', { others, last: items.at(-1) ?? '' }) : joinParts(items)
 }
 
-/** Joins the parts that are there. */
+/** Joins the parts that are there, each in its own direction. */
 export function joinParts(parts: readonly (string | false | undefined)[], separator = ' · '): string {
-  return parts.filter(Boolean).join(separator)
+  return parts.flatMap(part => (part ? isolate(part) : [])).join(separator)
 }

@@ -1,15 +1,18 @@
 import * as z from 'zod'
+import { t } from '@/shared/i18n'
 import { dayOf } from './days'
-import { plainDigits, readNumber } from './numbers'
+import { plainDigits } from './digits'
+import { readNumber } from './numbers'
 import { dialUrlOf } from './phoneNumber'
+import { stampAt, type Stamp } from './stamps'
 
-export const PHONE_LIMIT = 40
+export const PHONE_LIMIT = 80
 
 const limitedText = (limit: number) =>
   z
     .string()
     .trim()
-    .max(limit, { error: ({ input }) => `Use at most ${limit} characters. This has ${[...String(input)].length}.` })
+    .max(limit, { error: ({ input }) => t('input.tooLong', { limit, length: [...String(input)].length }) })
 
 const optionalText = (limit: number) => limitedText(limit).transform(text => text || undefined)
 
@@ -41,12 +44,10 @@ export const typed = {
   number,
 
   positiveNumber: (most: number, whenEmpty: string) =>
-    number(whenEmpty).pipe(
-      z.number('That number is too large.').positive('Enter a number above 0.').max(most, 'That number is too large.'),
-    ),
+    number(whenEmpty).pipe(z.number(t('input.tooLarge')).positive(t('input.aboveZero')).max(most, t('input.tooLarge'))),
 
   wholeNumber: (least: number, most: number) => {
-    const message = `Enter a whole number from ${least} to ${most}.`
+    const message = t('input.wholeNumber', { least, most })
     return z
       .string()
       .overwrite(plainDigits)
@@ -54,17 +55,21 @@ export const typed = {
       .transform(Number)
       .pipe(z.number(message).min(least, message).max(most, message))
   },
-  pastInstant: (now: number) =>
-    z.string().refine(instant => Date.parse(instant) <= now, 'This cannot be in the future. Check the date and time.'),
 
-  optionalPastDay: (now: number) =>
-    optionalDay.refine(day => !day || day <= dayOf(now), 'This cannot be in the future.'),
+  pastInstant: (now: number) => z.string().refine(instant => Date.parse(instant) <= now, t('input.futureTime')),
+
+  /** A time that the user never touched means the moment of saving. */
+  pastStamp: (now: number) =>
+    z
+      .custom<Stamp>()
+      .optional()
+      .transform(stamp => stamp ?? stampAt(now))
+      .refine(({ at }) => Date.parse(at) <= now, t('input.futureTime')),
+
+  optionalPastDay: (now: number) => optionalDay.refine(day => !day || day <= dayOf(now), t('input.futureDay')),
 
   optionalDayFrom: (first: string | undefined, message: string) =>
     optionalDay.refine(day => !day || !first || day >= first, message),
 
-  optionalPhone: optionalText(PHONE_LIMIT).refine(
-    phone => !phone || dialUrlOf(phone),
-    'Enter one phone number in digits. For an extension, add “ext. 12”.',
-  ),
+  optionalPhone: () => optionalText(PHONE_LIMIT).refine(phone => !phone || dialUrlOf(phone), t('input.phone')),
 }

@@ -1,3 +1,4 @@
+import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
 import type { Collection } from './collection'
 import { Draft } from './draft'
@@ -34,7 +35,7 @@ export class Change {
     const partKeys = collection.partKeys(parentId)
     await collection.read(partKeys)
     if (partKeys.some(partKey => collection.damage.has(partKey))) {
-      throw new ExplainedError(`Nothing was changed, because some ${kind.label} could not be read.`)
+      throw new ExplainedError(`Nothing was changed, because some ${t(kind.label)} could not be read.`)
     }
     return this.all(kind).filter(record => parentId === undefined || kind.parentOf?.(record) === parentId)
   }
@@ -88,7 +89,7 @@ export class Change {
         }
       }
       if (lostTargets && this.draft(kind.key).hidesRecords) {
-        throw new ExplainedError(`Nothing was deleted, because some ${kind.label} could not be read.`)
+        throw new ExplainedError(`Nothing was deleted, because some ${t(kind.label)} could not be read.`)
       }
     }
     return [...this.drafts.values()].filter(draft => !draft.isEmpty)

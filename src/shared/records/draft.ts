@@ -1,3 +1,4 @@
+import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
 import type { Collection } from './collection'
 import { asideKeyOf, type Writes } from './journal'
@@ -95,7 +96,7 @@ export class Draft<T extends Stored = Stored> {
     const { kind } = this.collection
     const before = (!this.dropped.has(partKey) && this.collection.part(partKey)) || EMPTY_PART
     if (before.locked && kind.scope !== 'cache') {
-      throw new ExplainedError(`Not saved. Your ${kind.label} ${LOCK_REASONS[before.locked]}`)
+      throw new ExplainedError(`Not saved. Your ${t(kind.label)} ${LOCK_REASONS[before.locked]}`)
     }
     const staying = before.records.filter(({ id }) => !this.edits.has(id) || arriving.has(id))
     const records = staying.map(record => {

@@ -1,4 +1,5 @@
 import type * as z from 'zod'
+import type { LabelKey } from '@/shared/i18n'
 
 export interface Stored {
   id: string
@@ -11,7 +12,7 @@ interface Declaration<T> {
   /** The storage key, or the prefix of its keys. */
   key: string
   /** What the user calls these records, in lower case. */
-  label: string
+  label: LabelKey
   scope: Scope
   version: number
   schema: z.ZodType<T>

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand'
 import type { StoragePort } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { createQueue, ExplainedError, groupBy } from '@/shared/lib'
 import { Change } from './change'
 import { Collection } from './collection'
@@ -185,7 +186,7 @@ export class Records {
   private listDamage(): Damage[] {
     const damage: Damage[] = [...this.collections.values()]
       .filter(each => each.damage.size > 0 && each.kind.scope !== 'cache')
-      .flatMap(each => [...each.damage].map(([key, cause]) => ({ key, label: each.kind.label, cause })))
+      .flatMap(each => [...each.damage].map(([key, cause]) => ({ key, label: t(each.kind.label), cause })))
     if (this.keys !== 'known') {
       damage.push({ key: '*', label: 'records', cause: this.keys })
     }

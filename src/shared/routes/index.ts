@@ -1,46 +1,39 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
+import { createNavigationContainerRef, useNavigation, type NavigatorScreenParams } from '@react-navigation/native'
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack'
+import type { DataRoutes } from './data'
+import type { DoseRoutes } from './doses'
+import type { GuideRoutes } from './guides'
+import type { MedicationRoutes } from './medications'
+import type { ReminderRoutes } from './reminders'
+import type { SymptomRoutes } from './symptoms'
+import type { TeamRoutes } from './team'
+import type { VisitRoutes } from './visits'
 
-export type TabParams = Record<'Guides' | 'Questions' | 'Medications' | 'Symptoms' | 'Doctors', undefined>
+export const TABS = ['Guides', 'Questions', 'Medications', 'Symptoms', 'Doctors'] as const
 
-type Measure = 'temperature' | 'weight'
+export type TabParams = Record<(typeof TABS)[number], undefined>
 
-/** Routes carry ids, never what the user typed. An edit screen whose id names no record creates one. */
-export type StackParams = {
+type Routes = {
   Welcome: undefined
   Tabs: NavigatorScreenParams<TabParams> | undefined
-  GuideDetail: { guideId: string }
-  QuestionEdit: { id?: string; guideId?: string; medicationId?: string; symptomTypeId?: string; doctorId?: string }
-  SuggestedQuestions: undefined
-  VisitSheet: { doctorId: string }
-  VisitMode: { doctorId: string }
-  VisitFinish: { doctorId: string }
-  PastVisit: { id: string }
-  MedicationEdit: { id?: string }
-  MedicationChange: { id: string }
-  MedicationHistory: { id: string }
-  CheckIn: undefined
-  SymptomEntryEdit: { id?: string; symptomTypeId?: string }
-  SymptomChart: { symptomTypeId: string }
-  SymptomRename: { id: string }
-  MeasurementEdit: { measure: Measure; id?: string }
-  MeasurementChart: { measure: Measure }
-  DoctorEdit: { id?: string }
-  CallTeam: undefined
-  TeamEdit: undefined
-  CarePlan: undefined
-  CarePlanEdit: undefined
-  TreatmentEdit: { id?: string }
-  FollowUpEdit: { id?: string }
-  TreatmentSummary: undefined
   Settings: undefined
-  Backup: undefined
-  Restore: undefined
-  EraseAll: undefined
-}
+} & DataRoutes &
+  DoseRoutes &
+  GuideRoutes &
+  MedicationRoutes &
+  ReminderRoutes &
+  SymptomRoutes &
+  TeamRoutes &
+  VisitRoutes
+
+/** Routes carry ids, never what the user typed. An edit screen whose id names no record creates one. */
+export type StackParams = { [Name in keyof Routes]: Routes[Name] }
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>
 
 export function useRouter() {
   return useNavigation<NativeStackNavigationProp<StackParams>>()
 }
+
+/** For what stands outside every screen, such as a notification's tap. */
+export const rootNavigation = createNavigationContainerRef<StackParams>()

@@ -30,7 +30,7 @@ export type Written = z.infer<typeof written>
 /** Every event that the app made. A link outlives its record, so that Delete all can still find the events. */
 export const calendarLinks = defineKind({
   key: 'calendarLinks',
-  label: 'calendar links',
+  label: 'calendar.linkRecords',
   scope: 'device',
   version: 1,
   schema,

@@ -35,7 +35,7 @@ export type CarePlan = z.infer<typeof schema>
 
 export const carePlan = defineSingle({
   key: 'carePlan',
-  label: 'care plan details',
+  label: 'team.planRecords',
   scope: 'personal',
   version: 1,
   schema,

@@ -21,7 +21,7 @@ export type FollowUp = z.infer<typeof schema>
 
 export const followUps = defineKind({
   key: 'followUps',
-  label: 'follow-ups',
+  label: 'followUps.records',
   scope: 'personal',
   version: 1,
   schema,

@@ -22,7 +22,13 @@ const schema = z.object({
 
 export type Treatment = z.infer<typeof schema>
 
-export const treatments = defineKind({ key: 'treatments', label: 'treatments', scope: 'personal', version: 1, schema })
+export const treatments = defineKind({
+  key: 'treatments',
+  label: 'carePlan.treatmentRecords',
+  scope: 'personal',
+  version: 1,
+  schema,
+})
 
 /** Those with no date come last. */
 export function inDateOrder(all: readonly Treatment[]): Treatment[] {

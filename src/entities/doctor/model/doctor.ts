@@ -15,7 +15,7 @@ const schema = z.object({
 
 export type Doctor = z.infer<typeof schema>
 
-export const doctors = defineKind({ key: 'doctors', label: 'doctors', scope: 'personal', version: 1, schema })
+export const doctors = defineKind({ key: 'doctors', label: 'doctors.records', scope: 'personal', version: 1, schema })
 
 /** An appointment is upcoming until its local day ends, since clinics run late. */
 export function upcomingAppointment({ nextAppointmentAt }: Doctor, today: string): string | undefined {

@@ -46,7 +46,7 @@ export function copyNameOf({ id, fetchedAt }: Pick<GuideText, 'id' | 'fetchedAt'
 
 export const guideIndex = defineKind({
   key: 'guideIndex',
-  label: 'guides',
+  label: 'guides.records',
   scope: 'cache',
   version: 1,
   schema: summarySchema,
@@ -54,7 +54,7 @@ export const guideIndex = defineKind({
 
 export const guideTexts = defineKind<GuideText>({
   key: 'guides',
-  label: 'guides',
+  label: 'guides.records',
   scope: 'cache',
   version: 1,
   schema: textSchema,
@@ -65,7 +65,7 @@ export const guideTexts = defineKind<GuideText>({
 /** A pin has its guide's id, and the section last read. */
 export const guidePins = defineKind({
   key: 'guidePins',
-  label: 'pinned guides',
+  label: 'guides.pinRecords',
   scope: 'personal',
   version: 1,
   schema: z.object({ id: stored.id, section: z.enum(SECTION_KEYS) }),

@@ -21,7 +21,7 @@ export type Measurement = z.infer<typeof schema>
 
 export const measurements = defineLog<Measurement>({
   key: 'measurements',
-  label: 'measurements',
+  label: 'measurements.records',
   scope: 'personal',
   version: 1,
   schema,

@@ -1,4 +1,5 @@
-import { formatNumber, REGION } from '@/shared/lib'
+import { currentRegion } from '@/shared/i18n'
+import { formatNumber } from '@/shared/lib'
 import type { IconName } from '@/shared/ui'
 
 export type Measure = 'temperature' | 'weight'
@@ -25,7 +26,7 @@ const FROM_METRIC: Record<Unit, { factor: number; offset: number }> = {
 const toTenth = (value: number) => Math.round(value * 10) / 10
 
 export function usualUnit(measure: Measure): Unit {
-  return MEASURES[measure].units[REGION === 'US' ? 1 : 0]
+  return MEASURES[measure].units[currentRegion()[measure === 'weight' ? 'usesMetric' : 'usesCelsius'] ? 0 : 1]
 }
 
 export function unitOptions(measure: Measure) {

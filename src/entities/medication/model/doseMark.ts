@@ -19,7 +19,7 @@ export type DoseMark = z.infer<typeof schema>
 
 export const doseMarks = defineLog<DoseMark>({
   key: 'doseMarks',
-  label: 'marked doses',
+  label: 'medications.doseRecords',
   scope: 'personal',
   version: 1,
   schema,

@@ -91,7 +91,7 @@ export type Regimen = Amount &
 
 export const medications = defineKind({
   key: 'medications',
-  label: 'medications',
+  label: 'medications.records',
   scope: 'personal',
   version: 1,
   schema,

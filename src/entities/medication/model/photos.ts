@@ -8,7 +8,7 @@ import { medications, photoPath } from './medication'
  */
 export const loosePhotos = defineKind({
   key: 'loosePhotos',
-  label: 'photo lists',
+  label: 'medications.photoRecords',
   scope: 'device',
   version: 1,
   schema: z.object({ id: photoPath }),

@@ -8,7 +8,7 @@ const DAYS_WITHOUT_YEAR = 180
 /** Where the user is in the schedule today. Nothing when there is nothing to add to the dose and frequency. */
 export function describeProgress(regimen: Regimen, today: string): string | undefined {
   const { startDate, stopDate } = regimen
-  const named = (day: string) => formatDay(day, daysBetween(today, day) > DAYS_WITHOUT_YEAR ? 'full' : 'weekday')
+  const named = (day: string) => formatDay(day, daysBetween(today, day) > DAYS_WITHOUT_YEAR ? 'full' : 'long')
   const pause = pauseToEnd(regimen, today)
 
   if (stopDate && isStopped(regimen, today)) {

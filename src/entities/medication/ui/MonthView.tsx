@@ -2,17 +2,14 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { CORNER, themedStyles, TYPE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
-import { addMonths, formatDay, listInWords, monthAround, numbersFrom, REGION, weekdayOf } from '@/shared/lib'
+import { t, weekdaysInOrder } from '@/shared/i18n'
+import { addMonths, formatDay, listInWords, monthAround, numbersFrom, weekdayOf } from '@/shared/lib'
 import { Note, Stepper, Text } from '@/shared/ui'
 import { writeCycleDays } from '../model/cycleDays'
 import type { Regimen } from '../model/medication'
 import { dosesBetween } from '../model/schedule'
 import { WEEKDAY_NAMES } from '../model/words'
 
-const WEEK =
-  REGION && ['US', 'CA', 'MX', 'BR', 'JP', 'IN', 'IL', 'PH', 'ZA'].includes(REGION)
-    ? [7, 1, 2, 3, 4, 5, 6]
-    : numbersFrom(1, 7)
 const LARGEST_SCALE = 1.3
 
 const dateOf = (day: string) => Number(day.slice(8))
@@ -42,14 +39,20 @@ export function MonthView({ regimen, opening }: { regimen: Regimen; opening: str
 
   return (
     <>
-      <Stepper noun='month' onStep={by => setMonth(monthAround(addMonths(month.from, by)))}>
+      <Stepper
+        previous={t('dates.previousMonth')}
+        next={t('dates.nextMonth')}
+        onStep={by => setMonth(monthAround(addMonths(month.from, by)))}
+      >
         <Text variant='strong' centered>
           {name}
         </Text>
       </Stepper>
       <View aria-hidden style={styles.grid}>
-        {WEEK.map(weekday => cell(`name${weekday}`, WEEKDAY_NAMES[weekday - 1]?.slice(0, 2) ?? ''))}
-        {WEEK.slice(0, WEEK.indexOf(weekdayOf(month.from))).map(weekday => cell(`blank${weekday}`, ''))}
+        {weekdaysInOrder().map(weekday => cell(`name${weekday}`, WEEKDAY_NAMES[weekday - 1]?.slice(0, 2) ?? ''))}
+        {weekdaysInOrder()
+          .slice(0, weekdaysInOrder().indexOf(weekdayOf(month.from)))
+          .map(weekday => cell(`blank${weekday}`, ''))}
         {numbersFrom(1, dateOf(month.to)).map(date => cell(date, date, marked.includes(date)))}
       </View>
       <Note aria-live='polite'>

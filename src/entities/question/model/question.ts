@@ -25,7 +25,7 @@ export type Question = z.infer<typeof schema>
 
 export const questions = defineKind<Question>({
   key: 'questions',
-  label: 'questions',
+  label: 'questions.records',
   scope: 'personal',
   version: 1,
   schema,

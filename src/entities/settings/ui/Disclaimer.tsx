@@ -1,12 +1,6 @@
+import { t } from '@/shared/i18n'
 import { Banner } from '@/shared/ui'
 
 export function Disclaimer() {
-  return (
-    <Banner
-      tone='brand'
-      icon='info'
-      title='Fernway does not replace medical advice'
-      message='Talk to your care team about any decision on your care. Nobody monitors what you log here. In an emergency, call your local emergency number.'
-    />
-  )
+  return <Banner tone='brand' icon='info' title={t('shell.disclaimerTitle')} message={t('shell.disclaimer')} />
 }

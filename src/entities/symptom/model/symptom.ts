@@ -27,7 +27,7 @@ export type SymptomEntry = z.infer<typeof entrySchema>
 
 export const symptomTypes = defineKind({
   key: 'symptomTypes',
-  label: 'symptoms',
+  label: 'symptoms.typeRecords',
   scope: 'personal',
   version: 1,
   schema: typeSchema,
@@ -35,7 +35,7 @@ export const symptomTypes = defineKind({
 
 export const symptomEntries = defineLog<SymptomEntry>({
   key: 'symptomEntries',
-  label: 'symptom entries',
+  label: 'symptoms.entryRecords',
   scope: 'personal',
   version: 1,
   schema: entrySchema,

@@ -20,7 +20,7 @@ export type Visit = z.infer<typeof schema>
 
 export const visits = defineKind<Visit>({
   key: 'visits',
-  label: 'visits',
+  label: 'visits.records',
   scope: 'personal',
   version: 1,
   schema,

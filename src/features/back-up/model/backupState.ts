@@ -4,7 +4,7 @@ import { defineSingle, type Services } from '@/shared/records'
 
 export const backupState = defineSingle({
   key: 'backupState',
-  label: 'backup dates',
+  label: 'backup.stateRecords',
   scope: 'device',
   version: 1,
   schema: z.object({

@@ -1,4 +1,5 @@
 import type { ArchivePort, ListedEntry, PickedArchive } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
 import { decodePage, type RecordKind } from '@/shared/records'
 import { BACKUP_FORMAT, BACKUP_LIMITS, MANIFEST_ENTRY, manifestHead, manifestSchema, type Manifest } from './format'
@@ -73,7 +74,7 @@ async function readKind(file: PickedArchive, { pages }: Manifest, kind: RecordKi
       refuse(page)
     }
     if (page === 'unparsable' || page.rejects.records.length > 0) {
-      refuse('damaged', ` Some of its ${kind.label} cannot be read.`)
+      refuse('damaged', ` Some of its ${t(kind.label)} cannot be read.`)
     }
     decoded.push(page.records)
   }
@@ -99,7 +100,7 @@ export async function readBackup(
   const holdings = await Promise.all(personal.map(kind => readKind(file, manifest, kind)))
   withoutOrphans(holdings).forEach(({ kind, records }, index) => {
     if (new Set(records.map(({ id }) => id)).size !== holdings[index]?.records.length) {
-      refuse('damaged', ` Some of its ${kind.label} do not fit with the rest.`)
+      refuse('damaged', ` Some of its ${t(kind.label)} do not fit with the rest.`)
     }
   })
   return { file, holdings, madeAt: manifest.madeAt, photos: manifest.photos }

@@ -7,7 +7,7 @@ import { valuesSchema, type MedicationValues } from './values'
 /** Android may end the app while the camera is open. The form is stored first, and opens again at the next start. */
 export const medicationDrafts = defineKind({
   key: 'medicationDrafts',
-  label: 'unsaved medication details',
+  label: 'medications.draftRecords',
   scope: 'device',
   version: 1,
   schema: z.object({ id: stored.id, values: valuesSchema }),

@@ -11,7 +11,7 @@ export function doctorValues({ name = '', specialty = '', phone = '', nextAppoin
 export const doctorRules = z.object({
   name: typed.text(DOCTOR_LIMITS.name, 'Enter the doctor’s name.'),
   specialty: typed.optionalText(DOCTOR_LIMITS.specialty),
-  phone: typed.optionalPhone,
+  phone: typed.optionalPhone(),
   nextAppointmentAt: z.string().optional(),
 })
 

@@ -35,8 +35,8 @@ function chartSvg(data: ChartData): string {
   return `<svg aria-hidden="true" viewBox="${-GUTTER} 0 ${width + GUTTER} ${height + 10}">${axis.join('')}
 <polygon points="${band}" fill="#ccc"/><polyline points="${line}" fill="none" stroke="#000"/>
 ${dots.map(({ x, y }) => `<circle cx="${x.toFixed(1)}" cy="${y.toFixed(1)}" r="1.5"/>`).join('')}
-<text y="${height + 8}">${formatDay(dayOf(data.from), 'short')}</text>
-<text x="${width}" y="${height + 8}" text-anchor="end">${formatDay(dayOf(data.to), 'short')}</text></svg>`
+<text y="${height + 8}">${formatDay(dayOf(data.from))}</text>
+<text x="${width}" y="${height + 8}" text-anchor="end">${formatDay(dayOf(data.to))}</text></svg>`
 }
 
 function itemHtml(item: DocumentItem, prefix: string): string {

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react'
 import { LineChart } from '@/shared/chart'
 import { useDevice } from '@/shared/device'
-import { dayOf, REGION } from '@/shared/lib'
+import { usualPaper } from '@/shared/i18n'
+import { dayOf } from '@/shared/lib'
 import { Button, Card, Detail, EmptyState, ListPage, Loading, Note, Text, useDialogs } from '@/shared/ui'
 import { linesOf, type DocumentItem, type PrintedDocument } from '../model/document'
 import { documentHtml } from '../model/documentHtml'
-
-const PAPER = REGION && ['US', 'CA', 'MX', 'PH', 'CL', 'CO'].includes(REGION) ? 'letter' : 'a4'
 
 function ItemCard({ item }: { item: DocumentItem }) {
   return (
@@ -37,7 +36,7 @@ export function DocumentPage({ document, children }: { document: PrintedDocument
       ],
     )
     const fileName = `${printed.title} ${dayOf(clock.now())}`
-    await (method && documents[method]({ html: documentHtml(printed), fileName, paper: PAPER }))
+    await (method && documents[method]({ html: documentHtml(printed), fileName, paper: usualPaper() }))
   }
 
   const groups = (document?.sections ?? []).map(({ heading, items }) => ({

@@ -13,5 +13,5 @@ export function describeMark({ mark, day }: DoseRow): string {
     return mark ? 'Skipped' : 'Not marked'
   }
   const takenOn = dayOf(mark.takenAt)
-  return `Taken ${formatTime(timeOf(mark.takenAt))}${takenOn === day ? '' : ` on ${formatDay(takenOn, 'short')}`}`
+  return `Taken ${formatTime(timeOf(mark.takenAt))}${takenOn === day ? '' : ` on ${formatDay(takenOn)}`}`
 }

@@ -23,7 +23,6 @@ export function DoseCard({ row, now, current }: DoseCardProps) {
       look={mark?.takenAt ? 'filled' : 'hollow'}
       color='quiet'
       label={mark ? `Change ${which}` : `Mark ${which} as taken`}
-      steady
       onPress={() => (current && !mark ? takeNow(row) : open(row))}
     />
   )

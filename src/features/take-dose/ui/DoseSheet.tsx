@@ -16,7 +16,7 @@ export function DoseSheet({ row, onClose }: { row: DoseRow; onClose: Close<Outco
 
   return (
     <Sheet title={medication.name} onClose={onClose}>
-      <Text>{joinParts([formatAmount(amount), dose && formatDay(day, 'weekday'), describeSlot(row)])}</Text>
+      <Text>{joinParts([formatAmount(amount), dose && formatDay(day, 'long'), describeSlot(row)])}</Text>
       <Note>{(dose ?? mark) && describeMark(row)}</Note>
       <Text variant='strong'>When was it taken?</Text>
       <InstantField value={takenAt} onChange={setTakenAt} error={error} />

@@ -12,12 +12,12 @@ export function Today({ now, lastNight, today, unscheduled, anyActive }: TodaysD
   return (
     <>
       {lastNight.length > 0 && (
-        <Section title='Last night' aside={formatDay(addDays(day, -1), 'weekday')}>
+        <Section title='Last night' aside={formatDay(addDays(day, -1), 'long')}>
           {cards(lastNight)}
         </Section>
       )}
       {anyActive && (
-        <Section title='Today' aside={formatDay(day, 'weekday')}>
+        <Section title='Today' aside={formatDay(day, 'long')}>
           {today.length > 0 ? cards(today) : <Note variant='body'>No doses are scheduled today.</Note>}
           {unscheduled.map(medication => (
             <UnscheduledCard key={medication.id} medication={medication} now={now} />

@@ -16,7 +16,7 @@ export function UnscheduledCard({ medication, now }: { medication: Medication; n
   return (
     <RecordCard
       testID='unscheduled'
-      control={<Button look='outlined' label='Take now' aria-label={`Take now, ${name}`} steady onPress={handleTake} />}
+      control={<Button look='outlined' label='Take now' aria-label={`Take now, ${name}`} onPress={handleTake} />}
       onPress={() => router.navigate('MedicationHistory', { id })}
     >
       <Text variant='strong'>{name}</Text>

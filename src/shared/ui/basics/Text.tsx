@@ -1,5 +1,6 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native'
 import { TYPE, TYPEFACE, usePalette, type ColorName } from '@/shared/appearance'
+import { leftToRight } from '@/shared/i18n'
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TYPE
@@ -7,13 +8,15 @@ interface TextProps extends NativeTextProps {
   centered?: boolean
 }
 
-export function Text({ variant = 'body', color = 'text', centered, style, ...rest }: TextProps) {
+export function Text({ variant = 'body', color = 'text', centered, style, children, ...rest }: TextProps) {
   const palette = usePalette()
   return (
     <NativeText
       {...rest}
       style={[styles.base, styles[variant], centered && styles.centered, { color: palette[color] }, style]}
-    />
+    >
+      {typeof children === 'string' ? leftToRight(children) : children}
+    </NativeText>
   )
 }
 

@@ -8,30 +8,34 @@ import {
   type ViewStyle,
 } from 'react-native'
 import { FADE, SIZE } from '@/shared/appearance'
-import { DOUBLE_TAP_MS, useToast } from '../overlays/toasts'
+import { useToast } from '../overlays/toasts'
+import { useLastTap } from '../taps/lastTap'
 
 export type Action = () => unknown
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   /** While its promise is pending further taps are ignored, and a rejection is shown to the user. */
   onPress(event: GestureResponderEvent): unknown
-  /** For a control that saves at once and stays in place: a trembling double tap counts as one. */
-  steady?: boolean
+  /** For a stepper, where every quick tap counts. Anywhere else, the second half of a double tap does nothing. */
+  repeatable?: boolean
   style?: StyleProp<ViewStyle>
 }
 
-export function Touchable({ onPress, steady, style, disabled, ...rest }: TouchableProps) {
+export function Touchable({ onPress, repeatable, style, disabled, ...rest }: TouchableProps) {
   const toast = useToast()
+  const lastTap = useLastTap()
   const busy = useRef(false)
 
   const handlePress = async (event: GestureResponderEvent) => {
-    if (busy.current) {
+    if (busy.current || lastTap.isRepeatedBy(event)) {
       return
+    }
+    if (!repeatable) {
+      lastTap.note(event)
     }
     busy.current = true
     try {
       await onPress(event)
-      await (steady && new Promise(resolve => setTimeout(resolve, DOUBLE_TAP_MS)))
     } catch (error) {
       toast.fail(error)
     } finally {

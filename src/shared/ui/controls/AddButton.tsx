@@ -1,19 +1,26 @@
-import { StyleSheet } from 'react-native'
-import { SHADOW, SIZE } from '@/shared/appearance'
+import { createContext, use, useLayoutEffect, useRef } from 'react'
 import type { Action } from '../basics/Touchable'
-import { IconButton } from './IconButton'
 
-export function AddButton({ label, onPress }: { label: string; onPress: Action }) {
-  return <IconButton icon='plus' look='filled' label={label} onPress={onPress} style={styles.floating} />
+export interface AddAction {
+  label: string
+  onPress: Action
 }
 
-const styles = StyleSheet.create({
-  floating: {
-    position: 'absolute',
-    right: 20,
-    bottom: 20,
-    width: SIZE.addButton,
-    height: SIZE.addButton,
-    boxShadow: SHADOW.floating,
-  },
-})
+export const AddButtonSlot = createContext<(action: AddAction | undefined) => void>(() => undefined)
+
+/** The round add button. The screen's frame draws it, so that it stays put when a notice comes or goes. */
+export function AddButton({ label, onPress }: AddAction) {
+  const fillSlot = use(AddButtonSlot)
+  const latest = useRef(onPress)
+
+  useLayoutEffect(() => {
+    latest.current = onPress
+  })
+
+  useLayoutEffect(() => {
+    fillSlot({ label, onPress: () => latest.current() })
+    return () => fillSlot(undefined)
+  }, [fillSlot, label])
+
+  return null
+}

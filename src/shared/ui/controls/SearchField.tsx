@@ -1,6 +1,7 @@
 import { TextInput, View } from 'react-native'
 import { CORNER, SIZE, SPACE, themedStyles, TYPE, TYPEFACE, usePalette } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { Icon } from '../basics/Icon'
 import { IconButton } from './IconButton'
 
@@ -21,7 +22,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
       <Icon name='search' size={18} color='label' />
       <TextInput
         aria-label={label}
-        placeholder={cramped ? 'Search' : label}
+        placeholder={cramped ? t('common.search') : label}
         placeholderTextColor={palette.label}
         value={value}
         onChangeText={onChange}
@@ -31,7 +32,9 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         enterKeyHint='search'
         style={styles.input}
       />
-      {value !== '' && <IconButton icon='x' label='Clear search' color='quiet' onPress={() => onChange('')} />}
+      {value !== '' && (
+        <IconButton icon='x' label={t('common.clearSearch')} color='quiet' onPress={() => onChange('')} />
+      )}
     </View>
   )
 }

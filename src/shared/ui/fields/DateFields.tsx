@@ -1,4 +1,5 @@
-import { dayOf, formatDay, formatTime, instantAt, isoOf, timeOf } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { dayOf, formatDay, formatInstant, formatTime, instantAt, isoOf, timeOf } from '@/shared/lib'
 import { Columns } from '../basics/Columns'
 import type { Action } from '../basics/Touchable'
 import { FieldButton } from './FieldButton'
@@ -21,10 +22,10 @@ export function OptionalDayField(field: FieldProps<string | undefined>) {
   return <DayField {...field} onClear={() => field.onChange(undefined)} />
 }
 
-export function TimeField({ value, onChange, ...field }: PickedFieldProps) {
+export function TimeField({ value, onChange, ...field }: PickedFieldProps & { shown?: string }) {
   const { pickTime } = useDatePicker()
   const handlePress = () => pickTime(field.label, value).then(time => time && onChange(time))
-  return <FieldButton {...field} icon='clock' shown={value && formatTime(value)} onPress={handlePress} />
+  return <FieldButton shown={value && formatTime(value)} {...field} icon='clock' onPress={handlePress} />
 }
 
 /** A date and a time side by side, for one stored instant. */
@@ -34,8 +35,8 @@ export function InstantField({ value, onChange, hint, error }: Omit<FieldProps<s
   return (
     <FieldFrame hint={hint} error={error}>
       <Columns>
-        <DayField label='Date' value={day} onChange={next => onChange(isoOf(instantAt(next, time)))} />
-        <TimeField label='Time' value={time} onChange={next => onChange(isoOf(instantAt(day, next)))} />
+        <DayField label={t('dates.date')} value={day} onChange={next => onChange(isoOf(instantAt(next, time)))} />
+        <TimeField label={t('dates.time')} value={time} onChange={next => onChange(isoOf(instantAt(day, next)))} />
       </Columns>
     </FieldFrame>
   )
@@ -46,12 +47,12 @@ export function AppointmentField({ value, onChange, ...field }: FieldProps<strin
   const { pickDay, pickTime } = useDatePicker()
 
   const handlePress = async () => {
-    const day = await pickDay('Appointment date', value && dayOf(value))
-    const time = day && (await pickTime('Appointment time', value && timeOf(value)))
+    const day = await pickDay(t('dates.appointmentDate'), value && dayOf(value))
+    const time = day && (await pickTime(t('dates.appointmentTime'), value && timeOf(value)))
     return day && time && onChange(isoOf(instantAt(day, time)))
   }
 
-  const shown = value && `${formatDay(dayOf(value), 'full')} at ${formatTime(timeOf(value))}`
+  const shown = value && formatInstant(value, 'full')
   return (
     <FieldButton {...field} icon='calendar' shown={shown} onPress={handlePress} onClear={() => onChange(undefined)} />
   )

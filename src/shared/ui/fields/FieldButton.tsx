@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native'
 import { SPACE } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { Icon, type IconName } from '../basics/Icon'
 import { Text } from '../basics/Text'
@@ -38,7 +39,14 @@ export function FieldButton({ label, shown, icon, hint, error, onPress, onClear 
           </View>
           {!clearable && <Icon name={icon} />}
         </Touchable>
-        {clearable && <IconButton icon='x' label={`Clear ${label.toLowerCase()}`} color='quiet' onPress={onClear} />}
+        {clearable && (
+          <IconButton
+            icon='x'
+            label={t('common.clearField', { field: label.toLowerCase() })}
+            color='quiet'
+            onPress={onClear}
+          />
+        )}
       </View>
     </FieldFrame>
   )

@@ -1,6 +1,7 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { toggled } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { joinParts, toggled } from '@/shared/lib'
 import { Icon } from '../basics/Icon'
 import { Text } from '../basics/Text'
 import { Button } from '../controls/Button'
@@ -50,7 +51,7 @@ function Checklist({
           )
         })}
       </View>
-      <Button label='Done' onPress={() => onClose()} />
+      <Button label={t('common.done')} onPress={() => onClose()} />
     </Sheet>
   )
 }
@@ -64,7 +65,7 @@ export function MultiPickerField(props: MultiPickerFieldProps) {
       label={label}
       hint={hint}
       icon='chevron-down'
-      shown={shown.join(', ')}
+      shown={joinParts(shown, ', ')}
       onPress={() => present(label, close => <Checklist {...props} onClose={close} />)}
     />
   )

@@ -10,7 +10,14 @@ const PASTE_LIMIT = 20_000
 
 type InputOptions = Pick<
   TextInputProps,
-  'aria-label' | 'multiline' | 'inputMode' | 'autoCapitalize' | 'autoCorrect' | 'secureTextEntry'
+  | 'aria-label'
+  | 'multiline'
+  | 'inputMode'
+  | 'keyboardType'
+  | 'autoFocus'
+  | 'autoCapitalize'
+  | 'autoCorrect'
+  | 'secureTextEntry'
 >
 
 interface TextFieldProps extends FieldProps<string>, InputOptions {

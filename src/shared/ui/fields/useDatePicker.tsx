@@ -1,5 +1,6 @@
 import { useState, type ComponentType } from 'react'
 import { useDevice, type DateControlProps, type DateRequest } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { dayOf, instantAt, timeOf } from '@/shared/lib'
 import { Button } from '../controls/Button'
 import { Dialog } from '../overlays/Dialog'
@@ -19,8 +20,8 @@ function DateDialog({ request, Control, onClose }: DateDialogProps) {
   return (
     <Dialog title={request.label}>
       <Control {...request} value={value} onChange={setValue} />
-      <Button label='Done' onPress={() => onClose(value)} />
-      <Button label='Cancel' look='outlined' onPress={() => onClose()} />
+      <Button label={t('common.done')} onPress={() => onClose(value)} />
+      <Button label={t('common.cancel')} look='outlined' onPress={() => onClose()} />
     </Dialog>
   )
 }

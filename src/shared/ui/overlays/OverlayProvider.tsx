@@ -2,6 +2,8 @@ import { useEffect, useState, type ReactNode } from 'react'
 import { Modal, Platform, StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
+import { createLastTap, LastTapContext } from '../taps/lastTap'
+import { TapShield } from '../taps/TapShield'
 import { createLayers, LayerContext, useLayers, type Layer } from './layers'
 import { createToasts, ToastContext, useToast, useToastLife } from './toasts'
 
@@ -29,6 +31,7 @@ function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
       onDismiss={onGone}
     >
       <GestureHandlerRootView style={styles.fill}>{content}</GestureHandlerRootView>
+      <TapShield />
       <Layers layers={above} />
     </Modal>
   )
@@ -46,11 +49,15 @@ function Overlays() {
 export function OverlayProvider({ children }: { children: ReactNode }) {
   const [toasts] = useState(createToasts)
   const [layers] = useState(createLayers)
+  const [lastTap] = useState(createLastTap)
   return (
     <ToastContext value={toasts}>
       <LayerContext value={layers}>
-        {children}
-        <Overlays />
+        <LastTapContext value={lastTap}>
+          {children}
+          <TapShield />
+          <Overlays />
+        </LastTapContext>
       </LayerContext>
     </ToastContext>
   )

@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView, type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet'
-import { useRef, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
 import { Row, Stack } from '../basics/Stack'
 import { Text } from '../basics/Text'
 import { IconButton } from '../controls/IconButton'
@@ -28,11 +29,9 @@ interface SheetProps {
 export function Sheet({ title, onClose, children }: SheetProps) {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
-  // The second tap of a double tap lands on the backdrop while the sheet is still rising.
-  const risen = useRef(false)
   return (
     <>
-      <Backdrop onPress={() => risen.current && onClose()} />
+      <Backdrop onPress={() => onClose()} />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
@@ -44,7 +43,6 @@ export function Sheet({ title, onClose, children }: SheetProps) {
         enablePanDownToClose
         enableOverDrag={false}
         overDragResistanceFactor={0}
-        onChange={() => (risen.current = true)}
         onClose={() => onClose()}
       >
         <BottomSheetScrollView>
@@ -53,7 +51,7 @@ export function Sheet({ title, onClose, children }: SheetProps) {
               <Text role='heading' variant='heading'>
                 {title}
               </Text>
-              <IconButton icon='x' label='Close' color='quiet' onPress={() => onClose()} />
+              <IconButton icon='x' label={t('common.close')} color='quiet' onPress={() => onClose()} />
             </Row>
             {children}
           </Stack>

@@ -1,9 +1,9 @@
 import { useEffect } from 'react'
 import { View } from 'react-native'
-import { KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useStore } from 'zustand'
-import { CORNER, SHADOW, SIZE, SPACE, themedStyles } from '@/shared/appearance'
+import { CORNER, SIZE, SPACE, themedStyles } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { Icon } from '../basics/Icon'
 import { Row } from '../basics/Stack'
 import { Text } from '../basics/Text'
@@ -13,48 +13,41 @@ import { useToast, type Toast } from './toasts'
 function ToastCard({ message, failed, undo }: Toast) {
   const styles = useStyles()
   const { cramped } = useTextRoom()
-  const { store, show, hide } = useToast()
-  const settled = useStore(store, state => state.settled)
+  const { show, hide } = useToast()
 
   return (
     <View style={[styles.card, failed && styles.failed, !cramped && styles.row]}>
       <Row grow={!cramped} role={failed ? 'alert' : 'status'} style={styles.words}>
-        <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />
+        {!cramped && <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />}
         <Text variant='label'>{message}</Text>
       </Row>
       {undo && (
-        <Button look='plain' label='Undo' disabled={!settled} onPress={() => undo().then(() => show('Undone'))} />
+        <Button look='plain' label={t('common.undo')} onPress={() => undo().then(() => show(t('common.undone')))} />
       )}
-      {failed && <Button look='plain' tone='danger' label='OK' onPress={hide} />}
+      {failed && <Button look='plain' tone='danger' label={t('common.ok')} onPress={hide} />}
     </View>
   )
 }
 
-/** Shows the current notice, `bottom` above the foot of its parent and `right` in from its edge. */
-export function ToastBar({ bottom, right = 0 }: { bottom: number; right?: number }) {
+/** The current notice, in a strip of its own, with room left below it and at its right. */
+export function ToastBar({ below, beside }: { below: number; beside: number }) {
   const styles = useStyles()
   const { store, hide } = useToast()
   const toast = useStore(store, state => state.toast)
 
   // A notice follows the user to the screen that its own action leads to, and no further.
-  useEffect(() => (store.getState().settled ? hide() : undefined), [store, hide])
+  useEffect(() => (store.getState().fresh ? undefined : hide()), [store, hide])
 
   return toast ? (
-    <KeyboardStickyView pointerEvents='box-none' style={[styles.holder, { bottom, right }]}>
+    <View style={[styles.strip, { paddingBottom: SPACE.md + below, paddingRight: SPACE.md + beside }]}>
       <ToastCard {...toast} />
-    </KeyboardStickyView>
+    </View>
   ) : null
 }
 
 const useStyles = themedStyles(palette => ({
-  holder: { position: 'absolute', left: 0, padding: SPACE.md },
-  card: {
-    borderWidth: 2,
-    borderColor: palette.brand,
-    borderRadius: CORNER.card,
-    backgroundColor: palette.brandTint,
-    boxShadow: SHADOW.hero,
-  },
+  strip: { paddingTop: SPACE.sm, paddingLeft: SPACE.md },
+  card: { borderWidth: 2, borderColor: palette.brand, borderRadius: CORNER.card, backgroundColor: palette.brandTint },
   row: { flexDirection: 'row', alignItems: 'center' },
   failed: { borderColor: palette.danger, backgroundColor: palette.dangerTint },
   words: { minHeight: SIZE.field, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },

@@ -1,11 +1,11 @@
 import { createContext, useEffect } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import { AccessibilityInfo, Keyboard } from 'react-native'
 import { createStore, useStore } from 'zustand'
 import { explain, useProvided } from '@/shared/lib'
 
 const READ_MS = 4000
 const UNDO_MS = 12_000
-export const DOUBLE_TAP_MS = 500
+const FRESH_MS = 500
 
 export interface Toast {
   message: string
@@ -14,14 +14,18 @@ export interface Toast {
 }
 
 export function createToasts() {
-  /** `settled` is false for as long as a tap could still be the second of a double tap. */
-  const store = createStore<{ toast?: Toast; settled: boolean }>(() => ({ settled: false }))
-  const put = (toast: Toast | undefined) => store.setState({ toast, settled: false })
+  /** `fresh` is true while the action that made the notice may still be leading to another screen. */
+  const store = createStore<{ toast?: Toast; fresh: boolean }>(() => ({ fresh: true }))
+  const put = (toast: Toast | undefined) => store.setState({ toast, fresh: true })
 
   return {
     store,
     show: (message: string, undo?: Toast['undo']) => put({ message, undo }),
-    fail: (error: unknown) => put({ message: explain(error), failed: true }),
+    fail(error: unknown) {
+      // The keyboard would hide it.
+      Keyboard.dismiss()
+      put({ message: explain(error), failed: true })
+    },
     hide: () => put(undefined),
   }
 }
@@ -43,8 +47,8 @@ export function useToastLife({ store, hide }: Toasts) {
       return undefined
     }
     AccessibilityInfo.announceForAccessibility(toast.message)
-    const settling = setTimeout(() => store.setState({ settled: true }), DOUBLE_TAP_MS)
+    const ageing = setTimeout(() => store.setState({ fresh: false }), FRESH_MS)
     const ending = toast.failed ? undefined : setTimeout(hide, toast.undo ? UNDO_MS : READ_MS)
-    return () => [settling, ending].forEach(timer => clearTimeout(timer))
+    return () => [ageing, ending].forEach(timer => clearTimeout(timer))
   }, [toast, store, hide])
 }

@@ -1,5 +1,6 @@
 import { useMemo } from 'react'
 import { View } from 'react-native'
+import { t } from '@/shared/i18n'
 import { explain } from '@/shared/lib'
 import { Icon, type IconName } from '../basics/Icon'
 import { Button } from '../controls/Button'
@@ -28,14 +29,14 @@ export function useDialogs() {
     const tell = (title: string, message: string) =>
       present(title, close => (
         <Dialog title={title} message={message}>
-          <Button label='OK' onPress={() => close()} />
+          <Button label={t('common.ok')} onPress={() => close()} />
         </Dialog>
       ))
 
     const explainFailure = (title: string) => (error: unknown) => tell(title, explain(error))
 
     /** The first answer is the suggested one. Gives nothing when the dialog is declined or dismissed. */
-    const ask = <const T,>({ title, message, no = 'Cancel' }: Question, answers: readonly Option<T>[]) =>
+    const ask = <const T,>({ title, message, no = t('common.cancel') }: Question, answers: readonly Option<T>[]) =>
       present<T>(title, close => (
         <Dialog title={title} message={message}>
           {answers.map(({ value, label, danger }, index) => (

@@ -1,4 +1,5 @@
 import { useDevice } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { dialUrlOf } from '@/shared/lib'
 import { useDialogs } from './useDialogs'
 
@@ -9,13 +10,13 @@ export function useOpenLink() {
   return {
     async openWebPage(url: string) {
       if (!/^https?:\/\//i.test(url) || !(await system.openUrl(url))) {
-        await tell('Could not open the page', `Try this address in a browser: ${url}`)
+        await tell(t('common.pageNotOpened'), t('common.tryAddress', { url }))
       }
     },
     async dial(number: string) {
       const url = dialUrlOf(number)
       if (!url || !(await system.openUrl(url))) {
-        await tell('The call did not start', `You can dial ${number} from any phone.`)
+        await tell(t('common.callNotStarted'), t('common.dialYourself', { number }))
       }
     },
   }

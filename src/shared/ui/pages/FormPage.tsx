@@ -8,11 +8,11 @@ import { usePageStyle } from './usePageStyle'
 interface FormPageProps {
   children: ReactNode
   /** Each time this grows, the page scrolls to its first field with an error. */
-  refusals?: number
+  failedChecks?: number
 }
 
 /** A page whose focused field stays above the keyboard. */
-export function FormPage({ children, refusals = 0 }: FormPageProps) {
+export function FormPage({ children, failedChecks = 0 }: FormPageProps) {
   const pageStyle = usePageStyle()
   const scroller = useRef<KeyboardAwareScrollViewRef>(null)
   const content = useRef<View>(null)
@@ -21,7 +21,7 @@ export function FormPage({ children, refusals = 0 }: FormPageProps) {
   useEffect(() => {
     const page = content.current
     let highest = Infinity
-    if (page && refusals > 0) {
+    if (page && failedChecks > 0) {
       faultyFields.forEach(field =>
         field.measureLayout(page, (_, top) => {
           highest = Math.min(highest, top)
@@ -29,7 +29,7 @@ export function FormPage({ children, refusals = 0 }: FormPageProps) {
         }),
       )
     }
-  }, [refusals, faultyFields])
+  }, [failedChecks, faultyFields])
 
   return (
     <KeyboardAwareScrollView

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react'
-import { FlatList, StyleSheet, View } from 'react-native'
+import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { SPACE } from '@/shared/appearance'
 import { Stack } from '../basics/Stack'
 import { SectionHeading } from '../surfaces/Section'
@@ -20,8 +21,12 @@ export interface ListPageProps<T> {
   footer?: ReactElement
   /** Rows and headings in the first frame. Fewer will do under a tall header. */
   firstRows?: number
+  /** For a list with a field in it: its last rows then scroll clear of the keyboard. */
+  hasFields?: boolean
   onEndReached?(): void
 }
+
+const aboveKeyboard = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} bottomOffset={SPACE.xxl} />
 
 /** A page of grouped cards that draws only the rows near the screen. */
 export function ListPage<T extends { id: string }>({
@@ -31,6 +36,7 @@ export function ListPage<T extends { id: string }>({
   empty,
   footer,
   firstRows = 7,
+  hasFields,
   onEndReached,
 }: ListPageProps<T>) {
   const pageStyle = usePageStyle()
@@ -59,7 +65,7 @@ export function ListPage<T extends { id: string }>({
       windowSize={3}
       onEndReached={onEndReached}
       keyboardShouldPersistTaps='handled'
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={hasFields ? aboveKeyboard : undefined}
     />
   )
 }

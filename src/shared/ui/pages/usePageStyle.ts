@@ -3,12 +3,10 @@ import { use } from 'react'
 import type { ViewStyle } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SIZE, SPACE } from '@/shared/appearance'
-import { useTextRoom } from '@/shared/device'
 
-/** Gutters for scrolling content. Its end scrolls clear of the home bar, the add button and a passing notice. */
+/** Gutters for scrolling content. Its end scrolls clear of the home bar and the add button. */
 export function usePageStyle(): ViewStyle {
   const insets = useSafeAreaInsets()
-  const { fontScale } = useTextRoom()
   const aboveTabBar = use(BottomTabBarHeightContext) !== undefined
   return {
     flexGrow: 1,
@@ -18,6 +16,6 @@ export function usePageStyle(): ViewStyle {
     paddingTop: SPACE.md,
     paddingLeft: SPACE.md + insets.left,
     paddingRight: SPACE.md + insets.right,
-    paddingBottom: (SIZE.addButton + SPACE.xl) * Math.max(1, fontScale) + (aboveTabBar ? 0 : insets.bottom),
+    paddingBottom: SIZE.addButton + SPACE.xl + (aboveTabBar ? 0 : insets.bottom),
   }
 }

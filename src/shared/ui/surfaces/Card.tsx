@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { CORNER, SPACE, themedStyles, usePalette, type Hue, type Tone } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { Stack } from '../basics/Stack'
 import { Touchable, type Action } from '../basics/Touchable'
@@ -9,13 +9,22 @@ interface CardProps {
   children: ReactNode
   /** Green-edged and tinted, for the one card that a screen leads with. */
   accent?: boolean
+  /** A colour bar down the left edge, for the card's kind. */
+  bar?: Hue | Tone
   testID?: string
 }
 
-export function Card({ children, accent, testID }: CardProps) {
+function useCardStyle({ accent, bar }: Omit<CardProps, 'children'>) {
   const styles = useStyles()
+  const palette = usePalette()
+  return [styles.card, accent && styles.accent, bar && { borderLeftWidth: SPACE.xs, borderLeftColor: palette[bar] }]
+}
+
+export function Card({ children, testID, ...look }: CardProps) {
+  const styles = useStyles()
+  const cardStyle = useCardStyle(look)
   return (
-    <Stack gap='sm' testID={testID} style={[styles.card, accent && styles.accent, styles.padded]}>
+    <Stack gap='sm' testID={testID} style={[cardStyle, styles.padded]}>
       {children}
     </Stack>
   )
@@ -34,11 +43,21 @@ interface RecordCardProps extends CardProps {
 }
 
 /** A card that opens something. Its text is its spoken name. */
-export function RecordCard({ children, accent, leading, trailing, control, footer, onPress, testID }: RecordCardProps) {
+export function RecordCard({
+  children,
+  leading,
+  trailing,
+  control,
+  footer,
+  onPress,
+  testID,
+  ...look
+}: RecordCardProps) {
+  const cardStyle = useCardStyle(look)
   const styles = useStyles()
   const { cramped } = useTextRoom()
   return (
-    <View testID={testID} style={[styles.card, accent && styles.accent]}>
+    <View testID={testID} style={cardStyle}>
       <View style={!cramped && styles.row}>
         <Touchable onPress={onPress} style={[styles.padded, cramped ? styles.stacked : [styles.row, styles.main]]}>
           {leading}

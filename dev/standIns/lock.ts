@@ -1,0 +1,5 @@
+import type { Switches } from './switches'
+
+export function createLock(switches: Switches) {
+  return { switches }
+}

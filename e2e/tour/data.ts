@@ -1,0 +1,36 @@
+export const DATA_LEGS = {
+  async settings(app, stop) {
+    await app.tap('Settings')
+    await stop('settings')
+    await app.tap('Back up')
+    await stop('back up')
+    const file = await app.saveBackup('green fern by the river')
+    await app.tap('Restore')
+    await stop('restore')
+    await app.upload('Choose backup file', file)
+    await app.fill('Passphrase', 'green fern by the river')
+    await stop('restore passphrase')
+    await app.tap('Open backup')
+    await app.see(/^Backup from/)
+    await stop('restore summary')
+    await app.tap('Cancel')
+    await app.tap('Delete all my data')
+    await app.fill('Type DELETE to confirm', 'DELETE')
+    await stop('delete all')
+    await app.tap('Delete all my data')
+    for (const name of ['Questions', 'Medications', 'Symptoms', 'Doctors']) {
+      await app.tab(name)
+      await stop(`empty ${name.toLowerCase()}`)
+    }
+    await app.tap('Call my team')
+    await stop('empty call my team')
+  },
+
+  async damage(app, stop) {
+    await app.open({ ...app.options, storage: 'unreadable' })
+    await app.see('Welcome to Fernway')
+    await stop('welcome')
+    await app.tap(/could not be read/)
+    await stop('damage dialog')
+  },
+}

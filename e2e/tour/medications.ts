@@ -1,0 +1,42 @@
+export const MEDICATION_LEGS = {
+  async medications(app, stop) {
+    await app.tab('Medications')
+    await stop('medications')
+    await app.openCard('dose', 'Not marked')
+    await stop('dose sheet')
+    await app.tap('Close')
+    await app.openCard('medication', 'Capecitabine')
+    await app.tap('Schedule')
+    await stop('medication')
+    await app.tap('Enlarge photo 1')
+    await stop('photo')
+    await app.tap('Close')
+    await app.tap('History')
+    await stop('history')
+    await app.tap('Back')
+    await app.tap('Pause or change')
+    await stop('pause')
+    await app.choose('Delay')
+    await app.fill('Days of delay', '7')
+    await stop('delay')
+  },
+
+  async 'new medication'(app, stop) {
+    await app.tab('Medications')
+    await app.tap('Add medication')
+    await stop('new medication')
+    await app.turn({ camera: 'denied' })
+    await app.tap('Add photo')
+    await stop('photo menu')
+    await app.tap('Take a photo')
+    await app.see('Fernway cannot use the camera')
+    await stop('camera dialog')
+    await app.tap('Cancel')
+    await app.fill('Name', 'Sulfamethoxazole-trimethoprim double strength')
+    await app.fill('Dose', '960')
+    await app.role('radio', 'Per week').click()
+    await app.tap('Add to calendar')
+    await app.tap('Add')
+    await stop('calendar sheet with errors')
+  },
+}

@@ -1,0 +1,10 @@
+import { BackupScreen } from '@/screens/Backup'
+import { EraseAllScreen } from '@/screens/EraseAll'
+import { RestoreScreen } from '@/screens/Restore'
+import type { ScreenTable } from './table'
+
+export const DATA_SCREENS = {
+  Backup: [BackupScreen, 'backup.backUp'],
+  Restore: [RestoreScreen, 'backup.restore'],
+  EraseAll: [EraseAllScreen, 'erase.title'],
+} satisfies Partial<ScreenTable>

@@ -1,0 +1,14 @@
+import { CallTeamScreen } from '@/screens/CallTeam'
+import { CarePlanEditScreen } from '@/screens/CarePlanEdit'
+import { TeamEditScreen } from '@/screens/TeamEdit'
+import { TreatmentSummaryScreen } from '@/screens/TreatmentSummary'
+import { VisitSheetScreen } from '@/screens/VisitSheet'
+import type { ScreenTable } from './table'
+
+export const TEAM_SCREENS = {
+  CallTeam: [CallTeamScreen, 'shell.callTeam'],
+  TeamEdit: [TeamEditScreen, 'team.details'],
+  CarePlanEdit: [CarePlanEditScreen, 'team.diagnosisAndGoals'],
+  VisitSheet: [VisitSheetScreen, 'printouts.visitSheet'],
+  TreatmentSummary: [TreatmentSummaryScreen, 'printouts.treatmentSummary'],
+} satisfies Partial<ScreenTable>

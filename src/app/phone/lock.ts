@@ -1,0 +1,3 @@
+import type { LockPort } from '@/shared/device'
+
+export const lock: LockPort = {}

@@ -1,0 +1,5 @@
+import type { NotificationPort } from '@/shared/device'
+
+export function createNotifications(): NotificationPort {
+  return {}
+}

@@ -1,0 +1,3 @@
+import { backupState } from '@/features/back-up'
+
+export const DATA_KINDS = [backupState]

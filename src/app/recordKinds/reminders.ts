@@ -1,0 +1,3 @@
+import { calendarLinks } from '@/entities/calendar-event'
+
+export const REMINDER_KINDS = [calendarLinks]

@@ -1,0 +1,2 @@
+export { followLanguage } from './model/language'
+export { LanguageRow } from './ui/LanguageRow'

@@ -1,0 +1,3 @@
+export function ExportRow() {
+  return null
+}

@@ -1,0 +1,4 @@
+export const carePlan = {
+  treatmentRecords: 'treatments',
+  title: 'My care plan',
+} as const

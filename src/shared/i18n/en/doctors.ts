@@ -1,0 +1,3 @@
+export const doctors = {
+  records: 'doctors',
+} as const

@@ -1,0 +1,3 @@
+export const doses = {
+  history: 'History',
+} as const

@@ -1,0 +1,3 @@
+export const erase = {
+  title: 'Delete all my data',
+} as const

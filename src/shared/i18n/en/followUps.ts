@@ -1,0 +1,3 @@
+export const followUps = {
+  records: 'follow-ups',
+} as const

@@ -1,0 +1,5 @@
+export const guides = {
+  records: 'guides',
+  pinRecords: 'pinned guides',
+  guide: 'Guide',
+} as const

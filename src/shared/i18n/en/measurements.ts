@@ -1,0 +1,3 @@
+export const measurements = {
+  records: 'measurements',
+} as const

@@ -1,0 +1,4 @@
+export const printouts = {
+  visitSheet: 'Visit sheet',
+  treatmentSummary: 'Treatment summary',
+} as const

@@ -1,0 +1,4 @@
+export const questions = {
+  records: 'questions',
+  suggested: 'Suggested questions',
+} as const

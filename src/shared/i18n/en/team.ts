@@ -1,0 +1,5 @@
+export const team = {
+  planRecords: 'care plan details',
+  details: 'My team’s details',
+  diagnosisAndGoals: 'Diagnosis and goals',
+} as const

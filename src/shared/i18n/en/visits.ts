@@ -1,0 +1,6 @@
+export const visits = {
+  records: 'visits',
+  visit: 'Visit',
+  finish: 'Finish visit',
+  past: 'Past visit',
+} as const

@@ -1,0 +1,5 @@
+import type { Translation } from '../catalogue'
+
+export const doses: Translation<'doses'> = {
+  history: 'Historial',
+}

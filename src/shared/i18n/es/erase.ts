@@ -1,0 +1,5 @@
+import type { Translation } from '../catalogue'
+
+export const erase: Translation<'erase'> = {
+  title: 'Eliminar todos mis datos',
+}

@@ -1,0 +1,5 @@
+import type { Translation } from '../catalogue'
+
+export const followUps: Translation<'followUps'> = {
+  records: 'controles',
+}

@@ -1,0 +1,5 @@
+import type { Translation } from '../catalogue'
+
+export const measurements: Translation<'measurements'> = {
+  records: 'mediciones',
+}

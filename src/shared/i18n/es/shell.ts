@@ -1,0 +1,32 @@
+import type { Translation } from '../catalogue'
+
+export const shell: Translation<'shell'> = {
+  'tab.Guides': 'Guías',
+  'tab.Questions': 'Preguntas',
+  'tab.Medications': 'Medicinas',
+  'tab.Symptoms': 'Síntomas',
+  'tab.Doctors': 'Médicos',
+  callTeam: 'Llamar al equipo',
+  settings: 'Ajustes',
+  opening: 'Abriendo Fernway',
+  welcome: 'Le damos la bienvenida a Fernway',
+  promiseGuides: 'Lea sobre su cáncer, incluso sin conexión.',
+  promiseLog: 'Tenga juntos sus preguntas, medicinas y síntomas.',
+  promisePrivacy: 'Sin cuenta. Lo que escribe se queda en este teléfono.',
+  accept: 'Entiendo',
+  restore: 'Restaurar una copia de seguridad',
+  disclaimerTitle: 'Fernway no reemplaza el consejo médico',
+  disclaimer:
+    'Consulte a su equipo médico antes de tomar cualquier decisión sobre su atención. Nadie vigila lo que anota aquí. En una emergencia, llame al número local de emergencias.',
+  privacy: 'Fernway no tiene cuentas ni estadísticas de uso, y no envía nada de lo que usted escribe.',
+  language: 'Idioma',
+  phoneLanguage: 'El mismo del teléfono',
+  'language.en': 'English',
+  'language.es': 'Español',
+  crashTitle: 'No se pudo mostrar esta pantalla',
+  crashMessage: 'Todo lo que ha guardado está a salvo.',
+  crashBack: 'Volver a Fernway',
+  crashDetails: 'Mostrar detalles',
+  crashPrivacy: 'Estos detalles nombran partes de la aplicación. No contienen nada de lo que usted escribió.',
+  settingsRecords: 'ajustes',
+}

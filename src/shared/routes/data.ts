@@ -1,0 +1,5 @@
+export interface DataRoutes {
+  Backup: undefined
+  Restore: undefined
+  EraseAll: undefined
+}

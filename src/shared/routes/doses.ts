@@ -1,0 +1,3 @@
+export interface DoseRoutes {
+  MedicationHistory: { id: string }
+}

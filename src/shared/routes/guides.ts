@@ -1,0 +1,3 @@
+export interface GuideRoutes {
+  GuideDetail: { guideId: string }
+}

@@ -1,0 +1,4 @@
+export interface MedicationRoutes {
+  MedicationEdit: { id?: string }
+  MedicationChange: { id: string }
+}

@@ -1,0 +1,3 @@
+export const GUIDE_FIELDS = {
+  guidePins: [{ id: 'colon', section: 'cost' }],
+}
