@@ -28,7 +28,12 @@ test('a version 1 backup restores whole', async () => {
 
   await restoreBackup(
     services,
-    await readBackup(await pickBackup(archive), 'format one sample', services.records.kinds),
+    await readBackup(
+      await pickBackup(archive),
+      'format one sample',
+      services.records.kinds,
+      services.records.migrations,
+    ),
   )
 
   for (const [key, held] of KINDS.filter(([each]) => kindOf(services, each).scope === 'personal')) {

@@ -1,4 +1,5 @@
-import type { DocumentPort, Printout } from '@/shared/device'
+import type { DocumentPort, Printout, TextFile } from '@/shared/device'
+import { download } from './files'
 
 const FRAME_ID = 'printout'
 
@@ -18,5 +19,10 @@ async function print({ html, fileName }: Printout) {
   frame.contentWindow?.print()
 }
 
+function shareFiles(files: TextFile[]) {
+  files.forEach(({ fileName, text }) => download(new Blob([text], { type: 'text/csv' }), fileName))
+  return Promise.resolve()
+}
+
 /** The browser's print dialog both prints and saves a PDF. */
-export const browserDocuments: DocumentPort = { print, sharePdf: print, clearTemporary }
+export const browserDocuments: DocumentPort = { print, sharePdf: print, shareFiles, clearTemporary }

@@ -21,26 +21,47 @@ function printOptions({ html, paper }: Printout) {
   }
 }
 
+const sharedFolder = () => `${FileSystem.CachesDirectoryPath}/Print`
+const sharedPath = (fileName: string) =>
+  `${sharedFolder()}/${fileName
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[^\w.-]+/g, '-')}`
+
+/** `make` writes the files and gives their paths. */
+async function share(type: string, make: () => Promise<string[]>) {
+  let offered = false
+  try {
+    await Share.open({ urls: (await make()).map(addressOf), type, failOnCancel: false })
+    offered = true
+  } finally {
+    // Android answers before the chosen app has read the files, and can call a completed share cancelled.
+    if (!offered || Platform.OS !== 'android') {
+      await discard(sharedFolder())
+    }
+  }
+}
+
 export const documents: DocumentPort = {
   print: printout => printAsync(printOptions(printout)).catch(expecting('ERR_PRINT_INCOMPLETE')),
 
-  async sharePdf(printout) {
-    const folder = `${FileSystem.CachesDirectoryPath}/Print`
-    const pdf = `${folder}/${printout.fileName.replace(/[^\w-]+/g, '-')}.pdf`
-    let stillNeeded = false
-    await discard(folder)
-    try {
+  sharePdf: printout =>
+    share('application/pdf', async () => {
+      const pdf = sharedPath(`${printout.fileName}.pdf`)
       const { uri } = await printToFileAsync(printOptions(printout))
+      await discard(pdf)
       await FileSystem.moveFile(pathOf(uri), pdf)
-      const { success } = await Share.open({ url: addressOf(pdf), type: 'application/pdf', failOnCancel: false })
-      // Android answers once an app is chosen, before that app has read the file.
-      stillNeeded = success && Platform.OS === 'android'
-    } finally {
-      if (!stillNeeded) {
-        await discard(folder)
+      return [pdf]
+    }),
+
+  shareFiles: files =>
+    share('text/csv', async () => {
+      await FileSystem.mkdir(sharedFolder())
+      for (const { fileName, text } of files) {
+        await FileSystem.writeFile(sharedPath(fileName), text, 'utf8')
       }
-    }
-  },
+      return files.map(({ fileName }) => sharedPath(fileName))
+    }),
 
   clearTemporary: () => discardTemporary([/^Print$/, ...ARCHIVE_LEFTOVERS]),
 }

@@ -18,7 +18,9 @@ export function UnlockForm({ file, onChecked, onRefused }: UnlockFormProps) {
 
   const check = async () => {
     setState('checking')
-    const backup = passphrase.trim() ? await readBackup(file, passphrase, records.kinds) : 'wrong-passphrase'
+    const backup = passphrase.trim()
+      ? await readBackup(file, passphrase, records.kinds, records.migrations)
+      : 'wrong-passphrase'
     return backup === 'wrong-passphrase'
       ? setState('wrong')
       : onChecked({ backup, onPhone: await readPersonal(records) })

@@ -11,8 +11,7 @@ export class Change {
   private readonly shrunkKinds = new Set<string>()
   /** Set by Delete all: the copies of damaged text go too, and removals go ahead when storage is full. */
   erases = false
-  /** True once a whole kind has been cleared. */
-  replaces = false
+  private readonly clearedKinds = new Set<string>()
 
   constructor(
     private readonly kinds: readonly RecordKind[],
@@ -68,9 +67,17 @@ export class Change {
 
   /** Removes every record of a kind, readable or not. */
   clear(kind: RecordKind) {
-    this.replaces = true
+    this.clearedKinds.add(kind.key)
     this.draft(kind.key).drop()
     this.cascade(kind, undefined)
+  }
+
+  /** True once every personal kind has been cleared, as by a restore or Delete all. */
+  get replacesAll(): boolean {
+    return (
+      this.clearedKinds.size > 0 &&
+      this.kinds.every(({ key, scope }) => scope !== 'personal' || this.clearedKinds.has(key))
+    )
   }
 
   /** Mends links, checks parents, and gives the drafts to save. */

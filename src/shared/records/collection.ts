@@ -1,8 +1,7 @@
 import { createStore } from 'zustand'
 import { groupBy } from '@/shared/lib'
-import type { Journal } from './journal'
 import type { RecordKind, Stored } from './kinds'
-import { damageOf, EMPTY_PART, readPart, type DamageCause, type Part } from './part'
+import { damageOf, EMPTY_PART, readPart, type DamageCause, type PageSource, type Part } from './part'
 
 /** One kind's stored keys and the parts of it that have been read. It holds only what storage has accepted. */
 export class Collection<T extends Stored = Stored> {
@@ -17,7 +16,7 @@ export class Collection<T extends Stored = Stored> {
 
   constructor(
     readonly kind: RecordKind<T>,
-    private readonly journal: Journal,
+    private readonly source: PageSource,
   ) {}
 
   reset(pageKeys: Map<string, readonly string[]>) {
@@ -61,7 +60,7 @@ export class Collection<T extends Stored = Stored> {
 
   async reread(partKeys: readonly string[]) {
     if (partKeys.length > 0) {
-      const parts = await Promise.all(partKeys.map(key => readPart(this.journal, this.kind, this.pagesOf(key))))
+      const parts = await Promise.all(partKeys.map(key => readPart(this.source, this.kind, this.pagesOf(key))))
       partKeys.forEach((partKey, index) => this.hold(partKey, parts[index]))
       this.store.setState(({ reads }) => ({ reads: reads + 1 }))
     }

@@ -6,11 +6,6 @@ import { partKeyOf, type Stored } from './kinds'
 import { encodePages, pageKeyOf } from './pages'
 import { EMPTY_PART, type Part } from './part'
 
-const LOCK_REASONS = {
-  unreadable: 'could not be read, and saving now could lose them. Please try again.',
-  newer: 'were saved by a newer Fernway. Please update the app.',
-}
-
 /** The unsaved edits that one change makes to one kind. */
 export class Draft<T extends Stored = Stored> {
   /** By id. `null` is a removal. */
@@ -96,7 +91,9 @@ export class Draft<T extends Stored = Stored> {
     const { kind } = this.collection
     const before = (!this.dropped.has(partKey) && this.collection.part(partKey)) || EMPTY_PART
     if (before.locked && kind.scope !== 'cache') {
-      throw new ExplainedError(`Not saved. Your ${t(kind.label)} ${LOCK_REASONS[before.locked]}`)
+      throw new ExplainedError(
+        t(before.locked === 'newer' ? 'storage.kindIsNewer' : 'storage.kindIsUnreadable', { records: t(kind.label) }),
+      )
     }
     const staying = before.records.filter(({ id }) => !this.edits.has(id) || arriving.has(id))
     const records = staying.map(record => {

@@ -29,12 +29,16 @@ export class Journal {
 
   /** Gives the keys as they stand once any unfinished change is counted. */
   async open(): Promise<string[]> {
-    const keys = new Set(await this.storage.listKeys())
-    this.pieces = [...keys].filter(key => key.startsWith(PIECE_PREFIX))
-    this.unfinished = keys.has(INTENT_KEY) ? await this.readIntent() : undefined
-    this.unfinished?.forEach((value, key) => (value === null ? keys.delete(key) : keys.add(key)))
+    const stored = await this.storage.listKeys()
+    this.pieces = stored.filter(key => key.startsWith(PIECE_PREFIX))
+    this.unfinished = stored.includes(INTENT_KEY) ? await this.readIntent() : undefined
+    const keys = this.withUnfinished(stored)
     await this.finish().catch(() => undefined)
-    return [...keys]
+    return keys
+  }
+
+  async listKeys(): Promise<string[]> {
+    return this.withUnfinished(await this.storage.listKeys())
   }
 
   read(key: string): Promise<string | null> {
@@ -51,6 +55,8 @@ export class Journal {
     try {
       await this.writeIntent(writes)
     } catch (error) {
+      // The pieces that did fit would keep storage full.
+      await this.finish().catch(() => undefined)
       if (force && [...writes.values()].every(value => value === null)) {
         return this.apply(writes)
       }
@@ -71,6 +77,12 @@ export class Journal {
       await this.storage.remove(key)
     }
     this.pieces = []
+  }
+
+  private withUnfinished(stored: readonly string[]): string[] {
+    const keys = new Set(stored)
+    this.unfinished?.forEach((value, key) => (value === null ? keys.delete(key) : keys.add(key)))
+    return [...keys]
   }
 
   private async apply(writes: Writes) {

@@ -63,6 +63,10 @@ export function monthOf(instantOrDay: string): string {
   return instantOrDay.slice(0, 7)
 }
 
+export function kindKeyOf(storageKey: string): string {
+  return storageKey.split(/[/#]/, 1)[0] ?? ''
+}
+
 export function partKeyOf<T extends Stored>(kind: RecordKind<T>, record: T): string {
   return kind.partOf ? `${kind.key}/${kind.partOf(record)}` : kind.key
 }

@@ -31,15 +31,15 @@ export function encodePages(version: number, records: readonly unknown[]): strin
   return pages
 }
 
-/** Records that failed their schema, as they were found. */
-export interface Rejects {
+/** A page's records, unchecked. */
+export interface RawPage {
   version: number
   records: unknown[]
 }
 
-function parseEnvelope(text: string): Rejects | undefined {
+export function parsePage(text: string): RawPage | undefined {
   try {
-    const { version, records } = JSON.parse(text) as Rejects
+    const { version, records } = JSON.parse(text) as RawPage
     return Number.isInteger(version) && version > 0 && Array.isArray(records) ? { version, records } : undefined
   } catch {
     return undefined
@@ -54,21 +54,21 @@ function upgrade(kind: RecordKind, record: unknown, from: number): unknown {
   }
 }
 
-export function decodePage<T extends Stored>(
+/** `rejects` are the records that failed their schema, as they were found. */
+export function decodeRecords<T extends Stored>(
   kind: RecordKind<T>,
-  text: string,
-): { records: T[]; rejects: Rejects } | 'unparsable' | 'newer' {
-  const envelope = parseEnvelope(text)
-  if (!envelope) {
-    return 'unparsable'
-  }
-  const { version } = envelope
+  page: RawPage,
+): { records: T[]; rejects: RawPage } | 'newer' | 'outdated' {
+  const { version } = page
   if (version > kind.version) {
     return 'newer'
   }
+  if (version < kind.version && !kind.upgrades?.[version]) {
+    return 'outdated'
+  }
   const records: T[] = []
-  const rejects: Rejects = { version, records: [] }
-  for (const found of envelope.records) {
+  const rejects: RawPage = { version, records: [] }
+  for (const found of page.records) {
     const result = kind.schema.safeParse(upgrade(kind, found, version))
     if (result.success) {
       records.push(result.data)

@@ -5,8 +5,10 @@ import { createQueue, ExplainedError, groupBy } from '@/shared/lib'
 import { Change } from './change'
 import { Collection } from './collection'
 import { ASIDE_KEY, Journal, type Writes } from './journal'
-import type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
+import { kindKeyOf, type LogKind, type RecordKind, type SingleKind, type Stored } from './kinds'
 import { answerLogQuery, type LogQuery } from './logQuery'
+import type { Migration } from './migration'
+import { Migrator } from './migrator'
 import { partKeyOfPage } from './pages'
 import type { DamageCause } from './part'
 
@@ -18,14 +20,21 @@ export interface Damage {
   cause: DamageCause | 'missing'
 }
 
-const kindKeyOf = (key: string) => key.split(/[/#]/, 1)[0]
+interface Status {
+  opened: boolean
+  /** How far a migration has come, from 0 to 1. */
+  migrated?: number
+  damage: Damage[]
+  /** Counts the user's changes to personal records since launch. */
+  edits: number
+}
 
 /** Every stored record. Reads and changes pass through one queue: validate, write, and only then show. */
 export class Records {
-  /** `edits` counts the user's changes to personal records since launch. */
-  readonly status = createStore(() => ({ opened: false, damage: [] as Damage[], edits: 0 }))
+  readonly status = createStore<Status>(() => ({ opened: false, damage: [], edits: 0 }))
   private readonly enqueue = createQueue()
   private readonly journal: Journal
+  private readonly migrator: Migrator
   private readonly collections: Map<string, Collection>
   private asideKeys: string[] = []
   private keys: 'known' | 'unreadable' | 'missing' = 'unreadable'
@@ -36,9 +45,11 @@ export class Records {
     readonly kinds: readonly RecordKind[],
     /** Asked when storage is empty, to tell a loss from a fresh install. */
     private readonly wasInUse: () => Promise<boolean>,
+    readonly migrations: readonly Migration[] = [],
   ) {
     this.journal = new Journal(storage)
-    this.collections = new Map(kinds.map(kind => [kind.key, new Collection(kind, this.journal)]))
+    this.migrator = new Migrator(this.journal, kinds, migrations)
+    this.collections = new Map(kinds.map(kind => [kind.key, new Collection(kind, this.migrator)]))
   }
 
   /** Reads what start-up needs, and never rejects: faults become `status.damage`. A second call retries them. */
@@ -138,7 +149,9 @@ export class Records {
 
   private async commit(change: Change) {
     const drafts = change.settle()
-    const writes: Writes = new Map()
+    const edited = drafts.map(({ collection }) => collection.kind)
+    const migration = this.migrator.writesFor(edited, change.replacesAll)
+    const writes: Writes = migration ?? new Map<string, string | null>()
     const shows = []
     for (const draft of drafts) {
       shows.push(await draft.stage(writes))
@@ -151,10 +164,13 @@ export class Records {
       throw new ExplainedError('Not saved. The phone’s storage may be full. Free some space and try again.', { cause })
     })
     this.asideKeys = change.erases ? [] : asideKeys
-    this.journal.lostChange &&= !change.replaces
+    this.journal.lostChange &&= !change.replacesAll
+    if (migration) {
+      this.migrator.forget()
+    }
     shows.forEach(show => show())
     drafts.forEach(({ collection }) => collection.announceWrite())
-    if (!change.replaces && drafts.some(({ collection }) => collection.kind.scope === 'personal')) {
+    if (!change.replacesAll && edited.some(({ scope }) => scope === 'personal')) {
       this.status.setState(({ edits }) => ({ edits: edits + 1 }))
     }
   }
@@ -165,17 +181,38 @@ export class Records {
       ({ kind, damage }) => !kind.lazy && (firstRead || damage.size > 0),
     )
     await Promise.all(due.map(collection => collection.read(collection.partKeys())))
+    await this.migrate()
+  }
+
+  private async migrate() {
+    const isOutdated = (key: string) => [...(this.collections.get(key)?.damage.values() ?? [])].includes('outdated')
+    // Without a plan, the old pages stay locked and are reported.
+    const plan = await this.migrator
+      .prepare(isOutdated, migrated => this.status.setState({ migrated }))
+      .catch(() => undefined)
+    if (plan) {
+      const collections = plan.kinds.map(({ key }) => this.collection(key))
+      this.shareOutKeys(plan.keys, collections)
+      await Promise.all(collections.filter(({ kind }) => !kind.lazy).map(each => each.read(each.partKeys())))
+      collections.forEach(collection => collection.announceWrite())
+      await this.migrator.save()
+    }
+  }
+
+  private shareOutKeys(keys: readonly string[], collections: Iterable<Collection>) {
+    const keysByKind = groupBy(keys, kindKeyOf)
+    for (const collection of collections) {
+      const parts = groupBy(keysByKind.get(collection.kind.key) ?? [], partKeyOfPage)
+      parts.forEach(pages => pages.sort((a, b) => a.length - b.length || (a < b ? -1 : 1)))
+      collection.reset(parts)
+    }
   }
 
   private async learnKeys(): Promise<boolean> {
     const keys = await this.journal.open().catch(() => undefined)
-    const keysByKind = groupBy(keys ?? [], kindKeyOf)
-    this.asideKeys = keysByKind.get(ASIDE_KEY) ?? []
-    this.collections.forEach((collection, kindKey) => {
-      const parts = groupBy(keysByKind.get(kindKey) ?? [], partKeyOfPage)
-      parts.forEach(pages => pages.sort((a, b) => a.length - b.length || (a < b ? -1 : 1)))
-      collection.reset(parts)
-    })
+    this.asideKeys = (keys ?? []).filter(key => key.startsWith(`${ASIDE_KEY}/`))
+    this.migrator.learnKeys(keys ?? [])
+    this.shareOutKeys(keys ?? [], this.collections.values())
     this.keys = keys ? 'known' : 'unreadable'
     if (keys?.length === 0 && !this.lossAccepted && (await this.wasInUse().catch(() => false))) {
       this.keys = 'missing'
@@ -189,6 +226,11 @@ export class Records {
       .flatMap(each => [...each.damage].map(([key, cause]) => ({ key, label: t(each.kind.label), cause })))
     if (this.keys !== 'known') {
       damage.push({ key: '*', label: 'records', cause: this.keys })
+    }
+    for (const [key, cause] of this.migrator.plan?.gaps ?? []) {
+      if (!damage.some(each => each.key === partKeyOfPage(key))) {
+        damage.push({ key, label: 'records', cause })
+      }
     }
     if (this.journal.lostChange) {
       damage.push({ key: 'intent', label: 'latest changes', cause: 'unparsable' })

@@ -2,7 +2,7 @@ import * as z from 'zod'
 import { photoPath } from '@/entities/medication'
 import { stored } from '@/shared/lib'
 
-export const BACKUP_FORMAT = 1
+export const BACKUP_FORMAT = 2
 
 /** Entries are numbered, since a zip's entry names can be read without the passphrase. The first lists the rest. */
 export const MANIFEST_ENTRY = '1'

@@ -1,7 +1,15 @@
 import type { ArchivePort, ListedEntry, PickedArchive } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
-import { decodePage, type RecordKind } from '@/shared/records'
+import {
+  decodeRecords,
+  parsePage,
+  runMigrations,
+  type Migration,
+  type RawPage,
+  type RawRecords,
+  type RecordKind,
+} from '@/shared/records'
 import { BACKUP_FORMAT, BACKUP_LIMITS, MANIFEST_ENTRY, manifestHead, manifestSchema, type Manifest } from './format'
 import { cleanPassphrase } from './passphrase'
 import { withoutOrphans, type Holding } from './writeBackup'
@@ -66,19 +74,43 @@ async function readManifest(file: PickedArchive): Promise<Manifest> {
   return whole ? manifest : refuse('damaged', ' Part of it is missing.')
 }
 
-async function readKind(file: PickedArchive, { pages }: Manifest, kind: RecordKind): Promise<Holding> {
-  const decoded = []
-  for (const { entry } of pages.filter(page => page.kind === kind.key)) {
-    const page = decodePage(kind, await file.readText(entry))
-    if (page === 'newer') {
-      refuse(page)
-    }
-    if (page === 'unparsable' || page.rejects.records.length > 0) {
-      refuse('damaged', ` Some of its ${t(kind.label)} cannot be read.`)
-    }
-    decoded.push(page.records)
+type KindPage = RawPage & { kind: string }
+
+async function readPages(file: PickedArchive, manifest: Manifest): Promise<KindPage[]> {
+  const pages = []
+  for (const { entry, kind } of manifest.pages) {
+    pages.push({ kind, ...(parsePage(await file.readText(entry)) ?? refuse('damaged')) })
   }
-  return { kind, records: decoded.flat() }
+  return pages
+}
+
+function migrate(pages: KindPage[], kinds: readonly RecordKind[], migrations: readonly Migration[]): KindPage[] {
+  const reads = migrations.flatMap(migration => migration.reads)
+  const old: RawRecords = Object.fromEntries(
+    reads.map(key => [key, pages.filter(page => page.kind === key).flatMap(page => page.records)]),
+  )
+  const migrated = runMigrations(migrations, old)
+  const isSpent = (key: string) => key in old && (key in migrated || !kinds.some(kind => kind.key === key))
+  return [
+    ...pages.filter(page => !isSpent(page.kind)),
+    ...kinds.map(({ key, version }) => ({ kind: key, version, records: migrated[key] ?? [] })),
+  ]
+}
+
+function readKind(pages: KindPage[], kind: RecordKind): Holding {
+  const records = pages
+    .filter(page => page.kind === kind.key)
+    .flatMap(raw => {
+      const page = decodeRecords(kind, raw)
+      if (page === 'newer') {
+        refuse(page)
+      }
+      if (page === 'outdated' || page.rejects.records.length > 0) {
+        refuse('damaged', ` Some of its ${t(kind.label)} cannot be read.`)
+      }
+      return page.records
+    })
+  return { kind, records }
 }
 
 /** Checks the whole file, and changes nothing. */
@@ -86,6 +118,7 @@ export async function readBackup(
   file: PickedArchive,
   passphrase: string,
   kinds: readonly RecordKind[],
+  migrations: readonly Migration[] = [],
 ): Promise<Backup | 'wrong-passphrase'> {
   const outcome = await file.unlock(cleanPassphrase(passphrase))
   if (outcome !== 'unlocked') {
@@ -93,11 +126,12 @@ export async function readBackup(
   }
   const manifest = await readManifest(file)
   const personal = kinds.filter(({ scope }) => scope === 'personal')
-  if (manifest.pages.some(page => !personal.some(({ key }) => key === page.kind))) {
+  const pages = migrate(await readPages(file, manifest), personal, manifest.format === 1 ? migrations : [])
+  if (pages.some(page => !personal.some(({ key }) => key === page.kind))) {
     refuse('newer')
   }
 
-  const holdings = await Promise.all(personal.map(kind => readKind(file, manifest, kind)))
+  const holdings = personal.map(kind => readKind(pages, kind))
   withoutOrphans(holdings).forEach(({ kind, records }, index) => {
     if (new Set(records.map(({ id }) => id)).size !== holdings[index]?.records.length) {
       refuse('damaged', ` Some of its ${t(kind.label)} do not fit with the rest.`)

@@ -10,6 +10,7 @@ const EXPLANATIONS: Record<Damage['cause'], string> = {
   unparsable: KEPT,
   invalid: KEPT,
   unreadable: 'The phone would not hand them over. Fernway saves nothing over them. Restarting the phone may help.',
+  outdated: 'They could not be brought up to date yet. Fernway saves nothing over them.',
   newer: 'They were saved by a newer Fernway. Update the app to see them.',
   missing:
     'The phone’s storage came back empty, though your photos are still here. Fernway saves nothing until you choose what to do, and deletes no photo.',
