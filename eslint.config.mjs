@@ -17,11 +17,14 @@ const downwardOnly = LAYERS.slice(1).map((layer, index) => ({
   message: 'Imports point down: app, screens, features, entities, shared.',
 }))
 
+const slicesOf = layer => readdirSync(new URL(`src/${layer}`, import.meta.url))
+
 const noSiblings = SLICED_LAYERS.flatMap(layer =>
-  readdirSync(new URL(`src/${layer}`, import.meta.url)).map(slice => ({
+  slicesOf(layer).map(slice => ({
     target: `src/${layer}/${slice}`,
     from: `src/${layer}`,
-    except: [slice],
+    // The one way across: `@x/<slice>` holds what a sibling offers to that slice alone.
+    except: [slice, ...slicesOf(layer).map(sibling => `${sibling}/@x/${slice}.ts`)],
     message: 'A slice never imports a sibling. Join them in the layer above.',
   })),
 )
@@ -32,7 +35,10 @@ const nothingUnshipped = {
   message: 'That is not shipped.',
 }
 
-const throughIndex = { regex: `^@/(${SLICED_LAYERS.join('|')})/[^/]+/`, message: 'Reach a slice through its index.' }
+const throughIndex = {
+  regex: `^@/(${SLICED_LAYERS.join('|')})/[^/]+/(?!@x/)`,
+  message: 'Reach a slice through its index.',
+}
 const notPhone = { regex: '(^|/)phone(/|$)', message: 'Only index.js imports the phone adapters.' }
 const notNativeOnly = {
   group: [

@@ -1,5 +1,4 @@
-import { dosesBetween, doseMarks, type Medication } from '@/entities/medication'
-import { dayNumberOf, dayOf, dayOfNumber, isoOf, MINUTE, type DayRange } from '@/shared/lib'
+import { dayNumberOf, dayOf, dayOfNumber, instantAt, isoOf, MINUTE } from '@/shared/lib'
 import type { Change } from '@/shared/records'
 
 export function createSeeding(change: Change, now: number, seed: number) {
@@ -11,28 +10,24 @@ export function createSeeding(change: Change, now: number, seed: number) {
   const random = () => (state = (state * 48271) % 2147483647) / 2147483647
   /** Days from today. */
   const day = (offset: number) => dayOfNumber(today + offset)
-  const around = (date: string, time: string) =>
-    new Date(`${date}T${time}`).getTime() + Math.floor(random() * 25) * MINUTE
+  const around = (date: string, time: string) => instantAt(date, time) + Math.floor(random() * 25) * MINUTE
 
   return {
     change,
     now,
     random,
     day,
-    at: (offset: number, time: string) => isoOf(new Date(`${day(offset)}T${time}`)),
+    around,
+    at: (offset: number, time: string) => isoOf(instantAt(day(offset), time)),
     near: (offset: number, time: string) => isoOf(around(day(offset), time)),
     /** As long as a real id, so that stored sizes are true to life. */
     id: () => `sample${String(++lastId).padStart(15, '0')}`,
-
-    /** Ticks most doses of a range, skips a few, and leaves a few unmarked. */
-    markDoses(medication: Medication, range: DayRange) {
-      for (const { day: date, slot, time = '08:00' } of dosesBetween(medication, range)) {
-        const takenAt = around(date, time)
-        const luck = date >= day(-1) ? 1 : random()
-        if (luck > 0.05 && takenAt <= now) {
-          const mark = { id: `${medication.id}:${date}:${slot}`, medicationId: medication.id, day: date, slot }
-          change.put(doseMarks, luck > 0.08 ? { ...mark, takenAt: isoOf(takenAt) } : mark)
-        }
+    pick: (list: readonly string[]) => list[Math.floor(random() * list.length)] ?? '',
+    /** Evenly over years that end a week ago. */
+    spread(years: number, perYear: number, add: (offset: number, index: number) => unknown) {
+      const [span, count] = [years * 365, Math.round(perYear * years)]
+      for (let index = 0; index < count; index++) {
+        add(Math.floor((index / count) * span) - span - 6, index)
       }
     },
   }

@@ -5,7 +5,7 @@ import { calendarLinks } from '@/entities/calendar-event'
 import { settings } from '@/entities/settings'
 import { pickBackup, readBackup, restoreBackup, writeBackup } from '@/features/back-up'
 import { reconcileCalendar } from '@/features/calendar-link'
-import { medicationValues, saveDraft } from '@/features/edit-medication'
+import { blankValues, saveDraft } from '@/features/edit-medication'
 import { eraseAll } from '@/features/erase-all'
 import { addToCalendar, agendaOf, personalData, start } from '../../test/support/actions'
 import { EVERY_FIELD, fillEveryField, withoutCalendarIds } from '../../test/support/everyField'
@@ -78,7 +78,7 @@ describe('Delete all my data', () => {
     await services.records.change(change =>
       change.patchSingle(settings, { disclaimerAccepted: true, calendarId: 'Private' }),
     )
-    await saveDraft(services, 'draft', { ...medicationValues(undefined, '2027-03-10'), name: 'Private draft' })
+    await saveDraft(services, 'draft', { ...blankValues(), name: 'Private draft' })
     for (const id of ['cycle', 'question', 'entry', 'test']) {
       await addToCalendar(services, id, { details: true })
     }

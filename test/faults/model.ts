@@ -39,7 +39,7 @@ export async function observe(records, photoFiles) {
       id,
       { name, doctorId, photos: photoUris.length },
     ]),
-    doses: keyed(data.doseMarks, ({ takenAt, medicationId }) => [takenAt, medicationId]),
+    doses: keyed(data.doses, ({ taken, medicationId }) => [taken.at, medicationId]),
     symptoms: keyed(data.symptomTypes, ({ name }) => [name, true]),
     entries: keyed(data.symptomEntries, entry => [
       entry.recordedAt,

@@ -1,36 +1,44 @@
-import { subjectOf, writeEvents } from '@/features/calendar-link'
-import { medicationRules, medicationValues, saveMedication } from '@/features/edit-medication'
-import { medications } from '@/entities/medication'
+import { courses } from '@/entities/course'
+import { allPlans } from '@/entities/medication'
+import { blankValues, medicationRules, medicationValues, saveMedication } from '@/features/edit-medication'
+import { courseRules, courseValues, saveCourses } from '@/features/plan-course'
 import { readPersonal } from '@/features/back-up'
-import { dayOf, isoOf, sortBy } from '@/shared/lib'
+import { dayOf, sortBy } from '@/shared/lib'
 import { createTestDevice, openRecords } from './testDevice'
 
 export async function start(device = createTestDevice()) {
   return { device, records: await openRecords(device) }
 }
 
-/** Fills in the medication form, over what it already holds, and saves it. */
-export function enterMedication(services, id, typed) {
-  const before = services.records.get(medications, id)
+/** Fills in the medication form, over what it already holds, and saves it. `line` is for its only line. */
+export function enterMedication(services, id, { line = {}, lines = [line], takeover, ...typed } = {}) {
+  const plan = planFor(services, id)
+  const before = plan
+    ? medicationValues(plan, dayOf(services.device.clock.now()))
+    : { ...blankValues(typed.courseId), name: id }
+  const blank = { ...blankValues(typed.courseId).lines[0], amount: '10' }
   const values = {
-    ...medicationValues(before, dayOf(services.device.clock.now())),
-    ...(before ? {} : { name: id, doseAmount: '10' }),
+    ...before,
     ...typed,
+    lines: lines.map((each, index) => ({ ...((plan && before.lines[index]) || blank), ...each })),
   }
-  return saveMedication(services, id, medicationRules({ values }).parse(values))
-}
-
-export function addToCalendar(services, id, placement = {}) {
-  const startsAt = isoOf(services.device.clock.now())
-  return writeEvents(services, subjectOf(services, id), {
-    calendarId: 'personal',
-    details: false,
-    startsAt,
-    ...placement,
+  return saveMedication(services, id, {
+    ...medicationRules(values, services.records.all(courses)).parse(values),
+    takeover,
   })
 }
 
-export const agendaOf = device => device.calendar.agenda(Date.parse('2028-06-01'))
+export const planFor = ({ records }, id) => allPlans(records).find(plan => plan.id === id)
+
+/** The same for the course form. */
+export function enterCourse(services, id, typed) {
+  const { records, device } = services
+  const values = { ...courseValues(records.get(courses, id) ?? { name: id }), ...typed }
+  const course = courseRules(id, records.all(courses), { values, now: device.clock.now() }).parse(values)
+  return saveCourses(services, { edited: [course], from: dayOf(device.clock.now()) }, true)
+}
+
+export { addToCalendar, agendaOf } from './reminders'
 
 /** Every personal record by kind, as plain data in id order. */
 export async function personalData(records) {

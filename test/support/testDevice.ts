@@ -40,7 +40,12 @@ export function createTestDevice(startsAt = '2027-03-10T15:00:00Z') {
     photos: createPhotos(memoryShelf(photoFiles), switches, camera),
     network,
     guides: network.guard(createGuideStandIn(switches)),
-    documents: { print: jest.fn(done), sharePdf: jest.fn(done), clearTemporary: jest.fn(done) },
+    documents: {
+      print: jest.fn(done),
+      sharePdf: jest.fn(done),
+      shareFiles: jest.fn(done),
+      clearTemporary: jest.fn(done),
+    },
     archive: createArchive(memoryShelf(photoFiles), {
       save: file => savedFiles.push(file),
       choose: () => Promise.resolve(savedFiles.at(-1)),

@@ -3,6 +3,7 @@ import { settings } from '@/entities/settings'
 import type { RecordKind } from '@/shared/records'
 import { lastTab } from '../navigation/lastTab'
 import { DATA_KINDS } from './data'
+import { DOSE_KINDS } from './doses'
 import { MEDICATION_KINDS } from './medications'
 import { REMINDER_KINDS } from './reminders'
 import { SYMPTOM_KINDS } from './symptoms'
@@ -16,6 +17,7 @@ export const RECORD_KINDS: readonly RecordKind[] = [
   ...guideKinds,
   ...TEAM_KINDS,
   ...MEDICATION_KINDS,
+  ...DOSE_KINDS,
   ...SYMPTOM_KINDS,
   ...VISIT_KINDS,
   ...REMINDER_KINDS,

@@ -1,39 +1,53 @@
-export { amountRules, amountValues } from './model/amountForm'
 export {
-  companionsOf,
-  cyclesToDelay,
-  isInUse,
-  pauseToEnd,
-  resumed,
-  withChange,
-  withCorrectedDose,
-} from './model/changes'
-export { readCycleDays, writeCycleDays } from './model/cycleDays'
-export { countDoses, doseMarks, doseRows, type DoseMark, type DoseRow } from './model/doseMark'
-export {
-  cycleOf,
+  AMOUNT_LIMITS,
+  amountSchema,
+  amountToText,
   DOSE_UNITS,
-  isStopped,
-  MEDICATION_LIMITS,
-  medications,
-  photoPath,
-  useMedications,
-  type Medication,
-  type MedicationChange,
-  type Regimen,
-  type Schedule,
-} from './model/medication'
-export { milestonesOf, useMilestoneLayer } from './model/milestones'
+  formatAmount,
+  readAmount,
+  sameUnit,
+  splitAmount,
+  typedUnitOf,
+  unitName,
+} from './model/amount'
+export type { Amount, DoseUnit } from './model/amount'
+export { countDoses, doseLog, doseRows, type DoseRow, type LoggedDose } from './model/doseLog'
+export { describeLimits } from './model/limitWords'
+export { canBeDelayed } from './model/lines'
+export { MEDICATION_LIMITS, medications, photoPath, type Medication } from './model/medication'
+export { milestonesOf, useMilestoneLayer, type Milestone } from './model/milestones'
 export { keepPhotos, loosePhotos, releasePhotos, sweepPhotos } from './model/photos'
+export {
+  allPlans,
+  planContextOf,
+  planOf,
+  usePlan,
+  usePlanContext,
+  usePlans,
+  type Plan,
+  type PlanContext,
+} from './model/plan'
+export { hasSetDays, type Line, type Prescription } from './model/prescription'
 export { describeProgress } from './model/progress'
-export { amountOn, cycleStart, dosesBetween, firstDayOf, lastDoseDay, rhythmOf } from './model/schedule'
-export { seriesOf } from './model/series'
-export { dosesPerDay, lacksTiming, timesProblem, weekdaysProblem } from './model/timing'
-export { useRecentUse } from './model/useRecentUse'
-export { describeChange, describeDosing, describeSchedule, formatAmount } from './model/words'
-export { AmountFields } from './ui/AmountFields'
+export { hasLoggedDoses, keepPastDoses, putMedication } from './model/putMedication'
+export { recountFromLast } from './model/restarts'
+export {
+  dosesBetween,
+  isScheduled,
+  isStopped,
+  lastDoseDay,
+  linesOn,
+  nextDoseDay,
+  prescriptionOn,
+  seriesOf,
+  statusOn,
+  unscheduledLineOn,
+  type PlannedDose,
+} from './model/schedule'
+export { dosesPerDay, timesProblem, untimedLines, weekdaysProblem, withTiming } from './model/timing'
+export { useLastTakenDay } from './model/useLastTakenDay'
+export { describeDosing, describeLines, describeSchedule, describeSpan } from './model/words'
 export { DoseTimesField } from './ui/DoseTimesField'
 export { MedicationCard } from './ui/MedicationCard'
 export { Photo } from './ui/Photo'
-export { SchedulePreview } from './ui/SchedulePreview'
-export { WeekdaysField } from './ui/WeekdaysField'
+export { ScheduleMonth, SchedulePreview } from './ui/SchedulePreview'

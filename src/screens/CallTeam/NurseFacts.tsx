@@ -3,12 +3,13 @@ import { formatReading, measurements } from '@/entities/measurement'
 import {
   describeDosing,
   describeProgress,
-  doseMarks,
+  doseLog,
   isStopped,
-  useMedications,
-  useRecentUse,
-  type Medication,
+  unscheduledLineOn,
+  usePlans,
+  type Plan,
 } from '@/entities/medication'
+import { useRecentUse } from '@/features/take-dose'
 import { useNow } from '@/shared/device'
 import { dayOf, formatNearInstant, joinParts, lastDays } from '@/shared/lib'
 import { useAll, useLog, useSingle } from '@/shared/records'
@@ -18,23 +19,23 @@ import { describeLastTreatment, isCourse } from './lastTreatment'
 const NOT_ENTERED = 'Not entered'
 const TREATMENT_LOOKBACK_DAYS = 90
 
-function AsNeededUse({ medication, now }: { medication: Medication; now: number }) {
+function AsNeededUse({ medication, now }: { medication: Plan; now: number }) {
   const { last, count } = useRecentUse(medication, now)
-  return <Text>{`${medication.name}: ${joinParts([count, last], '. ')}`}</Text>
+  return <Text>{`${medication.medication.name}: ${joinParts([count, last], '. ')}`}</Text>
 }
 
 export function NurseFacts() {
   const now = useNow()
   const today = dayOf(now)
   const plan = useSingle(carePlan)
-  const all = useMedications()
+  const all = usePlans()
   const active = all.filter(medication => !isStopped(medication, today))
-  const asNeeded = active.filter(({ frequency }) => frequency.period === 'as_needed')
+  const asNeeded = active.filter(each => unscheduledLineOn(each, today))
   const temperature = useLog(measurements, { parentIds: ['temperature'], newest: 1 })?.[0]
 
   const range = lastDays(TREATMENT_LOOKBACK_DAYS, today)
   const courses = all.filter(medication => isCourse(medication) && !isStopped(medication, range.from))
-  const marks = useLog(doseMarks, { parentIds: courses.map(({ id }) => id), ...range })
+  const marks = useLog(doseLog, { parentIds: courses.map(({ id }) => id), ...range })
   const sources = { plan, treatments: useAll(treatments), medications: marks ? courses : [], marks: marks ?? [] }
 
   return (
@@ -56,7 +57,7 @@ export function NurseFacts() {
         {active.length === 0 && <Text>{NOT_ENTERED}</Text>}
         {active.map(medication => (
           <Text key={medication.id}>
-            <Text variant='strong'>{medication.name}</Text>
+            <Text variant='strong'>{medication.medication.name}</Text>
             {` ${joinParts([describeDosing(medication, today), describeProgress(medication, today)], '. ')}`}
           </Text>
         ))}

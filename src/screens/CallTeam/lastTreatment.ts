@@ -1,5 +1,5 @@
 import type { CarePlan, Treatment } from '@/entities/care-plan'
-import { doseRows, type DoseMark, type Medication } from '@/entities/medication'
+import { doseRows, type LoggedDose, type Plan } from '@/entities/medication'
 import { formatDay, sortBy, type DayRange } from '@/shared/lib'
 
 const MOST_LINES = 3
@@ -7,22 +7,24 @@ const MOST_LINES = 3
 interface Sources {
   plan: CarePlan
   treatments: readonly Treatment[]
-  medications: readonly Medication[]
-  marks: readonly DoseMark[]
+  medications: readonly Plan[]
+  marks: readonly LoggedDose[]
 }
 
 /** Given in cycles, or at least a week apart. */
-export function isCourse({ schedule }: Medication): boolean {
-  return schedule?.days?.kind === 'cycle' || (schedule?.days?.kind === 'interval' && schedule.days.every >= 7)
+export function isCourse({ timeline }: Plan): boolean {
+  return timeline !== undefined
 }
 
 /** The app cannot know which drug treats the cancer, so each date names where it comes from. */
 export function describeLastTreatment({ plan, treatments, medications, marks }: Sources, range: DayRange): string {
   const ofMedications = medications.map(medication => {
-    const last = doseRows(medication, marks, range).findLast(({ mark, day }) => (mark ? mark.takenAt : day < range.to))
+    const last = doseRows(medication, marks, range).findLast(({ logged: mark, day }) =>
+      mark ? mark.taken?.at : day < range.to,
+    )
     return {
       day: last?.day,
-      source: `${medication.name}, ${last?.mark ? 'taken' : 'scheduled but not marked'}`,
+      source: `${medication.medication.name}, ${last?.logged ? 'taken' : 'scheduled but not marked'}`,
     }
   })
   const had = treatments.filter(({ status }) => status === 'had')

@@ -1,65 +1,55 @@
 import { useState } from 'react'
-import { AmountFields, describeDosing, medications, SchedulePreview, type Medication } from '@/entities/medication'
-import { useCalendar } from '@/features/calendar-link'
+import { describeDosing, useLastTakenDay, usePlan, type Plan } from '@/entities/medication'
+import { amendmentsFor } from '@/features/edit-medication'
 import { useToday } from '@/shared/device'
-import { SaveButton, useForm } from '@/shared/forms'
-import { useAll, useRecord, useServices } from '@/shared/records'
-import type { ScreenProps } from '@/shared/routes'
-import { DayField, FormPage, Note, OptionalDayField, Segments, Stack, Text } from '@/shared/ui'
-import { changeRules, changeValues, kindsFor } from './changeForm'
-import { ChangeList } from './ChangeList'
-import { DelayFields } from './DelayFields'
+import { t } from '@/shared/i18n'
+import { useRouter, type ScreenProps } from '@/shared/routes'
+import { ListRow, Note, Segments, Stack, Text } from '@/shared/ui'
+import { AmendmentForm } from './AmendmentForm'
+import { NewDoseForm } from './NewDoseForm'
 
-const FROM_LABELS = { pause: 'First day without it', resume: 'First day back on it', dose: 'First day of the new dose' }
-
-function ChangeForm({ medication }: { medication: Medication }) {
-  const { records, device } = useServices()
-  const calendar = useCalendar()
+function ChangeForms({ lastTaken, ...given }: { plan: Plan; lastTaken: string }) {
+  const router = useRouter()
   const today = useToday()
-  const all = useAll(medications)
-  const kinds = kindsFor(medication, today)
-  const [chosenKind, setKind] = useState<string>()
-  const { value: kind } = kinds.find(({ value }) => value === chosenKind) ?? kinds[0]
+  // The forms build on the medication as it was opened, so a save cannot be laid on top of itself.
+  const [plan] = useState(given.plan)
+  const kinds = [...amendmentsFor(plan, today, lastTaken), 'dose', 'stop'] as const
+  const [kind, setKind] = useState(kinds[0])
+  const course = plan.timeline?.course
 
-  const form = useForm({
-    initial: changeValues(medication, today),
-    rules: context => changeRules({ ...context, kind, medication, all }),
-    save: ({ changed }) =>
-      records.change(change => changed.map(({ id, changes }) => change.patch(medications, id, { changes })?.id ?? id)),
-  })
-  const { values } = form
-  const outcome = changeRules({ values, now: device.clock.now(), kind, medication, all }).safeParse(values).data
-
-  return (
-    <FormPage failedChecks={form.failedChecks}>
+  const heading = (
+    <>
       <Stack gap='xs'>
         <Text role='heading' variant='title'>
-          {medication.name}
+          {plan.medication.name}
         </Text>
-        <Note variant='body'>{describeDosing(medication, today)}</Note>
+        <Note variant='body'>{describeDosing(plan, today)}</Note>
+        {course && (
+          <ListRow
+            icon='repeat'
+            label={t('medications.changeCourse')}
+            detail={t('medications.changeCourseHint', { name: course.name })}
+            onPress={() => router.replace('Course', { id: course.id })}
+          />
+        )}
       </Stack>
-      <Segments label='Change' options={kinds} value={kind} onChange={setKind} />
-      {kind === 'dose' && <AmountFields form={form} />}
-      {kind === 'delay' ? (
-        <DelayFields form={form} medication={medication} />
-      ) : (
-        <DayField label={FROM_LABELS[kind]} hint='Earlier days stay as they were.' {...form.field('from')} />
-      )}
-      {kind === 'pause' && (
-        <OptionalDayField
-          label={FROM_LABELS.resume}
-          hint='Leave empty if you do not know yet. A pause does not move later doses.'
-          {...form.field('until')}
-        />
-      )}
-      {outcome && <SchedulePreview regimen={outcome.changed[0]} on={outcome.from} />}
-      <SaveButton form={{ ...form, dirty: true }} done='Change saved' onChanged={calendar.offerUpdate} />
-      <ChangeList medication={medication} />
-    </FormPage>
+      <Segments
+        label={t('medications.change')}
+        options={kinds.map(value => ({ value, label: t(`medications.amend.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+    </>
+  )
+  return kind === 'dose' ? (
+    <NewDoseForm plan={plan} heading={heading} />
+  ) : (
+    <AmendmentForm {...{ kind, plan, lastTaken, heading }} />
   )
 }
 
 export function MedicationChangeScreen({ route }: ScreenProps<'MedicationChange'>) {
-  const medication = useRecord(medications, route.params.id)
-  return medication && <ChangeForm medication={medication} />
+  const plan = usePlan(route.params.id)
+  const lastTaken = useLastTakenDay(plan?.timeline ? [] : [route.params.id])
+  return plan && lastTaken !== undefined ? <ChangeForms plan={plan} lastTaken={lastTaken} /> : null
 }

@@ -1,22 +1,26 @@
-import { lastDoseDay, rhythmOf, type Regimen } from '@/entities/medication'
+import { isScheduled, lastDoseDay, type Plan } from '@/entities/medication'
 import type { MedicationValues } from '@/features/edit-medication'
 import type { Form } from '@/shared/forms'
+import { t } from '@/shared/i18n'
 import { addDays, formatDay, joinParts } from '@/shared/lib'
 import { OptionalDayField } from '@/shared/ui'
 
-export function DateFields({ form, regimen }: { form: Form<MedicationValues>; regimen: Regimen | undefined }) {
-  const { startDate, stopDate } = form.values
+export function DateFields({ form, plan }: { form: Form<MedicationValues>; plan: Plan | undefined }) {
+  const { courseId, startDate, stopDate } = form.values
   const dayBefore = stopDate && stopDate > (startDate ?? '') ? addDays(stopDate, -1) : undefined
-  const last = dayBefore && startDate && regimen && rhythmOf(regimen) ? lastDoseDay(regimen) : dayBefore
+  const last = dayBefore && (startDate ?? courseId) && plan && isScheduled(plan) ? lastDoseDay(plan) : dayBefore
   const hint = joinParts(
-    ['The first day without this medication.', last && `Last day with a dose: ${formatDay(last, 'full')}.`],
+    [t('medications.stopHint'), last && t('medications.lastDayWithDose', { day: formatDay(last, 'full') })],
     ' ',
   )
-
   return (
     <>
-      <OptionalDayField label='Start date' {...form.field('startDate')} />
-      <OptionalDayField label='Stop date' hint={hint} {...form.field('stopDate')} />
+      <OptionalDayField
+        label={t('medications.startDate')}
+        hint={courseId && t('medications.startInCourseHint')}
+        {...form.field('startDate')}
+      />
+      <OptionalDayField label={t('medications.stopDate')} hint={hint} {...form.field('stopDate')} />
     </>
   )
 }

@@ -1,43 +1,75 @@
 import { useEffect, useMemo } from 'react'
 import { DoctorField } from '@/entities/doctor'
-import { isStopped, medications } from '@/entities/medication'
-import { CalendarButton, useCalendar } from '@/features/calendar-link'
+import { medications, planOf, prescriptionOn, usePlan, usePlanContext } from '@/entities/medication'
+import { CalendarButton } from '@/features/calendar-link'
 import {
+  blankValues,
+  changesDoses,
   closeDraft,
-  deleteMedication,
+  DeleteMedicationButton,
+  dosingRules,
   medicationDrafts,
   medicationRules,
   medicationValues,
-  previewOf,
+  newMedication,
   saveMedication,
+  ScheduleFields,
+  useDosingQuestions,
+  withDosing,
+  type Dosing,
+  type MedicationValues,
+  type Takeover,
 } from '@/features/edit-medication'
 import { useToday } from '@/shared/device'
-import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
+import { SaveButton, useEdited, useForm } from '@/shared/forms'
+import { t } from '@/shared/i18n'
+import { instantAt } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { Button, Columns, FormPage, TextField } from '@/shared/ui'
+import { Button, FormPage, TextField } from '@/shared/ui'
 import { DateFields } from './DateFields'
-import { DoseFields } from './DoseFields'
+import { DetailFields } from './DetailFields'
 import { PhotoField } from './PhotoField'
-import { ScheduleFields } from './ScheduleFields'
 
-export function MedicationEditScreen({ route, navigation }: ScreenProps<'MedicationEdit'>) {
+export function MedicationEditScreen({ route: { params }, navigation }: ScreenProps<'MedicationEdit'>) {
   const services = useServices()
-  const { records, device } = services
-  const calendar = useCalendar()
   const today = useToday()
-  const [id, medication] = useEdited(medications, route.params.id, ['New medication', 'Edit medication'])
+  const context = usePlanContext()
+  const { askTakeover, confirmSchedule } = useDosingQuestions()
+  const [id] = useEdited(medications, params.id, [t('medications.new'), t('medications.edit')])
+  const plan = usePlan(id)
+
+  const outcomeOf = useMemo(
+    () => (dosing: Dosing, takeover?: Takeover) =>
+      planOf(
+        plan ? withDosing(plan, dosing, { today, takeover }) : newMedication(id, dosing, instantAt(today, '12:00')),
+        context,
+      ),
+    [plan, id, today, context],
+  )
 
   const form = useForm({
-    initial: medicationValues(medication, today),
-    draft: records.get(medicationDrafts, id)?.values,
-    rules: medicationRules,
-    save: clean => saveMedication(services, id, clean),
+    initial: plan ? medicationValues(plan, today) : blankValues(params.courseId),
+    draft: services.records.get(medicationDrafts, id)?.values,
+    rules: ({ values }) =>
+      medicationRules(values, context.courses, plan && prescriptionOn(plan, today).countsFrom !== undefined),
+    async save(clean) {
+      const answer = await askTakeover(plan, clean.dosing)
+      const unchanged = plan && !changesDoses(plan, clean.dosing, today)
+      const agreed =
+        answer &&
+        (unchanged || (await confirmSchedule(outcomeOf(clean.dosing, answer.takeover), answer.takeover?.from)))
+      return agreed ? saveMedication(services, id, { ...clean, ...answer }) : undefined
+    },
   })
-  const regimen = useMemo(
-    () => previewOf(form.values, medication, device.clock.now()),
-    [form.values, medication, device],
-  )
+
+  // Typing a name or a note does not work the schedule out again.
+  const { lines, courseId, startDate, stopDate } = form.values
+  const preview = useMemo(() => {
+    const values: MedicationValues = { ...blankValues(), lines, courseId, startDate, stopDate }
+    const dosing = dosingRules(values, context.courses).safeParse(values).data
+    return dosing && outcomeOf(dosing)
+  }, [lines, courseId, startDate, stopDate, context, outcomeOf])
 
   useEffect(
     () => () => {
@@ -46,52 +78,33 @@ export function MedicationEditScreen({ route, navigation }: ScreenProps<'Medicat
     [services, id],
   )
 
-  const storeForNext = async () => {
-    const saved = await form.store()
-    await (saved && form.dirty && calendar.offerUpdate([id]))
-    return saved
+  /** For a save that leaves the form open. The calendar sheet may add times, and a change may apply only later. */
+  const showSaved = () => {
+    const saved = services.records.get(medications, id)
+    return saved && form.reload(medicationValues(planOf(saved, context), today))
   }
 
   const handleAsk = async () => {
-    const saved = await storeForNext()
-    return saved && navigation.navigate('QuestionEdit', { medicationId: id, doctorId: saved.doctorId })
+    const saved = await form.store()
+    if (saved) {
+      showSaved()
+      navigation.navigate('QuestionEdit', { medicationId: id, doctorId: saved.doctorId })
+    }
   }
-
-  // A dated change alters the dose that this form shows, so the form must not stay open beneath it.
-  const handleChange = async () =>
-    (await storeForNext()) && form.leave(() => navigation.replace('MedicationChange', { id }))
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      {medication && (
-        <Columns fitted>
-          <Button look='outlined' label='History' onPress={() => navigation.navigate('MedicationHistory', { id })} />
-          {!isStopped(medication, today) && <Button look='outlined' label='Pause or change' onPress={handleChange} />}
-        </Columns>
-      )}
-      <TextField label='Name' autoCorrect={false} {...form.field('name')} />
-      <DoseFields form={form} saved={medication !== undefined} />
-      <DoctorField label='Prescribing doctor' {...form.field('doctorId')} />
-      <DateFields form={form} regimen={regimen} />
-      {form.values.period !== 'as_needed' && <ScheduleFields form={form} regimen={regimen} />}
-      <TextField label='Notes' multiline {...form.field('notes')} />
+      <TextField label={t('common.name')} autoCorrect={false} autoFocus={!params.id} {...form.field('name')} />
+      <ScheduleFields form={form} plan={preview} on={today} />
+      <DetailFields form={form} />
+      <DoctorField label={t('medications.doctor')} {...form.field('doctorId')} />
+      <DateFields form={form} plan={preview} />
+      <TextField label={t('common.notes')} multiline {...form.field('notes')} />
       <PhotoField id={id} form={form} />
-      <SaveButton form={form} done='Medication saved' onChanged={() => calendar.offerUpdate([id])} />
-      <CalendarButton
-        id={id}
-        form={form}
-        onDone={() => form.reload(medicationValues(records.get(medications, id), today))}
-      />
-      <Button look='outlined' icon='message-circle' label='Ask a question' onPress={handleAsk} />
-      {medication && (
-        <DeleteButton
-          form={form}
-          question='Delete this medication?'
-          done='Medication deleted'
-          message='Its photos and dose history go too. To keep them, set a stop date instead.'
-          onDelete={() => deleteMedication(services, id).then(() => calendar.offerRemoval([id]))}
-        />
-      )}
+      <SaveButton form={form} done={t('medications.saved')} />
+      <CalendarButton id={id} form={form} onDone={showSaved} />
+      <Button look='outlined' icon='message-circle' label={t('common.askQuestion')} onPress={handleAsk} />
+      {plan && <DeleteMedicationButton id={id} leave={() => form.leave(() => navigation.pop(params.id ? 2 : 1))} />}
     </FormPage>
   )
 }

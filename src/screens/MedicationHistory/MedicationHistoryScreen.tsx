@@ -1,34 +1,30 @@
 import { useState } from 'react'
-import {
-  countDoses,
-  doseMarks,
-  doseRows,
-  isStopped,
-  medications,
-  rhythmOf,
-  type Medication,
-} from '@/entities/medication'
+import { countDoses, doseLog, doseRows, isScheduled, isStopped, usePlan, type Plan } from '@/entities/medication'
 import { DoseCard, unscheduledRow, useDoseActions } from '@/features/take-dose'
 import { useNow } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { addDays, addMonths, dayOf, formatDay, formatNearDay, groupBy, monthAround } from '@/shared/lib'
-import { useLog, useRecord } from '@/shared/records'
+import { useLog } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
 import { Button, EmptyState, ListPage, Loading, Note, Stepper, Text, Tiles } from '@/shared/ui'
 
-function History({ medication }: { medication: Medication }) {
+function History({ medication }: { medication: Plan }) {
   const { open } = useDoseActions()
   const now = useNow()
   const today = dayOf(now)
-  const { id, name, stopDate } = medication
+  const {
+    id,
+    medication: { name },
+    stopDay: stopDate,
+  } = medication
   const [month, setMonth] = useState(() =>
     monthAround(stopDate && isStopped(medication, today) ? addDays(stopDate, -1) : today),
   )
   const range = { from: month.from, to: month.to < today ? month.to : today }
-  const marks = useLog(doseMarks, { parentIds: [id], ...range })
+  const marks = useLog(doseLog, { parentIds: [id], ...range })
   const rows = marks ? doseRows(medication, marks, range) : []
   const { taken, skipped, unmarked } = countDoses(rows, now)
-  const scheduled = rhythmOf(medication) !== undefined
+  const scheduled = isScheduled(medication)
   const tiles = [
     { label: 'Taken', figure: taken },
     { label: 'Skipped', figure: skipped },
@@ -72,6 +68,6 @@ function History({ medication }: { medication: Medication }) {
 }
 
 export function MedicationHistoryScreen({ route }: ScreenProps<'MedicationHistory'>) {
-  const medication = useRecord(medications, route.params.id)
+  const medication = usePlan(route.params.id)
   return medication && <History medication={medication} />
 }

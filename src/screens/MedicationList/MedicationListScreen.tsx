@@ -1,4 +1,4 @@
-import { isStopped, MedicationCard, useMedications } from '@/entities/medication'
+import { isStopped, MedicationCard, usePlans } from '@/entities/medication'
 import { CalendarNotice, TimeZoneBanner } from '@/features/calendar-link'
 import { Today, useTodaysDoses } from '@/features/take-dose'
 import { useToday } from '@/shared/device'
@@ -9,7 +9,7 @@ import { Loading, TabList } from '@/shared/ui'
 export function MedicationListScreen() {
   const router = useRouter()
   const today = useToday()
-  const all = useMedications()
+  const all = usePlans()
   const doses = useTodaysDoses(all)
   // Today arriving late would slide a tick under a finger that was aimed at the list.
   if (!doses) {
@@ -19,7 +19,7 @@ export function MedicationListScreen() {
   const active = all.filter(medication => !isStopped(medication, today))
   const stopped = sortBy(
     all.filter(medication => isStopped(medication, today)),
-    ({ stopDate = '' }) => stopDate,
+    ({ stopDay = '' }) => stopDay,
   ).reverse()
 
   return (
@@ -38,9 +38,7 @@ export function MedicationListScreen() {
         { title: 'Stopped', aside: stopped.length, items: stopped },
       ]}
       firstRows={5}
-      renderItem={medication => (
-        <MedicationCard medication={medication} footer={<CalendarNotice id={medication.id} />} />
-      )}
+      renderItem={medication => <MedicationCard plan={medication} footer={<CalendarNotice id={medication.id} />} />}
     />
   )
 }

@@ -1,6 +1,6 @@
 import { DoctorField } from '@/entities/doctor'
 import { useGuideTitle } from '@/entities/guide'
-import { describeDosing, isStopped, useMedications } from '@/entities/medication'
+import { describeDosing, isStopped, usePlans } from '@/entities/medication'
 import { questions } from '@/entities/question'
 import { useSymptomTypes } from '@/entities/symptom'
 import { CalendarButton, useCalendar } from '@/features/calendar-link'
@@ -35,9 +35,9 @@ export function QuestionEditScreen({ route: { params }, navigation }: ScreenProp
   const blank = !question && !guideId && !symptomTypeId && !medicationId
 
   const symptomOptions = useSymptomTypes().map(type => ({ value: type.id, label: type.name }))
-  const medicationOptions = sortBy(useMedications(), each => Number(isStopped(each, today))).map(each => ({
+  const medicationOptions = sortBy(usePlans(), each => Number(isStopped(each, today))).map(each => ({
     value: each.id,
-    label: each.name,
+    label: each.medication.name,
     detail: isStopped(each, today) ? 'Stopped' : describeDosing(each, today),
   }))
 

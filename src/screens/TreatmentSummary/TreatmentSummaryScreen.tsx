@@ -1,6 +1,6 @@
 import { carePlan, followUps, treatments } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
-import { useMedications } from '@/entities/medication'
+import { usePlans } from '@/entities/medication'
 import { DocumentPage } from '@/features/print-document'
 import { useToday } from '@/shared/device'
 import { useAll, useSingle } from '@/shared/records'
@@ -12,7 +12,7 @@ export function TreatmentSummaryScreen() {
     treatments: useAll(treatments),
     followUps: useAll(followUps),
     doctors: useAll(doctors),
-    medications: useMedications(),
+    medications: usePlans(),
     today: useToday(),
   })
   return <DocumentPage document={document} />

@@ -9,15 +9,7 @@ import {
   type Treatment,
 } from '@/entities/care-plan'
 import type { Doctor } from '@/entities/doctor'
-import {
-  cycleOf,
-  describeDosing,
-  describeProgress,
-  firstDayOf,
-  isStopped,
-  milestonesOf,
-  type Medication,
-} from '@/entities/medication'
+import { describeDosing, describeProgress, isStopped, milestonesOf, type Plan } from '@/entities/medication'
 import { factsOf, type DocumentItem, type PrintedDocument } from '@/features/print-document'
 import { countOf, formatDay, joinParts, sortBy } from '@/shared/lib'
 
@@ -26,14 +18,14 @@ interface Sources {
   treatments: readonly Treatment[]
   followUps: readonly FollowUp[]
   doctors: readonly Doctor[]
-  medications: readonly Medication[]
+  medications: readonly Plan[]
   today: string
 }
 
 const ALL_TIME = { from: '0000-01-01', to: '9999-12-31' }
 
-function describeCourse(medication: Medication): string | undefined {
-  const cycles = cycleOf(medication)?.cycles
+function describeCourse(medication: Plan): string | undefined {
+  const cycles = medication.timeline?.course.cycleCount
   return cycles ? `${countOf(cycles, 'cycle')} planned` : undefined
 }
 
@@ -52,15 +44,15 @@ export function treatmentSummary({
   const medicationRows = (stopped: boolean) =>
     sortBy(
       medications.filter(each => isStopped(each, today) === stopped),
-      firstDayOf,
+      ({ startDay = '' }) => startDay,
     ).map(medication => ({
-      title: medication.name,
+      title: medication.medication.name,
       lines: [
         joinParts([
           describeDosing(medication, today),
           describeCourse(medication),
           !stopped && describeProgress(medication, today),
-          doctorName(medication.doctorId),
+          doctorName(medication.medication.doctorId),
         ]),
         joinParts(
           milestonesOf(medication, ALL_TIME).map(

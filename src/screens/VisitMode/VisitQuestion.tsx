@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react'
-import { describeDosing, medications } from '@/entities/medication'
+import { describeDosing, usePlans } from '@/entities/medication'
 import type { Question } from '@/entities/question'
 import { SymptomRow, symptomTypes } from '@/entities/symptom'
 import { useToday } from '@/shared/device'
@@ -19,7 +19,7 @@ export function VisitQuestion({
   const today = useToday()
   const { text, starred, linkedSymptomTypeIds, linkedMedicationIds } = question
   const symptoms = useAll(symptomTypes).filter(({ id }) => linkedSymptomTypeIds.includes(id))
-  const drugs = useAll(medications).filter(({ id }) => linkedMedicationIds.includes(id))
+  const drugs = usePlans().filter(({ id }) => linkedMedicationIds.includes(id))
 
   return (
     <Card testID='visit-question'>
@@ -31,7 +31,11 @@ export function VisitQuestion({
         <SymptomRow key={type.id} type={type} />
       ))}
       {drugs.map(drug => (
-        <Detail key={drug.id} icon='pill' color='text'>{`${drug.name}: ${describeDosing(drug, today)}`}</Detail>
+        <Detail
+          key={drug.id}
+          icon='pill'
+          color='text'
+        >{`${drug.medication.name}: ${describeDosing(drug, today)}`}</Detail>
       ))}
       {children}
     </Card>

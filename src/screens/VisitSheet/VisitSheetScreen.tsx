@@ -1,7 +1,7 @@
 import { carePlan } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
 import { measurements } from '@/entities/measurement'
-import { doseMarks, useMedications } from '@/entities/medication'
+import { doseLog, usePlans } from '@/entities/medication'
 import { forVisitWith, inAskingOrder, questions } from '@/entities/question'
 import { symptomEntries, useSymptomTypes } from '@/entities/symptom'
 import { DocumentPage } from '@/features/print-document'
@@ -15,10 +15,10 @@ import { visitSheet } from './visitSheet'
 export function VisitSheetScreen({ route }: ScreenProps<'VisitSheet'>) {
   const { doctorId } = route.params
   const { range, fields } = usePeriod(doctorId)
-  const medications = useMedications().filter(({ stopDate }) => !stopDate || stopDate >= range.from)
+  const medications = usePlans().filter(({ stopDay }) => !stopDay || stopDay >= range.from)
   const entries = useLog(symptomEntries, instantsOf(range))
   const readings = useLog(measurements, instantsOf(range))
-  const marks = useLog(doseMarks, { parentIds: medications.map(({ id }) => id), ...range })
+  const marks = useLog(doseLog, { parentIds: medications.map(({ id }) => id), ...range })
   const sources = {
     range,
     medications,

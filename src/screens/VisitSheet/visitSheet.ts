@@ -7,9 +7,9 @@ import {
   describeProgress,
   doseRows,
   milestonesOf,
-  rhythmOf,
-  type DoseMark,
-  type Medication,
+  isScheduled,
+  type LoggedDose,
+  type Plan,
 } from '@/entities/medication'
 import type { Question } from '@/entities/question'
 import { severitySeries, type SymptomEntry, type SymptomType } from '@/entities/symptom'
@@ -24,11 +24,11 @@ interface Sources {
   plan: CarePlan
   questions: readonly Question[]
   types: readonly SymptomType[]
-  medications: readonly Medication[]
+  medications: readonly Plan[]
   /** These three hold only the range, oldest first. */
   entries: readonly SymptomEntry[]
   readings: readonly Measurement[]
-  marks: readonly DoseMark[]
+  marks: readonly LoggedDose[]
 }
 
 function chartItem(title: string, series: Series, range: DayRange): DocumentItem {
@@ -50,7 +50,7 @@ function chartItems({ types, entries, readings, range }: Sources): DocumentItem[
   return [...ofSymptoms, ...ofMeasures]
 }
 
-function medicationItem(medication: Medication, { marks, range, now }: Sources): DocumentItem {
+function medicationItem(medication: Plan, { marks, range, now }: Sources): DocumentItem {
   const today = dayOf(now)
   const past = { from: range.from, to: range.to < today ? range.to : today }
   const rows = doseRows(medication, marks, past)
@@ -63,11 +63,11 @@ function medicationItem(medication: Medication, { marks, range, now }: Sources):
       : 'No doses logged'
 
   return {
-    title: medication.name,
+    title: medication.medication.name,
     lines: [
       joinParts([describeDosing(medication, today), describeProgress(medication, today)], '. '),
       joinParts([
-        rhythmOf(medication) ? `${taken} taken, ${skipped} skipped, ${unmarked} unmarked` : use,
+        isScheduled(medication) ? `${taken} taken, ${skipped} skipped, ${unmarked} unmarked` : use,
         // Up to today, so that an earlier period's ticks are not read as today's dose.
         ...milestonesOf(medication, { from: range.from, to: today }).map(
           ({ day, text }) => `${formatDay(day)}: ${text}`,

@@ -1,5 +1,8 @@
 export { DeleteButton } from './DeleteButton'
 export { SaveButton } from './SaveButton'
+export { hasUnsavedForm, watchUnsavedForms } from './unsavedForms'
+export { useAddedRecord } from './useAddedRecord'
+export { useEditButton } from './useEditButton'
 export { useEdited } from './useEdited'
 export { useForm, type Form, type FormControls } from './useForm'
 export { useLeaveGuard } from './useLeaveGuard'

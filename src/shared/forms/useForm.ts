@@ -32,7 +32,8 @@ export interface FormControls<Saved> {
 
 export interface Form<Values, Saved = object> extends FormControls<Saved> {
   values: Values
-  errors: Partial<Record<keyof Values, string>>
+  /** By field. One inside a list is also under its path, such as `lines.0.amount`. */
+  errors: Partial<Record<keyof Values | `${string}.${string}`, string>>
   field<Name extends keyof Values>(
     name: Name,
   ): { value: Values[Name]; error: string | undefined; onChange(value: Values[Name]): void }
@@ -61,7 +62,8 @@ export function useForm<Values extends object, Clean, Saved extends object>({
 
   function errorsOf(values: Values) {
     const issues = schemaFor(values).safeParse(values).error?.issues ?? []
-    return Object.fromEntries(issues.map(({ path, message }) => [path[0], message]).reverse()) as FormikErrors<Values>
+    const named = issues.flatMap(({ path, message }) => [path[0], path.join('.')].map(name => [name, message]))
+    return Object.fromEntries(named.reverse()) as FormikErrors<Values>
   }
 
   const formik = useFormik({

@@ -3,12 +3,14 @@ import { useRef } from 'react'
 import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { useDialogs } from '@/shared/ui'
+import { useCountAsUnsaved } from './unsavedForms'
 
 /** Asks before the screen closes on unsaved typing. Set the returned ref to let it close. */
 export function useLeaveGuard(unsaved: boolean) {
   const router = useRouter()
   const { confirm } = useDialogs()
   const leaving = useRef(false)
+  useCountAsUnsaved(unsaved)
 
   usePreventRemove(unsaved, async ({ data }) => {
     const agreed =

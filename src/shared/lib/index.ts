@@ -35,7 +35,7 @@ export { doubtIn, numberToText, readNumber, splitUnit, visibleNumber } from './n
 export { dialUrlOf } from './phoneNumber'
 export { createQueue } from './queue'
 export { formatStamp, formatStampTime, stampAt, stampDay, stampsAt, stampTime, type Stamp } from './stamps'
-export { newId, stored } from './storedFields'
+export { isMadeAfter, newId, stored } from './storedFields'
 export { capitalised, countOf, fold, joinParts, listInWords, tidy } from './text'
 export { PHONE_LIMIT, typed } from './typedFields'
 export { useProvided } from './useProvided'

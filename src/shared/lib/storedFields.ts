@@ -1,7 +1,17 @@
 import { nanoid } from 'nanoid'
 import * as z from 'zod'
 
-export const newId = (): string => nanoid()
+const madeIds = new Map<string, number>()
+
+export function newId(): string {
+  const id = nanoid()
+  madeIds.set(id, madeIds.size)
+  return id
+}
+
+/** True only when both ids were made since launch, and in that order. */
+export const isMadeAfter = (id: string, earlierId: string) =>
+  (madeIds.get(id) ?? -1) > (madeIds.get(earlierId) ?? Infinity)
 
 /** Building blocks of stored schemas. They hold no rule that depends on the clock. */
 export const stored = {

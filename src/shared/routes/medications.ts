@@ -1,4 +1,8 @@
 export interface MedicationRoutes {
-  MedicationEdit: { id?: string }
+  Medication: { id: string }
+  MedicationEdit: { id?: string; courseId?: string }
   MedicationChange: { id: string }
+  Course: { id: string }
+  CourseEdit: { id?: string; afterCourseId?: string }
+  CourseChange: { id: string; kind: 'delay' | 'hold' | 'resume' | 'finish' }
 }

@@ -1,3 +1,4 @@
+import { DOSE_FIELDS } from './doses'
 import { GUIDE_FIELDS } from './guides'
 import { MEDICATION_FIELDS } from './medications'
 import { REMINDER_FIELDS } from './reminders'
@@ -7,6 +8,7 @@ import { VISIT_FIELDS } from './visits'
 
 /** Every field of every personal kind, set at least once. All that a user would type holds the word "Private". */
 export const EVERY_FIELD = {
+  ...DOSE_FIELDS,
   ...GUIDE_FIELDS,
   ...MEDICATION_FIELDS,
   ...REMINDER_FIELDS,

@@ -1,38 +1,35 @@
-import { daysBetween, formatDay, joinParts } from '@/shared/lib'
-import { pauseToEnd } from './changes'
-import { cycleOf, isStopped, type Regimen } from './medication'
-import { dosesBetween, lastDoseDay, nextDoseDay, rhythmOf } from './schedule'
-
-const DAYS_WITHOUT_YEAR = 180
+import { courseStatus, describePlace, placeOn } from '@/entities/course/@x/medication'
+import { t } from '@/shared/i18n'
+import { addDays, formatBriefDay, formatDay } from '@/shared/lib'
+import type { Plan } from './plan'
+import { isScheduled, isStopped, nextDoseDay, unscheduledLineOn } from './schedule'
 
 /** Where the user is in the schedule today. Nothing when there is nothing to add to the dose and frequency. */
-export function describeProgress(regimen: Regimen, today: string): string | undefined {
-  const { startDate, stopDate } = regimen
-  const named = (day: string) => formatDay(day, daysBetween(today, day) > DAYS_WITHOUT_YEAR ? 'full' : 'long')
-  const pause = pauseToEnd(regimen, today)
-
-  if (stopDate && isStopped(regimen, today)) {
-    return `Stopped ${formatDay(stopDate)}`
+export function describeProgress(plan: Plan, today: string): string | undefined {
+  const { medication, timeline, startDay, stopDay } = plan
+  const named = (day: string) => ({ day: formatBriefDay(day, today, 'long') })
+  if (stopDay && isStopped(plan, today)) {
+    return stopDay === medication.stopDate
+      ? t('schedule.stopped', { day: formatDay(stopDay) })
+      : t('schedule.ended', { day: formatDay(addDays(stopDay, -1)) })
   }
-  if (pause && pause.from <= today) {
-    return pause.until ? `Paused. Resumes ${named(pause.until)}` : 'Paused'
+  const pause = medication.pauses.find(({ from, until }) => from <= today && (!until || today < until))
+  if (pause) {
+    return pause.until ? t('schedule.pausedUntil', named(pause.until)) : t('schedule.paused')
   }
-
-  const next = nextDoseDay(regimen, today)
-  if (startDate && startDate > today) {
-    return `Starts ${named(next ?? startDate)}`
+  if (timeline && ['held', 'waiting'].includes(courseStatus(timeline, today))) {
+    return describePlace(timeline, today)
   }
-  if (!rhythmOf(regimen)) {
+  const next = nextDoseDay(plan, today)
+  if (startDay && startDay > today) {
+    return t('schedule.starts', named(next ?? startDay))
+  }
+  if (!isScheduled(plan) || (!next && unscheduledLineOn(plan, today))) {
     return undefined
   }
-
-  const inCycles = cycleOf(regimen) !== undefined
-  const [dose] = dosesBetween(regimen, { from: today, to: today })
-  if (dose) {
-    return inCycles ? `Cycle ${dose.cycle}, day ${dose.cycleDay}` : undefined
+  const place = timeline && placeOn(timeline, today)
+  if (next === today) {
+    return place && t('courses.place', place)
   }
-  const last = lastDoseDay(regimen, today)
-  return next
-    ? joinParts([inCycles && 'Rest days', `Next dose ${named(next)}`], '. ')
-    : joinParts(['No more doses scheduled', last && `The last was ${formatDay(last)}`], '. ')
+  return next ? t(place ? 'schedule.restDays' : 'schedule.nextDose', named(next)) : t('schedule.noMoreDoses')
 }

@@ -1,3 +1,4 @@
+import { t } from '@/shared/i18n'
 import { FieldFrame, Stack, TimeField, type FieldProps } from '@/shared/ui'
 
 /** One time for each item of the value. An unset time is empty text. */
@@ -9,7 +10,7 @@ export function DoseTimesField({ value, onChange, hint, error }: Omit<FieldProps
         {value.map((time, index) => (
           <TimeField
             key={index}
-            label={value.length > 1 ? `Time of dose ${index + 1}` : 'Time of dose'}
+            label={value.length > 1 ? t('schedule.timeOfDoseNumber', { number: index + 1 }) : t('schedule.timeOfDose')}
             value={time || undefined}
             onChange={picked => set(index, picked)}
             onClear={() => set(index, '')}

@@ -2,34 +2,43 @@ import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { SIZE } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
-import { formatDay } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { addDays, formatBriefDay } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
 import { Disc, Note, RecordCard, Text } from '@/shared/ui'
-import { isStopped, type Medication } from '../model/medication'
+import { milestonesOf } from '../model/milestones'
+import type { Plan } from '../model/plan'
 import { describeProgress } from '../model/progress'
-import { describeChange, describeDosing } from '../model/words'
+import { isStopped } from '../model/schedule'
+import { describeDosing } from '../model/words'
 import { Photo } from './Photo'
 
-export function MedicationCard({ medication, footer }: { medication: Medication; footer?: ReactNode }) {
+const MOST_COMING = 3
+
+export function MedicationCard({ plan, footer }: { plan: Plan; footer?: ReactNode }) {
   const router = useRouter()
   const today = useToday()
-  const { id, name, photoUris, changes } = medication
-  const stopped = isStopped(medication, today)
-  const coming = !stopped && changes.find(({ from }) => from > today)
-
+  const { id, name, photoUris, atClinic } = plan.medication
+  const stopped = isStopped(plan, today)
+  const ahead = stopped ? [] : milestonesOf(plan, { from: addDays(today, 1), to: '9999-12-31' })
+  const coming = ahead.filter(({ kind }) => !['start', 'resume', 'stop'].includes(kind))
+  const disc = atClinic ? <Disc icon='drip' hue='teal' /> : <Disc icon='pill' />
   return (
     <RecordCard
       testID='medication'
-      leading={photoUris[0] ? <Photo path={photoUris[0]} style={styles.thumbnail} /> : <Disc icon='pill' />}
+      leading={photoUris[0] ? <Photo path={photoUris[0]} style={styles.thumbnail} /> : disc}
       footer={footer}
-      onPress={() => router.navigate('MedicationEdit', { id })}
+      onPress={() => router.navigate('Medication', { id })}
     >
       <Text variant='strong'>{name}</Text>
-      <Text>{describeDosing(medication, today)}</Text>
+      <Text>{describeDosing(plan, today)}</Text>
       <Note variant='label' color={stopped ? 'quiet' : 'brand'}>
-        {describeProgress(medication, today)}
+        {describeProgress(plan, today)}
       </Note>
-      <Note>{coming && `From ${formatDay(coming.from)}: ${describeChange(coming, medication)}`}</Note>
+      {coming.slice(0, MOST_COMING).map(({ day, text }, index) => (
+        <Note key={index}>{t('medications.fromDay', { day: formatBriefDay(day, today), text })}</Note>
+      ))}
+      <Note>{coming.length > MOST_COMING && t('medications.moreChanges', { count: coming.length - MOST_COMING })}</Note>
     </RecordCard>
   )
 }

@@ -1,7 +1,17 @@
 import { markOf, type Written } from '@/entities/calendar-event'
 import { followUps, type FollowUp } from '@/entities/care-plan'
 import { doctors, type Doctor } from '@/entities/doctor'
-import { amountOn, formatAmount, isStopped, medications, seriesOf, type Medication } from '@/entities/medication'
+import {
+  formatAmount,
+  isStopped,
+  linesOn,
+  medications,
+  planContextOf,
+  planOf,
+  seriesOf,
+  type Amount,
+  type Plan,
+} from '@/entities/medication'
 import { questions, type Question } from '@/entities/question'
 import { describeSeverity, symptomEntries, symptomTypes, type SymptomEntry } from '@/entities/symptom'
 import type { EventDraft } from '@/shared/device'
@@ -22,7 +32,7 @@ export interface Subject {
   /** The record's own date and time, where it has one. */
   anchor?: string
   /** Set when the events are a medication's scheduled doses, and not one event. */
-  scheduled?: Medication
+  scheduled?: Plan
   events(choice: Choice): EventDraft[]
 }
 
@@ -34,14 +44,16 @@ function event(id: string, fields: Omit<EventDraft, 'minutes' | 'notes'>): Event
   return { ...fields, minutes: EVENT_MINUTES, notes: `Added by Fernway. Please keep this line: ${markOf(id)}` }
 }
 
-export function medicationSubject(medication: Medication): Subject {
-  const { id, name } = medication
+export function medicationSubject(medication: Plan): Subject {
+  const { id, name } = medication.medication
   const common = { id, kindKey: medications.key, name }
-  if (medication.frequency.period === 'as_needed') {
+  if (medication.medication.prescriptions.every(({ lines }) => lines.every(({ days }) => days.kind === 'asNeeded'))) {
     return {
       ...common,
       events({ details, startsAt }) {
-        const what = details ? `${name} ${formatAmount(amountOn(medication, dayOf(startsAt)))}` : 'Medication'
+        const what = details
+          ? `${name} ${formatAmount(linesOn(medication, dayOf(startsAt))[0]?.slots[0]?.amount as Amount)}`
+          : 'Medication'
         return isStopped(medication, dayOf(startsAt)) ? [] : [event(id, { title: `${what}, only if needed`, startsAt })]
       },
     }
@@ -103,7 +115,7 @@ export function subjectOf({ records, device }: Services, id: string): Subject | 
   const entry = records.get(symptomEntries, id)
   const followUp = records.get(followUps, id)
   return (
-    (medication && medicationSubject(medication)) ??
+    (medication && medicationSubject(planOf(medication, planContextOf(records)))) ??
     (question && questionSubject(question, records.get(doctors, question.doctorId), device.clock.now())) ??
     (entry && entrySubject(entry, records.get(symptomTypes, entry.symptomTypeId)?.name)) ??
     (followUp && followUpSubject(followUp))

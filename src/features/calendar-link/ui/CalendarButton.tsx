@@ -5,7 +5,7 @@ import { useLinkState } from './useLinkState'
 
 interface CalendarButtonProps {
   id: string
-  form: FormControls<unknown>
+  form?: FormControls<unknown>
   /** Runs once the sheet has closed, since it may have added times to the record. */
   onDone?(): void
 }
@@ -16,8 +16,8 @@ export function CalendarButton({ id, form, onDone }: CalendarButtonProps) {
   const state = useLinkState(id)
 
   const handleAdd = async () => {
-    const calendars = (await form.check()) ? await gainAccess() : []
-    if (calendars.length > 0 && (await form.store())) {
+    const calendars = !form || (await form.check()) ? await gainAccess() : []
+    if (calendars.length > 0 && (!form || (await form.store()))) {
       await add([id], calendars).finally(onDone)
     }
   }

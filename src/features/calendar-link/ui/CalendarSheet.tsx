@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { describeSchedule, type Schedule } from '@/entities/medication'
+import { describeSchedule, planOf, type Medication } from '@/entities/medication'
 import { useToday, type PhoneCalendar } from '@/shared/device'
 import { Banner, Button, Card, Fact, InstantField, PickerField, Sheet, Stack, SwitchRow, type Close } from '@/shared/ui'
 import type { Placement } from '../model/events'
@@ -7,7 +7,7 @@ import { medicationSubject, type Subject } from '../model/subjects'
 import { calendarOptions } from './useCalendarAccess'
 import { useMissingTiming } from './useMissingTiming'
 
-export type SheetAnswer = Placement & { schedule?: Schedule }
+export type SheetAnswer = Placement & { schedule?: Medication }
 
 interface CalendarSheetProps {
   subjects: [Subject, ...Subject[]]
@@ -26,7 +26,7 @@ export function CalendarSheet({ subjects, calendars, suggested, onClose }: Calen
   const only = subjects.length === 1 ? subjects[0] : undefined
   const timing = useMissingTiming(only?.scheduled, refused)
   const incomplete = timing !== undefined && !timing.schedule
-  const medication = only?.scheduled && { ...only.scheduled, schedule: timing?.schedule ?? only.scheduled.schedule }
+  const medication = only?.scheduled && planOf(timing?.schedule ?? only.scheduled.medication, only.scheduled.context)
   const events = (medication ? [medicationSubject(medication)] : subjects).flatMap(subject =>
     subject.events({ ...placement, from: today }),
   )

@@ -1,5 +1,5 @@
 import { calendarLinks } from '@/entities/calendar-event'
-import { isStopped, lacksTiming, medications } from '@/entities/medication'
+import { isStopped, putMedication, untimedLines } from '@/entities/medication'
 import { settings } from '@/entities/settings'
 import type { PhoneCalendar } from '@/shared/device'
 import { dayOf } from '@/shared/lib'
@@ -51,7 +51,7 @@ export function useCalendarWrites() {
     const { schedule, ...placement } = answer
     await records.change(change => {
       change.patchSingle(settings, { calendarId: placement.calendarId, calendarDetails: placement.details })
-      return schedule && change.patch(medications, first.id, { schedule })
+      return schedule && putMedication(services, change, schedule)
     })
     for (const subject of subjectsOf(ids)) {
       const { startsAt } = others.length > 0 ? suggest(subject, calendars) : placement
@@ -66,7 +66,7 @@ export function useCalendarWrites() {
     for (const subject of calendars.length > 0 ? subjectsOf(ids) : []) {
       const { scheduled } = subject
       const placement = suggest(subject, calendars)
-      const needsTimes = scheduled && lacksTiming(scheduled) && !isStopped(scheduled, today())
+      const needsTimes = scheduled && untimedLines(scheduled, today()).length > 0 && !isStopped(scheduled, today())
       if (needsTimes || placement.calendarId !== writtenOf(subject)?.calendarId) {
         await add([subject.id], calendars)
       } else {

@@ -2,35 +2,37 @@ import { useState } from 'react'
 import {
   dosesPerDay,
   DoseTimesField,
-  lacksTiming,
   timesProblem,
-  WeekdaysField,
+  untimedLines,
   weekdaysProblem,
-  type Medication,
-  type Schedule,
+  withTiming,
+  type Plan,
 } from '@/entities/medication'
+import { useToday } from '@/shared/device'
+import { WeekdaysField } from '@/shared/recurrence'
 import { Text } from '@/shared/ui'
 
 /** Asks for the weekdays and times that a plain frequency leaves open. Nothing when there are none to ask for. */
-export function useMissingTiming(medication: Medication | undefined, showErrors: boolean) {
+export function useMissingTiming(medication: Plan | undefined, showErrors: boolean) {
   const [weekdays, setWeekdays] = useState<number[]>([])
-  const [chosenTimes, setTimes] = useState(medication?.schedule?.times ?? [])
-  if (!medication || !lacksTiming(medication)) {
+  const [chosenTimes, setTimes] = useState<string[]>([])
+  const today = useToday()
+  const [line] = medication ? untimedLines(medication, today) : []
+  if (!medication || !line) {
     return undefined
   }
 
-  const { frequency } = medication
-  const asksWeekdays = frequency.period === 'week' && !medication.schedule?.days
-  const days: Schedule['days'] = asksWeekdays ? { kind: 'weekdays', weekdays } : medication.schedule?.days
-  const times = Array.from({ length: dosesPerDay(frequency, days) }, (_, index) => chosenTimes[index] ?? '')
+  const asksWeekdays = line.days.kind === 'perWeek'
+  const times = Array.from({ length: dosesPerDay(line, weekdays) }, (_, index) => chosenTimes[index] ?? '')
   const problems = {
-    weekdays: asksWeekdays ? weekdaysProblem(frequency, weekdays) : undefined,
+    weekdays: line.days.kind === 'perWeek' ? weekdaysProblem(line.days.count, weekdays) : undefined,
     times: timesProblem(times),
   }
   const errors = showErrors ? problems : undefined
 
   return {
-    schedule: problems.weekdays || problems.times ? undefined : { days, times: [...times].sort() },
+    schedule:
+      problems.weekdays || problems.times ? undefined : withTiming(medication.medication, line, { weekdays, times }),
     fields: (
       <>
         <Text variant='strong'>When is it taken?</Text>

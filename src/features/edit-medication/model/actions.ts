@@ -1,15 +1,53 @@
-import { keepPhotos, medications, releasePhotos } from '@/entities/medication'
+import {
+  keepPhotos,
+  medications,
+  planContextOf,
+  planOf,
+  putMedication,
+  releasePhotos,
+  type Medication,
+} from '@/entities/medication'
+import { dayOf } from '@/shared/lib'
 import type { Services } from '@/shared/records'
 import { dropDraft, sweepUnusedPhotos } from './draft'
-import { regimenOf, type MedicationForm } from './rules'
+import { newMedication, withDosing, type Takeover } from './prescribing'
+import type { MedicationForm } from './rules'
 
-export function saveMedication({ records, device }: Services, id: string, { dosing, ...fields }: MedicationForm) {
+/** Without a takeover, a new dose or schedule corrects the one that applies today. */
+export function saveMedication(
+  services: Services,
+  id: string,
+  { details, dosing, takeover }: MedicationForm & { takeover?: Takeover },
+) {
+  const { records, device } = services
   return records.change(change => {
+    const now = device.clock.now()
     const before = change.get(medications, id)
-    releasePhotos(change, before?.photoUris.filter(path => !fields.photoUris.includes(path)) ?? [])
-    keepPhotos(change, fields.photoUris)
+    const dosed = before
+      ? withDosing(planOf(before, planContextOf(records)), dosing, { today: dayOf(now), takeover })
+      : newMedication(id, dosing, now)
+    releasePhotos(change, before?.photoUris.filter(path => !details.photoUris.includes(path)) ?? [])
+    keepPhotos(change, details.photoUris)
     dropDraft(change, id)
-    return change.put(medications, { ...before, id, ...fields, ...regimenOf(dosing, before, device.clock.now()) })
+    return putMedication(services, change, { ...dosed, ...details })
+  })
+}
+
+/** Saves a pause, delay, stop or new prescription, or the taking back of one. */
+export function amendMedication(services: Services, { id, prescriptions, pauses, delays, stopDate }: Medication) {
+  return services.records.change(change => {
+    const saved = change.get(medications, id)
+    return saved && putMedication(services, change, { ...saved, prescriptions, pauses, delays, stopDate })
+  })
+}
+
+export function attachPhotos({ records }: Services, id: string, paths: readonly string[]) {
+  return records.change(change => {
+    const medication = change.get(medications, id)
+    if (medication) {
+      keepPhotos(change, paths)
+      change.put(medications, { ...medication, photoUris: [...medication.photoUris, ...paths] })
+    }
   })
 }
 

@@ -2,6 +2,7 @@ import * as z from 'zod'
 import { sweepPhotos } from '@/entities/medication'
 import { stored } from '@/shared/lib'
 import { defineKind, type Change, type Services } from '@/shared/records'
+import { upgradeDraft } from './draftUpgrade'
 import { valuesSchema, type MedicationValues } from './values'
 
 /** Android may end the app while the camera is open. The form is stored first, and opens again at the next start. */
@@ -9,7 +10,8 @@ export const medicationDrafts = defineKind({
   key: 'medicationDrafts',
   label: 'medications.draftRecords',
   scope: 'device',
-  version: 1,
+  version: 2,
+  upgrades: { 1: upgradeDraft },
   schema: z.object({ id: stored.id, values: valuesSchema }),
 })
 

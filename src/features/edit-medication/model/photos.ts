@@ -1,5 +1,6 @@
 import { releasePhotos } from '@/entities/medication'
 import type { PhotoEncoding, PhotoSize } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { ExplainedError, newId } from '@/shared/lib'
 import type { Services } from '@/shared/records'
 
@@ -22,11 +23,11 @@ export async function storePhotos(
     for (const uri of uris) {
       const path = `photos/${newId()}.jpg`
       const size = await device.photos.measure(uri).catch((cause: unknown) => {
-        throw new ExplainedError('That file could not be read as a photo. Try another.', { cause })
+        throw new ExplainedError(t('medications.notAPhoto'), { cause })
       })
       await records.change(change => releasePhotos(change, [path]))
       await device.photos.keep(uri, path, encodingFor(size)).catch((cause: unknown) => {
-        throw new ExplainedError('The photo was not added. The phone’s storage may be full.', { cause })
+        throw new ExplainedError(t('medications.photoNotAdded'), { cause })
       })
       onStored(path)
     }

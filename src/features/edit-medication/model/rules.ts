@@ -1,122 +1,95 @@
 import * as z from 'zod'
-import {
-  amountRules,
-  dosesPerDay,
-  MEDICATION_LIMITS,
-  readCycleDays,
-  timesProblem,
-  weekdaysProblem,
-  withCorrectedDose,
-  type Medication,
-  type Regimen,
-  type Schedule,
-} from '@/entities/medication'
-import { dayOf, isoOf, typed } from '@/shared/lib'
-import { countsFromStart, type MedicationValues } from './values'
+import type { Course } from '@/entities/course'
+import { MEDICATION_LIMITS, sameUnit, type Prescription } from '@/entities/medication'
+import { t } from '@/shared/i18n'
+import { typed } from '@/shared/lib'
+import { amountRule, lineRules, unitOf } from './lineRules'
+import { BLANK_LINE, fieldsOf, type LineValues } from './lineValues'
+import type { MedicationValues } from './values'
 
-const { days: MOST_DAYS } = MEDICATION_LIMITS
-const doseCount = typed.wholeNumber(1, MEDICATION_LIMITS.timesPerPeriod)
-const dayCount = typed.wholeNumber(2, MOST_DAYS)
+const MOST_AS_NEEDED = 96
 
-const frequencyOf = ({ period, timesPerPeriod }: MedicationValues) => ({
-  period,
-  timesPerPeriod: period === 'as_needed' ? 1 : (doseCount.safeParse(timesPerPeriod).data ?? 1),
-})
-
-/** One time, set or not, for each dose of a day. */
-export function timeSlotsOf(values: MedicationValues): string[] {
-  const { pattern, weekdays, times } = values
-  const count = dosesPerDay(frequencyOf(values), pattern === 'weekdays' ? { kind: pattern, weekdays } : undefined)
-  return Array.from({ length: count }, (_, index) => times[index] ?? '')
+export function needsCourse({ often, start, end }: LineValues): boolean {
+  return often === 'cycle' || (fieldsOf(often).span && (start === 'cycleDay' || end === 'afterLastCycle'))
 }
 
-/** Fields that the form is not showing are not checked. */
-function regimenFields(values: MedicationValues) {
-  const scheduled = values.period !== 'as_needed'
-  const uses = (pattern: MedicationValues['pattern']) => scheduled && values.pattern === pattern
-  const counted = scheduled && countsFromStart(values)
-  const slots = timeSlotsOf(values)
-  const times = scheduled && slots.some(Boolean) ? slots : []
-  const cycleLength = dayCount.safeParse(values.cycleLength).data ?? MOST_DAYS
+/** Which days have doses depends on the first, so that is never guessed. */
+function needsStartDate({ courseId, lines: [first = BLANK_LINE] }: MedicationValues): boolean {
+  const spacedOut =
+    fieldsOf(first.often).spacedOut ||
+    first.often === 'oneTime' ||
+    (first.often === 'hours' && 24 % Number(first.every) > 0)
+  return spacedOut && !courseId && first.start === 'withPrevious'
+}
 
-  return amountRules(values).extend({
-    period: z
-      .string()
-      .refine(
-        period => !(counted && period === 'week'),
-        'This schedule counts doses by the day. Choose Per day, or change the schedule.',
-      ),
-    timesPerPeriod: typed.when(scheduled, doseCount),
-    startDate: z
+function dosingFields(values: MedicationValues, courses: readonly Course[]) {
+  const { lines, courseId } = values
+  const course = courses.find(({ id }) => id === courseId)
+  const asNeeded = lines.find(({ often }) => often === 'asNeeded')
+  const unit = unitOf(asNeeded ?? BLANK_LINE)
+  const limit = <T>(text: string, rule: z.ZodType<T>) => typed.when(asNeeded !== undefined && text.trim() !== '', rule)
+  const rules = lines.map((line, index) => lineRules(line, course, lines[index + 1]))
+  return z.object({
+    courseId: z
       .string()
       .optional()
-      .refine(day => day || !counted, 'Choose a start date. The schedule counts its days from it.'),
-    stopDate: typed.optionalDayFrom(values.startDate, 'The stop date cannot be before the start date.'),
-    times: typed.read(() => ({ problem: timesProblem(times), value: [...times].sort() })),
-    weekdays: typed.when(
-      uses('weekdays'),
-      typed.read(() => ({ problem: weekdaysProblem(frequencyOf(values), values.weekdays), value: values.weekdays })),
-    ),
-    every: typed.when(uses('interval'), dayCount),
-    cycleLength: typed.when(uses('cycle'), dayCount),
-    doseDays: typed.when(
-      uses('cycle'),
-      typed.read(() => readCycleDays(values.doseDays, cycleLength)),
-    ),
-    cycles: typed.when(uses('cycle') && values.cycles.trim() !== '', typed.wholeNumber(1, MEDICATION_LIMITS.cycles)),
+      .refine(() => course ?? !lines.some(needsCourse), t('schedule.chooseCourse')),
+    lines: z.tuple(rules as [(typeof rules)[number]]),
+    instructions: typed.optionalText(MEDICATION_LIMITS.instructions),
+    hoursApart: limit(values.hoursApart, typed.positiveNumber(MEDICATION_LIMITS.hours, '')),
+    mostDoses: limit(values.mostDoses, typed.wholeNumber(1, MOST_AS_NEEDED)),
+    mostAmount: limit(
+      values.mostAmount,
+      amountRule(unit).pipe(
+        z.custom(
+          amount => sameUnit(amount as typeof unit, unit) && !('upTo' in (amount as object)),
+          t('medications.limitUnit'),
+        ),
+      ),
+    ) as z.ZodType<NonNullable<Prescription['limits']>['mostAmount']>,
+    stopDate: typed.optionalDayFrom(values.startDate, t('medications.stopBeforeStart')),
   })
 }
 
-type RegimenFields = z.infer<ReturnType<typeof regimenFields>>
-
-function daysOf({ weekdays, every, cycleLength, doseDays, cycles }: RegimenFields): Schedule['days'] {
-  if (cycleLength && doseDays) {
-    return { kind: 'cycle', length: cycleLength, doseDays, cycles }
-  }
-  return every ? { kind: 'interval', every } : weekdays && { kind: 'weekdays', weekdays }
+function dosingOf(fields: z.infer<ReturnType<typeof dosingFields>>, { startDate }: MedicationValues) {
+  const { courseId, stopDate, lines, instructions, hoursApart, mostDoses, mostAmount } = fields
+  const limits = (hoursApart ?? mostDoses ?? mostAmount) ? { hoursApart, mostDoses, mostAmount } : undefined
+  const prescription: Prescription = { lines, instructions, limits }
+  return { courseId, startDate, stopDate, prescription }
 }
 
-function dosingOf(fields: RegimenFields, values: MedicationValues) {
-  const { doseAmount, doseUnit, otherUnit, startDate, stopDate, times } = fields
-  const days = daysOf(fields)
-  return {
-    amount: { doseAmount, doseUnit, otherUnit },
-    frequency: frequencyOf(values),
-    schedule: days || times.length > 0 ? { times, days } : undefined,
-    startDate,
-    stopDate,
-  }
+/** The fields that decide a medication's doses. */
+export type Dosing = ReturnType<typeof dosingOf>
+
+const everyKey = (values: unknown) => ({ courseId: undefined, startDate: undefined, ...(values as object) })
+
+export function dosingRules(values: MedicationValues, courses: readonly Course[]) {
+  return z.preprocess(everyKey, dosingFields(values, courses)).transform(fields => dosingOf(fields, values))
 }
 
-export function medicationRules({ values }: { values: MedicationValues }) {
-  return regimenFields(values)
-    .extend({
-      name: typed.text(MEDICATION_LIMITS.name, 'Enter the medication’s name.'),
-      notes: typed.optionalText(MEDICATION_LIMITS.notes),
-    })
-    .transform(({ name, notes, ...fields }) => ({
+export function medicationRules(values: MedicationValues, courses: readonly Course[], hasOrigin = false) {
+  const { doctorId, photoUris, cancerTreatment, atClinic } = values
+  const fields = dosingFields(values, courses).extend({
+    name: typed.text(MEDICATION_LIMITS.name, t('medications.enterName')),
+    purpose: typed.optionalText(MEDICATION_LIMITS.purpose),
+    notes: typed.optionalText(MEDICATION_LIMITS.notes),
+    startDate: z
+      .string()
+      .optional()
+      .refine(day => day ?? (hasOrigin || !needsStartDate(values)), t('medications.chooseStart')),
+  })
+  return z.preprocess(everyKey, fields).transform(({ name, purpose, notes, ...dosing }) => ({
+    details: {
       name,
+      purpose,
       notes,
-      doctorId: values.doctorId,
-      photoUris: values.photoUris,
-      dosing: dosingOf(fields, values),
-    }))
+      doctorId,
+      photoUris,
+      cancerTreatment: cancerTreatment || undefined,
+      atClinic: atClinic || undefined,
+    },
+    dosing: dosingOf(dosing, values),
+  }))
 }
 
 export type MedicationForm = z.infer<ReturnType<typeof medicationRules>>
-
-/** The form's dosing laid over the medication's dated changes. */
-export function regimenOf(
-  { amount, ...timing }: MedicationForm['dosing'],
-  before: Medication | undefined,
-  now: number,
-): Regimen {
-  const doses = withCorrectedDose(before ?? { ...amount, changes: [] }, amount, dayOf(now))
-  return { ...timing, ...doses, createdAt: before?.createdAt ?? isoOf(now) }
-}
-
-/** What the form would save. Nothing while its dose or schedule has an error. */
-export function previewOf(values: MedicationValues, before: Medication | undefined, now: number): Regimen | undefined {
-  const fields = regimenFields(values).safeParse(values).data
-  return fields && regimenOf(dosingOf(fields, values), before, now)
-}

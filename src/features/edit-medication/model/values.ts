@@ -1,61 +1,72 @@
 import * as z from 'zod'
-import { amountOn, amountValues, cycleOf, DOSE_UNITS, writeCycleDays, type Medication } from '@/entities/medication'
+import { amountToText, prescriptionOn, sameUnit, unitName, type Plan, type Prescription } from '@/entities/medication'
+import { numberToText } from '@/shared/lib'
+import { BLANK_LINE, lineValues, lineValuesSchema } from './lineValues'
 
 /** The form as typed. It has a schema because a draft of it is stored. */
 export const valuesSchema = z.object({
   name: z.string(),
-  doseAmount: z.string(),
-  doseUnit: z.enum(DOSE_UNITS),
-  otherUnit: z.string(),
-  period: z.enum(['day', 'week', 'as_needed']),
-  timesPerPeriod: z.string(),
+  courseId: z.string().optional(),
+  lines: z.array(lineValuesSchema),
+  instructions: z.string(),
+  hoursApart: z.string(),
+  mostDoses: z.string(),
+  mostAmount: z.string(),
+  purpose: z.string(),
+  cancerTreatment: z.boolean(),
+  atClinic: z.boolean(),
   doctorId: z.string().optional(),
   startDate: z.string().optional(),
   stopDate: z.string().optional(),
   notes: z.string(),
   photoUris: z.array(z.string()),
-  /** An unset time is empty text. */
-  times: z.array(z.string()),
-  pattern: z.enum(['plain', 'weekdays', 'interval', 'cycle']),
-  weekdays: z.array(z.number()),
-  every: z.string(),
-  cycleLength: z.string(),
-  doseDays: z.string(),
-  cycles: z.string(),
 })
 
 export type MedicationValues = z.infer<typeof valuesSchema>
 
-/** The form shows the dose that applies today. */
-export function medicationValues(medication: Medication | undefined, today: string): MedicationValues {
-  const days = medication?.schedule?.days
-  const cycle = medication && cycleOf(medication)
+function prescriptionValues({ lines = [], instructions = '', limits = {} }: Partial<Prescription>) {
+  const { hoursApart, mostDoses, mostAmount } = limits
+  const usual = lines.find(({ days }) => days.kind === 'asNeeded')?.doses[0]?.amount
+  const otherUnit = mostAmount && usual && !sameUnit(mostAmount, usual) ? ` ${unitName(mostAmount)}` : ''
   return {
-    name: medication?.name ?? '',
-    ...amountValues(medication && amountOn(medication, today)),
-    period: medication?.frequency.period ?? 'day',
-    timesPerPeriod: String(medication?.frequency.timesPerPeriod ?? 1),
-    doctorId: medication?.doctorId,
-    startDate: medication?.startDate,
-    stopDate: medication?.stopDate,
-    notes: medication?.notes ?? '',
-    photoUris: medication?.photoUris ?? [],
-    times: medication?.schedule?.times ?? [],
-    pattern: days?.kind ?? 'plain',
-    weekdays: days?.kind === 'weekdays' ? days.weekdays : [],
-    every: days?.kind === 'interval' ? String(days.every) : '',
-    cycleLength: String(cycle?.length ?? ''),
-    doseDays: writeCycleDays(cycle?.doseDays ?? []).join(', '),
-    cycles: String(cycle?.cycles ?? ''),
+    lines: lines.map(lineValues),
+    instructions,
+    hoursApart: hoursApart ? numberToText(hoursApart) : '',
+    mostDoses: String(mostDoses ?? ''),
+    mostAmount: mostAmount ? amountToText(mostAmount) + otherUnit : '',
   }
 }
 
-export const countsFromStart = ({ pattern }: Pick<MedicationValues, 'pattern'>) =>
-  pattern === 'interval' || pattern === 'cycle'
+export function blankValues(courseId?: string): MedicationValues {
+  return {
+    name: '',
+    courseId,
+    ...prescriptionValues({}),
+    lines: [courseId ? { ...BLANK_LINE, often: 'cycle' } : BLANK_LINE],
+    purpose: '',
+    cancerTreatment: false,
+    atClinic: false,
+    notes: '',
+    photoUris: [],
+  }
+}
 
-/** Intervals and cycles count doses by the day, so a weekly count must not turn into a daily one. */
-export function withPattern(values: MedicationValues, pattern: MedicationValues['pattern']): Partial<MedicationValues> {
-  return values.period === 'week' && countsFromStart({ pattern })
-    ? { pattern, period: 'day', timesPerPeriod: '1' }
-    : { pattern }
+/** The form shows the prescription that applies today. */
+export function medicationValues(plan: Plan, today: string): MedicationValues {
+  const { name, courseId, doctorId, startDate, stopDate, photoUris } = plan.medication
+  const { purpose = '', notes = '', cancerTreatment = false, atClinic = false } = plan.medication
+  const prescribed = prescriptionValues(prescriptionOn(plan, today))
+  return {
+    name,
+    courseId,
+    ...prescribed,
+    purpose,
+    cancerTreatment,
+    atClinic,
+    doctorId,
+    startDate,
+    stopDate,
+    notes,
+    photoUris,
+  }
 }

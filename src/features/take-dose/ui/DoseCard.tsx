@@ -14,13 +14,13 @@ interface DoseCardProps {
 
 export function DoseCard({ row, now, current }: DoseCardProps) {
   const { takeNow, open } = useDoseActions()
-  const { medication, amount, dose, mark } = row
-  const which = joinParts([medication.name, describeSlot(row)], ' ')
+  const { plan: medication, amount, slot: dose, logged: mark } = row
+  const which = joinParts([medication.medication.name, describeSlot(row)], ' ')
 
   const tick = (
     <IconButton
-      icon={mark && !mark.takenAt ? 'minus' : 'check'}
-      look={mark?.takenAt ? 'filled' : 'hollow'}
+      icon={mark && !mark.taken?.at ? 'minus' : 'check'}
+      look={mark?.taken?.at ? 'filled' : 'hollow'}
       color='quiet'
       label={mark ? `Change ${which}` : `Mark ${which} as taken`}
       onPress={() => (current && !mark ? takeNow(row) : open(row))}
@@ -30,14 +30,14 @@ export function DoseCard({ row, now, current }: DoseCardProps) {
   return (
     <RecordCard
       testID='dose'
-      accent={Boolean(mark?.takenAt)}
+      accent={Boolean(mark?.taken?.at)}
       leading={<TimeRing time={dose?.time} due={Boolean(current) && countDoses([row], now).unmarked > 0} />}
       control={tick}
       onPress={() => open(row)}
     >
-      {current && <Text variant='strong'>{medication.name}</Text>}
+      {current && <Text variant='strong'>{medication.medication.name}</Text>}
       <Text>{joinParts([formatAmount(amount), !dose?.time && describeSlot(row)])}</Text>
-      <Note variant='label' color={mark?.takenAt ? 'brand' : 'quiet'}>
+      <Note variant='label' color={mark?.taken?.at ? 'brand' : 'quiet'}>
         {describeMark(row)}
       </Note>
     </RecordCard>

@@ -8,25 +8,25 @@ import { describeMark, describeSlot } from '../model/words'
 
 export function DoseSheet({ row, onClose }: { row: DoseRow; onClose: Close<Outcome> }) {
   const { clock } = useDevice()
-  const { medication, day, amount, dose, mark } = row
+  const { plan: medication, day, amount, slot: dose, logged: mark } = row
   const [takenAt, setTakenAt] = useState(
-    () => mark?.takenAt ?? isoOf(Math.min(clock.now(), instantAt(day, dose?.time ?? timeOf(clock.now())))),
+    () => mark?.taken?.at ?? isoOf(Math.min(clock.now(), instantAt(day, dose?.time ?? timeOf(clock.now())))),
   )
   const error = typed.pastInstant(clock.now()).safeParse(takenAt).error?.issues[0]?.message
 
   return (
-    <Sheet title={medication.name} onClose={onClose}>
+    <Sheet title={medication.medication.name} onClose={onClose}>
       <Text>{joinParts([formatAmount(amount), dose && formatDay(day, 'long'), describeSlot(row)])}</Text>
       <Note>{(dose ?? mark) && describeMark(row)}</Note>
       <Text variant='strong'>When was it taken?</Text>
       <InstantField value={takenAt} onChange={setTakenAt} error={error} />
       <Button
         icon='check'
-        label={mark?.takenAt ? 'Save time' : 'Mark as taken'}
+        label={mark?.taken?.at ? 'Save time' : 'Mark as taken'}
         disabled={Boolean(error)}
         onPress={() => onClose({ takenAt })}
       />
-      {dose && (!mark || mark.takenAt) ? (
+      {dose && (!mark || mark.taken?.at) ? (
         <Button look='outlined' label='Skip this dose' onPress={() => onClose('skipped')} />
       ) : null}
       {mark && (

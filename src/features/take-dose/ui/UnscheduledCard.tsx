@@ -1,15 +1,16 @@
-import { describeDosing, useRecentUse, type Medication } from '@/entities/medication'
+import { describeDosing, type Plan } from '@/entities/medication'
 import { dayOf } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
 import { Button, Note, RecordCard, Text } from '@/shared/ui'
 import { unscheduledRow } from '../model/markDose'
+import { useRecentUse } from '../model/useRecentUse'
 import { useDoseActions } from './useDoseActions'
 
 /** A medication with no set days: as needed, or so many times a week. */
-export function UnscheduledCard({ medication, now }: { medication: Medication; now: number }) {
+export function UnscheduledCard({ medication, now }: { medication: Plan; now: number }) {
   const router = useRouter()
   const { takeNow } = useDoseActions()
-  const { id, name } = medication
+  const { id, name } = medication.medication
   const { last, count } = useRecentUse(medication, now)
   const handleTake = () => takeNow(unscheduledRow(medication, dayOf(now)))
 

@@ -20,7 +20,7 @@ export function useDoseActions() {
   return {
     takeNow: (row: DoseRow) => save(row, { takenAt: isoOf(device.clock.now()) }),
     async open(row: DoseRow) {
-      const outcome = await present<Outcome>(row.medication.name, close => <DoseSheet row={row} onClose={close} />)
+      const outcome = await present<Outcome>(row.plan.medication.name, close => <DoseSheet row={row} onClose={close} />)
       await (outcome && save(row, outcome))
     },
   }

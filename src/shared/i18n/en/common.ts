@@ -31,4 +31,5 @@ export const common = {
   tryAddress: 'Try this address in a browser: {{url}}',
   callNotStarted: 'The call did not start',
   dialYourself: 'You can dial {{number}} from any phone.',
+  removeItem: 'Remove: {{item}}',
 } as const

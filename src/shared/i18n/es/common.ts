@@ -33,4 +33,5 @@ export const common: Translation<'common'> = {
   tryAddress: 'Pruebe esta dirección en un navegador: {{url}}',
   callNotStarted: 'La llamada no se inició',
   dialYourself: 'Puede marcar {{number}} desde cualquier teléfono.',
+  removeItem: 'Quitar: {{item}}',
 }

@@ -3,9 +3,13 @@ import { View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
 import { usePalette, type ColorName } from '@/shared/appearance'
 
-// Feather has no capsule, scales, text size or filled star, so these are drawn on its grid.
+// Feather has no capsule, drip, scales, text size or filled star, so these are drawn on its grid.
 const DRAWN = {
   pill: { path: 'M4 13l9-9a4.95 4.95 0 0 1 7 7l-9 9a4.95 4.95 0 0 1-7-7zM8.5 8.5l7 7', filled: false },
+  drip: {
+    path: 'M8 2h8a2 2 0 0 1 2 2v8a4 4 0 0 1-4 4h-4a4 4 0 0 1-4-4V4a2 2 0 0 1 2-2zM6 8h12M12 16v3a3 3 0 0 0 3 3h3',
+    filled: false,
+  },
   scales: {
     path: 'M6 3h12a3 3 0 0 1 3 3v12a3 3 0 0 1-3 3H6a3 3 0 0 1-3-3V6a3 3 0 0 1 3-3zM7 9a7 7 0 0 1 10 0M12 12l1.5-4',
     filled: false,

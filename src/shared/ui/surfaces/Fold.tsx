@@ -9,12 +9,13 @@ interface FoldProps {
   icon: IconName
   /** Opens it, as when a field inside has an error. */
   wanted?: boolean
+  startsOpen?: boolean
   children: ReactNode
 }
 
 /** Optional parts of a page, out of the way until asked for. */
-export function Fold({ wanted = false, children, ...row }: FoldProps) {
-  const [open, setOpen] = useState(wanted)
+export function Fold({ wanted = false, startsOpen = false, children, ...row }: FoldProps) {
+  const [open, setOpen] = useState(wanted || startsOpen)
   if (wanted && !open) {
     setOpen(true)
   }

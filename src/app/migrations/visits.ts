@@ -1,0 +1,3 @@
+import type { Migration } from '@/shared/records'
+
+export const VISIT_MIGRATIONS: Migration[] = []

@@ -1,0 +1,7 @@
+export { COURSE_LIMITS, courses, type Course } from './model/course'
+export { courseDays, courseStatus, cyclesCompleted, cyclesUpTo, placeOn, type CycleRange } from './model/progress'
+export { comesAfter, timelineOf, timelinesOf, useTimeline, useTimelines, type Timeline } from './model/timeline'
+export { courseEvents, describeCycles, describePlace, type CourseEvent } from './model/words'
+export { CourseBar } from './ui/CourseBar'
+export { CourseCard } from './ui/CourseCard'
+export { CourseField } from './ui/CourseField'

@@ -1,0 +1,194 @@
+import { keptSessions, type Appointment } from '@/entities/appointment/@x/medication'
+import { dayNumberOf, numbersFrom, sortBy } from '@/shared/lib'
+import {
+  chosenCycles,
+  dayOfCycle,
+  endOfCycle,
+  firstDayOf,
+  firstDays,
+  lastDayOf,
+  runsFrom,
+  runsInCycles,
+  singleDay,
+  within,
+  type CalendarRecurrence,
+  type Cycles,
+  type Run,
+  type Span,
+} from '@/shared/recurrence'
+import type { Amount } from './amount'
+import type { Medication } from './medication'
+import type { Line, Prescription } from './prescription'
+
+/** One dose of a line's day, with all the days that it falls on. */
+export interface Slot {
+  time: string | undefined
+  amount: Amount
+  runs: Run[]
+}
+
+/** A line with its days worked out. */
+export interface DatedLine extends Span {
+  line: Line
+  slots: Slot[]
+}
+
+interface Setting {
+  medication: Medication
+  cycles: Cycles | undefined
+  appointments: readonly Appointment[]
+}
+
+const shifted = (runs: Run[], by: number) =>
+  runs.map(({ first, step, last }) => ({ first: first + by, step, last: last + by }))
+
+function withDelays(runs: Run[], start: number, { delays }: Medication): Run[] {
+  // The latest first, so that each is still found by the day that it was first planned for.
+  return sortBy(delays, ({ due }) => due).reduceRight((moved, delay) => {
+    const due = dayNumberOf(delay.due)
+    const later = shifted(within(moved, { from: due, until: Infinity }), delay.days)
+    return due < start ? moved : [...within(moved, { from: start, until: due }), ...later]
+  }, runs)
+}
+
+function countedFromLast(start: number, recurrence: CalendarRecurrence, { restarts = [] }: Medication): Run[] {
+  return restarts.reduce(
+    (runs, restart) => {
+      const [after, taken] = [dayNumberOf(restart.after), dayNumberOf(restart.taken)]
+      const later = within(runsFrom(taken, recurrence), { from: Math.max(after, taken) + 1, until: Infinity })
+      return after < start ? runs : [...within(runs, { from: start, until: after + 1 }), ...later]
+    },
+    runsFrom(start, recurrence),
+  )
+}
+
+/** True for doses far enough apart that one can be put off, with the rest following. */
+export function canBeDelayed({ days }: Line): boolean {
+  return (days.kind === 'months' || (days.kind === 'interval' && days.every > 1)) && !days.fromLast
+}
+
+function runsOf(line: Line, start: number, { medication, cycles, appointments }: Setting): Run[] {
+  const { days } = line
+  switch (days.kind) {
+    case 'interval':
+    case 'months':
+      if (days.fromLast) {
+        return countedFromLast(start, days, medication)
+      }
+      return canBeDelayed(line) ? withDelays(runsFrom(start, days), start, medication) : runsFrom(start, days)
+    case 'weekdays':
+      return runsFrom(start, days)
+    case 'cycle':
+      return cycles ? runsInCycles(cycles, days) : []
+    case 'sessions':
+      return appointments
+        .filter(({ id }) => id === days.appointmentId)
+        .flatMap(keptSessions)
+        .map(({ day }) => singleDay(dayNumberOf(day)))
+    default:
+      return []
+  }
+}
+
+function startOf({ start }: Line, previous: Span, { cycles }: Setting): number {
+  switch (start?.kind) {
+    case 'afterPrevious':
+      return previous.until
+    case 'date':
+      return dayNumberOf(start.day)
+    case 'cycleDay':
+      return cycles && start.cycle <= cycles.count ? dayOfCycle(cycles, start.cycle, start.cycleDay) : Infinity
+    default:
+      return previous.from
+  }
+}
+
+function endOf({ end }: Line, { from, runs }: { from: number; runs: Run[] }, { cycles }: Setting): number {
+  const finish = cycles?.finish ?? Infinity
+  switch (end?.kind) {
+    case 'days':
+      return Math.min(finish, from + end.count)
+    case 'times':
+      return Math.min(finish, (firstDays(runs, end.count).at(-1) ?? from - 1) + 1)
+    case 'date':
+      return Math.min(finish, dayNumberOf(end.lastDay) + 1)
+    case 'afterLastCycle':
+      return cycles?.count ? dayOfCycle(cycles, cycles.count) + end.count + 1 : from
+    default:
+      return cycles ? Math.min(finish, endOfCycle(cycles)) : Infinity
+  }
+}
+
+/** A slot for each time of day that the hours come round to. */
+function byTheHour(line: Line, every: number, { from, until }: Span): DatedLine {
+  const { end } = line
+  const [{ time = '00:00', amount }] = line.doses as [Line['doses'][number]]
+  const perRound = numbersFrom(1, 24).find(count => (count * every) % 24 === 0) ?? 24
+  // "Every 8 hours for 7 days" is 21 doses, whenever the first one is.
+  const counted = end?.kind === 'days' ? Math.ceil((end.count * 24) / every) : end?.kind === 'times' && end.count
+  const hourOf = (index: number) => Number(time.slice(0, 2)) + index * every
+  const step = (perRound * every) / 24
+  const slots = numbersFrom(0, perRound - 1).map(index => {
+    const first = from + Math.floor(hourOf(index) / 24)
+    const last = counted ? first + Math.floor((counted - 1 - index) / perRound) * step : Infinity
+    const runs = within([{ first, step, last }], { from, until })
+    return { time: String(hourOf(index) % 24).padStart(2, '0') + time.slice(2), amount, runs }
+  })
+  const last = lastDayOf(slots.flatMap(({ runs }) => runs))
+  return { line, from, until: counted ? Math.max(from, last + 1) : until, slots: sortBy(slots, slot => slot.time) }
+}
+
+function datedLine(line: Line, previous: Span, setting: Setting): DatedLine {
+  const { days, doses, end } = line
+  const { cycles } = setting
+  const from = startOf(line, previous, setting)
+  const placed = (span: Span, runs: Run[]) => ({
+    line,
+    ...span,
+    slots: doses.map(({ time, amount }) => ({ time, amount, runs })),
+  })
+
+  if (days.kind === 'cycle' || days.kind === 'sessions') {
+    const runs = runsOf(line, from, setting)
+    const chosen = days.kind === 'cycle' && cycles ? chosenCycles(days, cycles.count) : []
+    // A line of a course holds for the whole of its cycles, rest days included.
+    return cycles && chosen.length > 0
+      ? placed(
+          {
+            from: Math.min(firstDayOf(runs), dayOfCycle(cycles, firstDayOf(chosen))),
+            until: endOfCycle(cycles, lastDayOf(chosen)),
+          },
+          runs,
+        )
+      : placed({ from: firstDayOf(runs), until: runs.length > 0 ? lastDayOf(runs) + 1 : Infinity }, runs)
+  }
+  if (from === Infinity) {
+    return placed({ from, until: from }, [])
+  }
+  if (days.kind === 'hours') {
+    const counted = end?.kind === 'days' || end?.kind === 'times'
+    return byTheHour(line, days.every, {
+      from,
+      until: counted ? (cycles?.finish ?? Infinity) : endOf(line, { from, runs: [] }, setting),
+    })
+  }
+  const runs = runsOf(line, from, setting)
+  const span = { from, until: Math.max(from, endOf(line, { from, runs }, setting)) }
+  return placed(span, within(runs, span))
+}
+
+/** The day that a prescription's lines count from. */
+export function originOf({ countsFrom }: Prescription, { medication, cycles }: Omit<Setting, 'appointments'>): number {
+  const day = countsFrom ?? medication.startDate
+  return cycles && !day ? dayOfCycle(cycles, 1) : dayNumberOf(day ?? medication.addedOn)
+}
+
+/** A prescription's lines, as they would run if nothing paused, replaced or stopped them. */
+export function datedLines(prescription: Prescription, setting: Setting): DatedLine[] {
+  const origin = originOf(prescription, setting)
+  const dated: DatedLine[] = []
+  for (const line of prescription.lines) {
+    dated.push(datedLine(line, dated.at(-1) ?? { from: origin, until: origin }, setting))
+  }
+  return dated
+}

@@ -1,0 +1,71 @@
+import { View } from 'react-native'
+import { MEDICATION_LIMITS, Photo } from '@/entities/medication'
+import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
+import { FieldFrame, Icon, IconButton, Row, Text, Touchable, useDialogs, type Action } from '@/shared/ui'
+import { PhotoViewer } from './PhotoViewer'
+
+interface PhotoGridProps {
+  paths: readonly string[]
+  onAdd: Action
+  onRemove?(path: string): void
+}
+
+export function PhotoGrid({ paths, onAdd, onRemove }: PhotoGridProps) {
+  const styles = useStyles()
+  const { present } = useDialogs()
+
+  return (
+    <FieldFrame hint={t('medications.photoLimit', { limit: MEDICATION_LIMITS.photos })}>
+      <Row wrap>
+        {paths.map((path, index) => (
+          <View key={path} style={styles.cell}>
+            <Touchable
+              aria-label={t('medications.enlargePhoto', { number: index + 1 })}
+              onPress={() => present(t('medications.photo'), close => <PhotoViewer path={path} onClose={close} />)}
+            >
+              <Photo path={path} style={styles.thumbnail} />
+            </Touchable>
+            {onRemove && (
+              <IconButton
+                icon='trash-2'
+                color='danger'
+                label={t('medications.removePhoto', { number: index + 1 })}
+                onPress={() => onRemove(path)}
+                style={styles.remove}
+              />
+            )}
+          </View>
+        ))}
+        <Touchable
+          aria-label={t('medications.addPhoto')}
+          disabled={paths.length >= MEDICATION_LIMITS.photos}
+          onPress={onAdd}
+          style={styles.well}
+        >
+          <Icon name='camera' size={28} />
+          <Text variant='strong' centered>
+            {t('medications.addPhoto')}
+          </Text>
+        </Touchable>
+      </Row>
+    </FieldFrame>
+  )
+}
+
+const useStyles = themedStyles(palette => ({
+  cell: { flexGrow: 1, width: '45%', maxWidth: '49%' },
+  thumbnail: { height: 132 },
+  remove: { position: 'absolute', top: SPACE.xs, right: SPACE.xs, backgroundColor: palette.card },
+  well: {
+    width: '100%',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    padding: SPACE.md,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: palette.outline,
+    borderRadius: CORNER.card,
+    backgroundColor: palette.field,
+  },
+}))

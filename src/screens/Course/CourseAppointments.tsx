@@ -1,0 +1,3 @@
+export function CourseAppointments({ courseId }: { courseId: string }) {
+  return courseId && null
+}

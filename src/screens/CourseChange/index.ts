@@ -1,0 +1,1 @@
+export { CourseChangeScreen } from './CourseChangeScreen'

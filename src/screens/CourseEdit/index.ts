@@ -1,0 +1,1 @@
+export { CourseEditScreen } from './CourseEditScreen'

@@ -1,0 +1,5 @@
+import type { Plan } from '@/entities/medication'
+
+export function DoseSections({ plan }: { plan: Plan }) {
+  return plan && null
+}
