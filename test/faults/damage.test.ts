@@ -1,7 +1,7 @@
 import { medications } from '@/entities/medication'
 import { symptomEntries, typeNamed } from '@/entities/symptom'
-import { sweepUnusedPhotos } from '@/features/edit-medication'
 import { isoOf, MINUTE } from '@/shared/lib'
+import { sweepPhotos } from '@/shared/photos'
 import { enterMedication, start } from '../support/actions'
 
 const addEntries = (records, count, minutesApart) =>
@@ -54,7 +54,7 @@ test('storage that comes back empty while photos remain is damage, and costs no 
   const third = await start(first.device)
   await third.records.acceptLoss()
   await enterMedication(third, 'new', {})
-  await sweepUnusedPhotos(await start(first.device))
+  await sweepPhotos(await start(first.device))
   expect(photoFiles.size).toBe(1)
 })
 

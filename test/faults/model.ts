@@ -1,4 +1,4 @@
-import { loosePhotos } from '@/entities/medication'
+import { loosePhotos } from '@/shared/photos'
 
 export const emptyModel = () => ({ doctors: {}, medications: {}, doses: {}, symptoms: {}, entries: {}, questions: {} })
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react'
 import { watchForUnbackedRecords } from '@/features/back-up'
-import { sweepUnusedPhotos } from '@/features/edit-medication'
+import { sweepPhotos } from '@/shared/photos'
 import { useServices } from '@/shared/records'
 
 /** Quiet work at start-up. What fails is tried again the next time. */
@@ -9,7 +9,7 @@ export function Housekeeping() {
 
   useEffect(() => {
     const { photos, documents } = services.device
-    Promise.allSettled([photos.clearTemporary(), documents.clearTemporary(), sweepUnusedPhotos(services)])
+    Promise.allSettled([photos.clearTemporary(), documents.clearTemporary(), sweepPhotos(services)])
     return watchForUnbackedRecords(services)
   }, [services])
 

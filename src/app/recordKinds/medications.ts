@@ -1,6 +1,7 @@
 import { appointments } from '@/entities/appointment'
 import { courses } from '@/entities/course'
-import { doseLog, loosePhotos, medications } from '@/entities/medication'
+import { doseLog, medications } from '@/entities/medication'
 import { medicationDrafts } from '@/features/edit-medication'
+import { loosePhotos } from '@/shared/photos'
 
 export const MEDICATION_KINDS = [courses, appointments, medications, doseLog, loosePhotos, medicationDrafts]

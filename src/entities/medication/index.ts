@@ -14,9 +14,8 @@ export type { Amount, DoseUnit } from './model/amount'
 export { countDoses, doseLog, doseRows, type DoseRow, type LoggedDose } from './model/doseLog'
 export { describeLimits } from './model/limitWords'
 export { canBeDelayed } from './model/lines'
-export { MEDICATION_LIMITS, medications, photoPath, type Medication } from './model/medication'
+export { MEDICATION_LIMITS, medications, type Medication } from './model/medication'
 export { milestonesOf, useMilestoneLayer, type Milestone } from './model/milestones'
-export { keepPhotos, loosePhotos, releasePhotos, sweepPhotos } from './model/photos'
 export {
   allPlans,
   planContextOf,
@@ -49,5 +48,5 @@ export { useLastTakenDay } from './model/useLastTakenDay'
 export { describeDosing, describeLines, describeSchedule, describeSpan } from './model/words'
 export { DoseTimesField } from './ui/DoseTimesField'
 export { MedicationCard } from './ui/MedicationCard'
-export { Photo } from './ui/Photo'
 export { ScheduleMonth, SchedulePreview } from './ui/SchedulePreview'
+export { keepPhotos, loosePhotos, photoPath, releasePhotos, sweepPhotos } from '@/shared/photos'

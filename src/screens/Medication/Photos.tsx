@@ -1,15 +1,16 @@
-import type { Medication } from '@/entities/medication'
-import { attachPhotos, PhotoGrid, storePhotos, useAddPhotos } from '@/features/edit-medication'
+import { MEDICATION_LIMITS, type Medication } from '@/entities/medication'
+import { attachPhotos } from '@/features/edit-medication'
+import { PhotoGrid, storePhotos, useAddPhotos } from '@/shared/photos'
 import { useServices } from '@/shared/records'
 
 export function Photos({ medication: { id, photoUris } }: { medication: Medication }) {
   const services = useServices()
   const handleAdd = useAddPhotos({
-    held: photoUris.length,
+    room: MEDICATION_LIMITS.photos - photoUris.length,
     async onPicked(uris) {
       const paths: string[] = []
       await storePhotos(services, uris, path => paths.push(path)).finally(() => attachPhotos(services, id, paths))
     },
   })
-  return <PhotoGrid paths={photoUris} onAdd={handleAdd} />
+  return <PhotoGrid limit={MEDICATION_LIMITS.photos} paths={photoUris} onAdd={handleAdd} />
 }

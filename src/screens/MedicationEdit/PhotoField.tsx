@@ -1,12 +1,14 @@
-import { PhotoGrid, saveDraft, storePhotos, useAddPhotos, type MedicationValues } from '@/features/edit-medication'
+import { MEDICATION_LIMITS } from '@/entities/medication'
+import { saveDraft, type MedicationValues } from '@/features/edit-medication'
 import type { Form } from '@/shared/forms'
+import { PhotoGrid, storePhotos, useAddPhotos } from '@/shared/photos'
 import { useServices } from '@/shared/records'
 
 export function PhotoField({ id, form }: { id: string; form: Form<MedicationValues> }) {
   const services = useServices()
   const { value: paths, onChange } = form.field('photoUris')
   const handleAdd = useAddPhotos({
-    held: paths.length,
+    room: MEDICATION_LIMITS.photos - paths.length,
     beforeLeaving: () => saveDraft(services, id, form.values),
     onPicked: uris =>
       form.during(
@@ -14,6 +16,11 @@ export function PhotoField({ id, form }: { id: string; form: Form<MedicationValu
       ),
   })
   return (
-    <PhotoGrid paths={paths} onAdd={handleAdd} onRemove={path => onChange(paths.filter(other => other !== path))} />
+    <PhotoGrid
+      limit={MEDICATION_LIMITS.photos}
+      paths={paths}
+      onAdd={handleAdd}
+      onRemove={path => onChange(paths.filter(other => other !== path))}
+    />
   )
 }

@@ -22,6 +22,8 @@ interface Declaration<T> {
   links?: Record<string, string>
   /** Fields that mean nothing on another phone. */
   deviceFields?: string[]
+  /** The photo files that a record needs. Only for a kind that is read at start-up. */
+  photosOf?(record: T): readonly string[]
 }
 
 export interface RecordKind<T extends Stored = Stored> extends Declaration<T> {

@@ -1,11 +1,10 @@
 import * as z from 'zod'
 import { stored } from '@/shared/lib'
+import { photoPath } from '@/shared/photos'
 import { defineKind } from '@/shared/records'
 import { PRESCRIPTION_LIMITS, prescriptionSchema } from './prescription'
 
 export const MEDICATION_LIMITS = { ...PRESCRIPTION_LIMITS, name: 100, purpose: 200, notes: 2000, photos: 4 } as const
-
-export const photoPath = z.string().regex(/^photos\/[\w-]{1,60}\.jpg$/)
 
 const reason = stored.text(MEDICATION_LIMITS.reason).optional()
 
@@ -47,5 +46,6 @@ export const medications = defineKind({
   version: 2,
   schema,
   links: { doctorId: 'doctors', courseId: 'courses' },
+  photosOf: ({ photoUris }) => photoUris,
   deviceFields: ['calendarEventId'],
 })

@@ -4,6 +4,7 @@ import { SIZE } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { addDays, formatBriefDay } from '@/shared/lib'
+import { Photo } from '@/shared/photos'
 import { useRouter } from '@/shared/routes'
 import { Disc, Note, RecordCard, Text } from '@/shared/ui'
 import { milestonesOf } from '../model/milestones'
@@ -11,7 +12,6 @@ import type { Plan } from '../model/plan'
 import { describeProgress } from '../model/progress'
 import { isStopped } from '../model/schedule'
 import { describeDosing } from '../model/words'
-import { Photo } from './Photo'
 
 const MOST_COMING = 3
 

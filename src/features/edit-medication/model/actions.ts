@@ -1,15 +1,8 @@
-import {
-  keepPhotos,
-  medications,
-  planContextOf,
-  planOf,
-  putMedication,
-  releasePhotos,
-  type Medication,
-} from '@/entities/medication'
+import { medications, planContextOf, planOf, putMedication, type Medication } from '@/entities/medication'
 import { dayOf } from '@/shared/lib'
+import { keepPhotos, releasePhotos, sweepPhotos } from '@/shared/photos'
 import type { Services } from '@/shared/records'
-import { dropDraft, sweepUnusedPhotos } from './draft'
+import { dropDraft } from './draft'
 import { newMedication, withDosing, type Takeover } from './prescribing'
 import type { MedicationForm } from './rules'
 
@@ -60,5 +53,5 @@ export async function deleteMedication(services: Services, id: string) {
       change.remove(medications, medication)
     }
   })
-  await sweepUnusedPhotos(services)
+  await sweepPhotos(services)
 }

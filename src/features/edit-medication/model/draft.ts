@@ -1,6 +1,6 @@
 import * as z from 'zod'
-import { sweepPhotos } from '@/entities/medication'
 import { stored } from '@/shared/lib'
+import { sweepPhotos } from '@/shared/photos'
 import { defineKind, type Change, type Services } from '@/shared/records'
 import { upgradeDraft } from './draftUpgrade'
 import { valuesSchema, type MedicationValues } from './values'
@@ -13,6 +13,7 @@ export const medicationDrafts = defineKind({
   version: 2,
   upgrades: { 1: upgradeDraft },
   schema: z.object({ id: stored.id, values: valuesSchema }),
+  photosOf: ({ values }) => values.photoUris,
 })
 
 export function saveDraft({ records }: Services, id: string, values: MedicationValues) {
@@ -26,13 +27,8 @@ export function dropDraft(change: Change, id: string) {
   }
 }
 
-export function sweepUnusedPhotos(services: Services) {
-  const inDrafts = services.records.all(medicationDrafts).flatMap(({ values }) => values.photoUris)
-  return sweepPhotos(services, inDrafts)
-}
-
 /** For a form that has closed, saved or not. */
 export async function closeDraft(services: Services, id: string) {
   await services.records.change(change => dropDraft(change, id)).catch(() => undefined)
-  await sweepUnusedPhotos(services)
+  await sweepPhotos(services)
 }

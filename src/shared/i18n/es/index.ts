@@ -17,6 +17,7 @@ import { input } from './input'
 import { lock } from './lock'
 import { measurements } from './measurements'
 import { medications } from './medications'
+import { photos } from './photos'
 import { printouts } from './printouts'
 import { questions } from './questions'
 import { reminders } from './reminders'
@@ -50,6 +51,7 @@ export const es = {
   lock,
   measurements,
   medications,
+  photos,
   printouts,
   questions,
   reminders,

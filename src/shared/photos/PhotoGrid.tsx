@@ -1,28 +1,29 @@
 import { View } from 'react-native'
-import { MEDICATION_LIMITS, Photo } from '@/entities/medication'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
 import { FieldFrame, Icon, IconButton, Row, Text, Touchable, useDialogs, type Action } from '@/shared/ui'
+import { Photo } from './Photo'
 import { PhotoViewer } from './PhotoViewer'
 
 interface PhotoGridProps {
   paths: readonly string[]
+  limit: number
   onAdd: Action
   onRemove?(path: string): void
 }
 
-export function PhotoGrid({ paths, onAdd, onRemove }: PhotoGridProps) {
+export function PhotoGrid({ paths, limit, onAdd, onRemove }: PhotoGridProps) {
   const styles = useStyles()
   const { present } = useDialogs()
 
   return (
-    <FieldFrame hint={t('medications.photoLimit', { limit: MEDICATION_LIMITS.photos })}>
+    <FieldFrame hint={t('photos.photoLimit', { limit })}>
       <Row wrap>
         {paths.map((path, index) => (
           <View key={path} style={styles.cell}>
             <Touchable
-              aria-label={t('medications.enlargePhoto', { number: index + 1 })}
-              onPress={() => present(t('medications.photo'), close => <PhotoViewer path={path} onClose={close} />)}
+              aria-label={t('photos.enlargePhoto', { number: index + 1 })}
+              onPress={() => present(t('photos.photo'), close => <PhotoViewer path={path} onClose={close} />)}
             >
               <Photo path={path} style={styles.thumbnail} />
             </Touchable>
@@ -30,7 +31,7 @@ export function PhotoGrid({ paths, onAdd, onRemove }: PhotoGridProps) {
               <IconButton
                 icon='trash-2'
                 color='danger'
-                label={t('medications.removePhoto', { number: index + 1 })}
+                label={t('photos.removePhoto', { number: index + 1 })}
                 onPress={() => onRemove(path)}
                 style={styles.remove}
               />
@@ -38,14 +39,14 @@ export function PhotoGrid({ paths, onAdd, onRemove }: PhotoGridProps) {
           </View>
         ))}
         <Touchable
-          aria-label={t('medications.addPhoto')}
-          disabled={paths.length >= MEDICATION_LIMITS.photos}
+          aria-label={t('photos.addPhoto')}
+          disabled={paths.length >= limit}
           onPress={onAdd}
           style={styles.well}
         >
           <Icon name='camera' size={28} />
           <Text variant='strong' centered>
-            {t('medications.addPhoto')}
+            {t('photos.addPhoto')}
           </Text>
         </Touchable>
       </Row>

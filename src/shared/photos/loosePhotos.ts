@@ -1,14 +1,15 @@
 import * as z from 'zod'
-import { defineKind, type Change, type Services } from '@/shared/records'
-import { medications, photoPath } from './medication'
+import { defineKind, Records, type Change, type RecordKind, type Services } from '@/shared/records'
+
+export const photoPath = z.string().regex(/^photos\/[\w-]{1,60}\.jpg$/)
 
 /**
- * Photo files that no saved medication needs: just taken, or just let go. Only a file on this list is ever deleted, so
+ * Photo files that no saved record needs: just taken, or just let go. Only a file on this list is ever deleted, so
  * lost or unreadable records cannot cost a photo, and an app that is killed leaves none behind for good.
  */
 export const loosePhotos = defineKind({
   key: 'loosePhotos',
-  label: 'medications.photoRecords',
+  label: 'photos.photoRecords',
   scope: 'device',
   version: 1,
   schema: z.object({ id: photoPath }),
@@ -22,9 +23,14 @@ export function keepPhotos(change: Change, paths: readonly string[]) {
   paths.filter(id => change.get(loosePhotos, id)).forEach(id => change.remove(loosePhotos, { id }))
 }
 
-/** Deletes the loose photos, but for those that an open form still shows. A failure waits for the next sweep. */
-export async function sweepPhotos({ records, device }: Services, spared: readonly string[] = []) {
-  const needed = new Set([...spared, ...records.all(medications).flatMap(({ photoUris }) => photoUris)])
+/** The photos that the records of these kinds name. `source` is `Records`, or a change in progress. */
+export function photosIn(source: Pick<Records, 'all'>, kinds: readonly RecordKind[]): string[] {
+  return kinds.flatMap(kind => (kind.photosOf ? source.all(kind).flatMap(kind.photosOf) : []))
+}
+
+/** Deletes the loose photos that no record or stored draft names. A failure waits for the next sweep. */
+export async function sweepPhotos({ records, device }: Services) {
+  const needed = new Set(photosIn(records, records.kinds))
   const loose = records.all(loosePhotos).filter(({ id }) => !needed.has(id))
   for (const photo of loose) {
     await device.photos

@@ -1,10 +1,10 @@
 import { useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { Photo } from '@/entities/medication'
 import { SPACE, themedStyles } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
 import { Button, Columns } from '@/shared/ui'
+import { Photo } from './Photo'
 
 const ZOOM = 2.5
 
@@ -28,7 +28,7 @@ export function PhotoViewer({ path, onClose }: { path: string; onClose(): void }
           <Button
             look='outlined'
             icon={zoomed ? 'zoom-out' : 'zoom-in'}
-            label={t(zoomed ? 'medications.zoomOut' : 'medications.zoomIn')}
+            label={t(zoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
             onPress={() => setZoomed(!zoomed)}
           />
           <Button label={t('common.close')} onPress={() => onClose()} />

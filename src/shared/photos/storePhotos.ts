@@ -1,8 +1,8 @@
-import { releasePhotos } from '@/entities/medication'
 import type { PhotoEncoding, PhotoSize } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { ExplainedError, newId } from '@/shared/lib'
 import type { Services } from '@/shared/records'
+import { releasePhotos } from './loosePhotos'
 
 const LONGEST_EDGE = 1600
 const QUALITY = 0.7
@@ -23,11 +23,11 @@ export async function storePhotos(
     for (const uri of uris) {
       const path = `photos/${newId()}.jpg`
       const size = await device.photos.measure(uri).catch((cause: unknown) => {
-        throw new ExplainedError(t('medications.notAPhoto'), { cause })
+        throw new ExplainedError(t('photos.notAPhoto'), { cause })
       })
       await records.change(change => releasePhotos(change, [path]))
       await device.photos.keep(uri, path, encodingFor(size)).catch((cause: unknown) => {
-        throw new ExplainedError(t('medications.photoNotAdded'), { cause })
+        throw new ExplainedError(t('photos.photoNotAdded'), { cause })
       })
       onStored(path)
     }

@@ -1,0 +1,5 @@
+export { keepPhotos, loosePhotos, photoPath, photosIn, releasePhotos, sweepPhotos } from './loosePhotos'
+export { Photo } from './Photo'
+export { PhotoGrid } from './PhotoGrid'
+export { storePhotos } from './storePhotos'
+export { useAddPhotos } from './useAddPhotos'
