@@ -1,2 +1,2 @@
-export { openVisitWith, pastVisits, VISIT_NOTES_LIMIT, visits, type Visit } from './model/visit'
+export { lastVisitBefore, openVisitWith, pastVisits, VISIT_NOTES_LIMIT, visits, type Visit } from './model/visit'
 export { VisitLinks } from './ui/VisitLinks'

@@ -1,3 +1,4 @@
+import { AppointmentScreen } from '@/screens/Appointment'
 import { CarePlanScreen } from '@/screens/CarePlan'
 import { DoctorEditScreen } from '@/screens/DoctorEdit'
 import { FollowUpEditScreen } from '@/screens/FollowUpEdit'
@@ -16,6 +17,9 @@ export const VISIT_SCREENS = {
   VisitFinish: [VisitFinishScreen, 'visits.finish'],
   PastVisit: [PastVisitScreen, 'visits.past'],
   DoctorEdit: [DoctorEditScreen],
+  Appointment: [AppointmentScreen, 'appointments.appointment'],
+  AppointmentEdit: [AppointmentScreen, 'appointments.appointment'],
+  AppointmentMonth: [AppointmentScreen, 'appointments.appointment'],
   CarePlan: [CarePlanScreen, 'carePlan.title'],
   TreatmentEdit: [TreatmentEditScreen],
   FollowUpEdit: [FollowUpEditScreen],

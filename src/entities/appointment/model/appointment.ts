@@ -16,6 +16,8 @@ const session = z.object({
   cancelled: z.enum(['byUser', 'byCourse']).optional(),
   /** Set while it follows a course. */
   place: z.object({ cycle: z.int().min(1), cycleDay: cycleDaySchema }).optional(),
+  /** The finished visit that says what happened at it. */
+  visitId: stored.id.optional(),
 })
 
 const schema = z.object({

@@ -22,21 +22,55 @@ export const APPOINTMENT_LOOKS: Record<Appointment['kind'], { icon: IconName; hu
 }
 
 export function appointmentName({ name, kind }: Pick<Appointment, 'name' | 'kind'>): string {
-  return name ?? t(`appointments.kind.${kind}`)
+  return name ?? t(kind === 'other' ? 'appointments.appointment' : `appointments.kind.${kind}`)
 }
 
 export function keptSessions({ sessions }: Pick<Appointment, 'sessions'>): Session[] {
   return sessions.filter(({ cancelled }) => !cancelled)
 }
 
-export const sessionOrder = ({ day, time = '24:00' }: Session) => `${day} ${time}`
+export const sessionOrder = ({ day, time = '24:00' }: Pick<Session, 'day' | 'time'>) => `${day} ${time}`
+
+export function bookingOf(appointment: Appointment, session: Session): Booking {
+  return { id: `${appointment.id}:${session.id}`, appointment, session }
+}
+
+/** A session is ahead until its day ends, since clinics run late, or until its visit is finished. */
+export function hasPassed({ day, visitId }: Session, today: string): boolean {
+  return day < today || visitId !== undefined
+}
 
 /** Those not cancelled, in order. One with no time comes last in its day. */
 export function bookingsBetween(all: readonly Appointment[], { from, to }: DayRange): Booking[] {
   const found = all.flatMap(appointment =>
     appointment.sessions
       .filter(({ day, cancelled }) => !cancelled && day >= from && day <= to)
-      .map(session => ({ id: `${appointment.id}:${session.id}`, appointment, session })),
+      .map(session => bookingOf(appointment, session)),
   )
   return sortBy(found, ({ session }) => sessionOrder(session))
+}
+
+/** The next date of each appointment that has one, soonest first. */
+export function nextBookings(all: readonly Appointment[], today: string): Booking[] {
+  const found = all.flatMap(appointment => {
+    const session = appointment.sessions.find(each => !each.cancelled && !hasPassed(each, today))
+    return session ? bookingOf(appointment, session) : []
+  })
+  return sortBy(found, ({ session }) => sessionOrder(session))
+}
+
+/** The doctor's next appointment. */
+export function nextBookingWith(all: readonly Appointment[], doctorId: string | undefined, today: string) {
+  const theirs = all.filter(appointment => doctorId && appointment.doctorId === doctorId)
+  return nextBookings(theirs, today).at(0)
+}
+
+/** One booking for each doctor who is seen on the soonest day that has any, in time order. */
+export function nextDoctorBookings(all: readonly Appointment[], today: string): Booking[] {
+  const next = nextBookings(all, today).filter(({ appointment }) => appointment.doctorId)
+  return next.filter(
+    (booking, _, [first]) =>
+      booking.session.day === first?.session.day &&
+      booking === next.find(({ appointment }) => appointment.doctorId === booking.appointment.doctorId),
+  )
 }

@@ -32,6 +32,11 @@ export function openVisitWith(all: readonly Visit[], doctorId: string): Visit | 
   return all.find(visit => visit.doctorId === doctorId && !visit.finished)
 }
 
+/** The latest past visit before a day, with this doctor or, when none is given, with anyone. */
+export function lastVisitBefore(all: readonly Visit[], day: string, doctorId?: string): Visit | undefined {
+  return pastVisits(all).find(visit => visit.day < day && (!doctorId || visit.doctorId === doctorId))
+}
+
 /** Newest first. A visit whose doctor was deleted can no longer be finished, so it counts as past. */
 export function pastVisits(all: readonly Visit[]): Visit[] {
   return sortBy(

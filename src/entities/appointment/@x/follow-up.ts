@@ -1,0 +1,2 @@
+export type { Appointment } from '../model/appointment'
+export { bookingOf, keptSessions, type Booking } from '../model/bookings'

@@ -1,0 +1,42 @@
+import { doctors } from '@/entities/doctor/@x/appointment'
+import { useToday } from '@/shared/device'
+import { t } from '@/shared/i18n'
+import { formatTime, joinParts } from '@/shared/lib'
+import { useRecord } from '@/shared/records'
+import { useRouter } from '@/shared/routes'
+import { Detail, Disc, Note, RecordCard, Text } from '@/shared/ui'
+import { APPOINTMENT_LOOKS, appointmentName, hasPassed, type Booking } from '../model/bookings'
+import { describeSession, describeWhen } from '../model/words'
+
+interface BookingCardProps {
+  booking: Booking
+  /** For a list that has no heading for each day. */
+  dated?: boolean
+}
+
+export function BookingCard({ booking, dated }: BookingCardProps) {
+  const router = useRouter()
+  const today = useToday()
+  const { appointment, session } = booking
+  const { icon, hue } = APPOINTMENT_LOOKS[appointment.kind]
+  const doctor = useRecord(doctors, appointment.doctorId)
+  const when = dated ? describeWhen(session, today) : session.time && formatTime(session.time)
+
+  return (
+    <RecordCard
+      testID='booking'
+      bar={hue}
+      leading={<Disc icon={icon} hue={hue} size={40} />}
+      onPress={() => router.push('Appointment', { id: appointment.id, sessionId: session.id })}
+    >
+      <Note variant='label' color={hue}>
+        {joinParts([when, describeSession(booking), session.cancelled && t('appointments.cancelled')])}
+      </Note>
+      <Text variant='strong'>{appointmentName(appointment)}</Text>
+      <Note>{joinParts([doctor?.name, appointment.location])}</Note>
+      <Detail icon='info' iconLabel={t('appointments.preparation')} color='text'>
+        {hasPassed(session, today) ? undefined : appointment.preparation}
+      </Detail>
+    </RecordCard>
+  )
+}

@@ -1,0 +1,11 @@
+export {
+  bookingFor,
+  describeRepeat,
+  dueDayOf,
+  FOLLOW_UP_LIMITS,
+  FOLLOW_UP_UNITS,
+  followUps,
+  inDueOrder,
+  isDoneForGood,
+  type FollowUp,
+} from './model/followUp'

@@ -1,0 +1,10 @@
+export {
+  describeTreatment,
+  inDateOrder,
+  isUnconfirmed,
+  TREATMENT_LIMITS,
+  TREATMENT_STATUSES,
+  TREATMENT_TYPES,
+  treatments,
+  type Treatment,
+} from './model/treatment'
