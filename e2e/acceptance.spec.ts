@@ -160,9 +160,9 @@ test('9. Calendar denial saves nothing', async ({ app }) => {
 test('10. Weekly medications create a weekly event', async ({ app }) => {
   await app.launch({ at })
   await beginMedication(app, 'Alendronic acid')
-  await app.choose('Per week')
+  await app.pick('How often?', 'Once a week')
   await app.tap('Add to calendar')
-  await app.role('checkbox', 'Friday').click()
+  await app.role('checkbox', 'Friday').last().click()
   await app.pickDate('Time of dose', '09:00')
   await app.tap('Add')
   await app.see(/^In your calendar/)
@@ -176,7 +176,9 @@ test('10. Weekly medications create a weekly event', async ({ app }) => {
     '03-26T08:00',
     '04-02T07:00',
   ])
-  expect(await app.stored('medications')).toMatchObject([{ calendarEventId: event.id, schedule: { times: ['09:00'] } }])
+  expect(await app.stored('medications')).toMatchObject([
+    { calendarEventId: event.id, prescriptions: [{ lines: [{ doses: [{ time: '09:00' }] }] }] },
+  ])
 })
 
 test('11. Deleting a symptom type unlinks its questions', async ({ app }) => {

@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test'
-
-const escaped = text => text.replace(/[.*+?^${}()|[\]\\]/g, '\\$&')
+import { escaped, spanishPattern, spanishWord } from './translate'
 
 /** Drives the app by the names that a screen reader speaks. */
 export class App {
@@ -8,6 +7,8 @@ export class App {
   origins = new Set()
   /** Console errors that a test brings about on purpose. */
   expectedErrors = []
+  /** Set while the app is in Spanish. Names are still given in English, and are looked up in the catalogue. */
+  inSpanish = false
 
   constructor(page) {
     this.page = page
@@ -39,8 +40,8 @@ export class App {
     if (at) {
       await this.setClock(at)
     }
-    if (/^http/.test(options.guides)) {
-      this.origins.add(new URL(options.guides).origin)
+    for (const address of [options.guides, options.guidesEs].filter(option => /^http/.test(option))) {
+      this.origins.add(new URL(address).origin)
     }
     this.options = options
     await this.page.goto(`/?${new URLSearchParams(options)}`)
@@ -52,7 +53,7 @@ export class App {
     if (!options.sample) {
       await this.tap('I understand')
     }
-    await expect(this.page.getByRole('tab', { name: 'Guides' })).toBeVisible()
+    await expect(this.role('tab', 'Guides')).toBeVisible()
   }
 
   async restart() {
@@ -68,17 +69,31 @@ export class App {
     await this.page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')))
   }
 
-  role(role, name) {
-    return this.page.getByRole(role, { name, exact: true })
+  patternOf(text) {
+    return this.inSpanish ? spanishPattern(text) : escaped(text)
+  }
+
+  /** Words to look for, anywhere in a text or as the whole of it. */
+  words(text, whole = false) {
+    const translated = () => (whole ? new RegExp(`^${spanishPattern(text)}$`) : new RegExp(spanishPattern(text), 'i'))
+    return this.inSpanish && typeof text === 'string' ? translated() : text
+  }
+
+  role(role, name, within = this.page) {
+    return within.getByRole(role, { name: this.words(name, true), exact: true })
   }
 
   /** A button by its name, or by the label before its value. A dialog's comes last, in front of the page's. */
-  button(name) {
-    return this.role('button', typeof name === 'string' ? new RegExp(`^${escaped(name)}(,|$)`) : name).last()
+  button(name, within) {
+    return this.role(
+      'button',
+      typeof name === 'string' ? new RegExp(`^${this.patternOf(name)}(,|$)`) : name,
+      within,
+    ).last()
   }
 
   text(text) {
-    return this.page.getByText(text).filter({ visible: true })
+    return this.page.getByText(this.words(text)).filter({ visible: true })
   }
 
   field(label) {
@@ -91,7 +106,7 @@ export class App {
 
   /** Taps a button of the dialog, once it is there. */
   confirm(name) {
-    return this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click()
+    return this.role('button', name, this.page.getByRole('dialog')).click()
   }
 
   choose(name) {
@@ -99,7 +114,7 @@ export class App {
   }
 
   card(kind, hasText) {
-    return this.page.getByTestId(kind).filter({ hasText, visible: true })
+    return this.page.getByTestId(kind).filter({ hasText: this.words(hasText), visible: true })
   }
 
   openCard(kind, text) {
@@ -107,15 +122,18 @@ export class App {
   }
 
   seeError(hasText) {
-    return expect(this.page.getByRole('alert').filter({ hasText })).toBeVisible()
+    return expect(this.page.getByRole('alert').filter({ hasText: this.words(hasText) })).toBeVisible()
   }
 
   tab(name) {
     return this.role('tab', name).click()
   }
 
+  /** Of fields with one label, as in the steps of a taper, the last. */
   fill(label, text) {
-    return this.field(label).fill(text)
+    return this.field(label)
+      .last()
+      .fill(this.inSpanish ? spanishWord(text) : text)
   }
 
   see(text) {
@@ -126,7 +144,7 @@ export class App {
     await this.tap(label)
     await this.page
       .getByRole('dialog')
-      .getByRole('radio', { name: new RegExp(`^${escaped(option)}(,|$)`) })
+      .getByRole('radio', { name: new RegExp(`^${this.patternOf(option)}(,|$)`) })
       .click()
   }
 
@@ -152,7 +170,7 @@ export class App {
     await this.fill('Passphrase again', passphrase)
     const download = this.page.waitForEvent('download')
     await this.tap('Save backup')
-    await this.see(/^Last saved/)
+    await this.see(this.inSpanish ? 'Last saved 1 May' : /^Last saved/)
     return (await download).path()
   }
 

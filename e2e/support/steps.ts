@@ -56,6 +56,11 @@ export async function beginMedication(app, name, dose = '10') {
   await app.fill('Dose', dose)
 }
 
+export async function openMedication(app, name) {
+  await app.tab('Medications')
+  await app.openCard('medication', name)
+}
+
 export async function addToCalendar(app) {
   await app.tap('Add to calendar')
   await app.tap('Add')

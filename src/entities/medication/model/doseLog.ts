@@ -38,7 +38,7 @@ export interface DoseRow {
   id: string
   plan: Plan
   day: string
-  /** These two are the logged dose's own, where there is one. */
+  /** These two are the logged dose's own, where there is one. One logged with no time takes any given since. */
   slot: LoggedDose['answers']
   amount: Amount
   planned?: PlannedDose
@@ -76,7 +76,7 @@ function rowsOfDay(plan: Plan, doses: readonly PlannedDose[], logs: readonly Log
       id: logged.id,
       plan,
       day: logged.day,
-      slot: logged.answers,
+      slot: logged.answers && { ...logged.answers, time: logged.answers.time ?? answered.get(logged)?.time },
       amount: logged.amount,
       planned: answered.get(logged),
       logged,
