@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright'
 import { layoutFaults } from './support/layout'
+import { openMedication } from './support/steps'
 import { expect, test } from './support/test'
 import { SAMPLE_DAY, TOUR } from './support/tour'
 
@@ -9,6 +10,7 @@ const SETUPS = {
   light: { colorScheme: 'light' },
   dark: { colorScheme: 'dark', locale: 'en-US' },
   'at 320 × 568 with text at 200%': { viewport: { width: 320, height: 568 }, locale: 'en-US' },
+  'in Spanish at 320 × 568': { viewport: { width: 320, height: 568 }, locale: 'es-US' },
 }
 
 async function violations(page) {
@@ -22,12 +24,14 @@ async function violations(page) {
 }
 
 for (const [name, setup] of Object.entries(SETUPS)) {
-  test.describe(name, () => {
+  test.describe(name, { tag: '@tour' }, () => {
     test.use(setup)
 
     for (const [leg, walk] of Object.entries(TOUR)) {
       test(leg, async ({ app, page }) => {
-        await app.launch({ sample: 'treatment', at: SAMPLE_DAY, text: setup.viewport ? 200 : 100 })
+        test.slow()
+        app.inSpanish = setup.locale === 'es-US'
+        await app.launch({ sample: 'treatment', at: SAMPLE_DAY, text: setup.viewport && !app.inSpanish ? 200 : 100 })
         await walk(app, async stop => {
           await page.evaluate(() => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 })))
           await expect
@@ -49,7 +53,8 @@ test('on a small screen with large text and the keyboard up, notes are readable 
   await app.launch({ sample: 'treatment', at: SAMPLE_DAY, text: 200 })
   await app.tab('Medications')
   await expect(app.card('dose').first()).toContainText(/Taken 08:\d\d/)
-  await app.openCard('medication', 'Capecitabine')
+  await openMedication(app, 'Capecitabine')
+  await app.tap('Edit')
 
   await page.setViewportSize({ width: 320, height: 568 - 253 })
   await app.field('Notes').click()

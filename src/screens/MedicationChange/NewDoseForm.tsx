@@ -24,7 +24,7 @@ export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode 
   const services = useServices()
   const today = useToday()
   const context = usePlanContext()
-  const { confirmSchedule } = useDosingQuestions()
+  const { confirmInstructions, confirmSchedule } = useDosingQuestions()
   const initial = {
     ...medicationValues(plan, today),
     from: today,
@@ -48,8 +48,8 @@ export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode 
           dosingRules(values, context.courses),
           z.object({ reason: typed.optionalText(MEDICATION_LIMITS.reason) }),
         )
-        .transform(({ reason, ...dosing }) => ({ values, outcome: outcomeOf(values, dosing) })),
-    async save({ values, outcome }) {
+        .transform(({ reason, ...dosing }) => ({ values, dosing, outcome: outcomeOf(values, dosing) })),
+    async save({ values, dosing, outcome }) {
       if (
         JSON.stringify(medicationValues(outcome, values.from)) ===
           JSON.stringify(medicationValues(plan, values.from)) &&
@@ -57,7 +57,8 @@ export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode 
       ) {
         throw new ExplainedError(t('medications.nothingChanged'))
       }
-      return (await confirmSchedule(outcome, values.from)) ? amendMedication(services, outcome.medication) : undefined
+      const agreed = (await confirmInstructions(plan, dosing)) && (await confirmSchedule(outcome, values.from))
+      return agreed ? amendMedication(services, outcome.medication) : undefined
     },
   })
   const { values } = form

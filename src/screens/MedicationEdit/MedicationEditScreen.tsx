@@ -35,7 +35,7 @@ export function MedicationEditScreen({ route: { params }, navigation }: ScreenPr
   const services = useServices()
   const today = useToday()
   const context = usePlanContext()
-  const { askTakeover, confirmSchedule } = useDosingQuestions()
+  const { askTakeover, confirmInstructions, confirmSchedule } = useDosingQuestions()
   const [id] = useEdited(medications, params.id, [t('medications.new'), t('medications.edit')])
   const plan = usePlan(id)
 
@@ -54,7 +54,7 @@ export function MedicationEditScreen({ route: { params }, navigation }: ScreenPr
     rules: ({ values }) =>
       medicationRules(values, context.courses, plan && prescriptionOn(plan, today).countsFrom !== undefined),
     async save(clean) {
-      const answer = await askTakeover(plan, clean.dosing)
+      const answer = (await confirmInstructions(plan, clean.dosing)) && (await askTakeover(plan, clean.dosing))
       const unchanged = plan && !changesDoses(plan, clean.dosing, today)
       const agreed =
         answer &&

@@ -135,15 +135,21 @@ export function describeLines(plan: Plan, day: string): string[] {
 
 /** When the medication begins and ends, in sentences. */
 export function describeSpan(plan: Plan): string {
-  const { startDay, stopDay, medication, timeline } = plan
-  const first = startDay && nextDoseDay(plan, startDay)
-  const last = lastDoseDay(plan)
+  const { startDay, stopDay, medication, timeline, breaks } = plan
+  // A tablet with no start date and no end may have been taken for years before it was added.
+  const startsHere = timeline ?? medication.startDate ?? stopDay !== medication.stopDate
+  const first = startsHere && startDay && nextDoseDay(plan, startDay)
+  const openBreak = medication.stopDate ? undefined : breaks.find(({ until }) => until === Infinity)
+  const last = !openBreak && lastDoseDay(plan)
   const running =
     last && dosesBetween(plan, { from: last, to: last }).findLast(({ line, time }) => line.runsHours && time)
-  const undecided = timeline?.cycles.holds.some(({ until }) => until === Infinity)
-  const withoutLast = stopDay
-    ? t('schedule.stopsOn', { day: formatDay(stopDay) })
-    : t(undecided ? 'schedule.datesUndecided' : 'schedule.noEnd')
+  const ending = stopDay ? t('schedule.stopsOn', { day: formatDay(stopDay) }) : t('schedule.noEnd')
+  const undecided =
+    openBreak &&
+    (startDay && openBreak.from > -Infinity
+      ? t('schedule.noneUntilResumed', { day: formatDay(dayOfNumber(openBreak.from)) })
+      : t('schedule.datesUndecided'))
+  const withoutLast = undecided ?? ending
   return joinParts(
     [
       first

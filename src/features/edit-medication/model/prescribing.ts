@@ -1,5 +1,6 @@
 import {
   dosesBetween,
+  formatAmount,
   prescriptionOn,
   type Line,
   type Medication,
@@ -46,6 +47,16 @@ export function changesDoses(plan: Plan, { prescription, startDate, courseId }: 
     [prescriptionOn(plan, today).lines, medication.startDate, medication.courseId],
     [prescription.lines, startDate, courseId],
   )
+}
+
+/** Instructions such as "3 × 500 mg" that were left as they were while the amount changed. */
+export function doubtfulInstructions(old: Prescription, edited: Prescription): string | undefined {
+  const amountsOf = ({ lines }: Prescription) => [
+    ...new Set(lines.flatMap(({ doses }) => doses.map(({ amount }) => formatAmount(amount)))),
+  ]
+  return old.instructions === edited.instructions && !same(amountsOf(old), amountsOf(edited))
+    ? edited.instructions
+    : undefined
 }
 
 /** A planned new amount takes on new days and times, or they would go back to the old ones on its day. */

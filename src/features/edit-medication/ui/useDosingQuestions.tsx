@@ -6,6 +6,7 @@ import {
   nextDoseDay,
   planContextOf,
   planOf,
+  prescriptionOn,
   SchedulePreview,
   type Plan,
 } from '@/entities/medication'
@@ -14,7 +15,14 @@ import { t } from '@/shared/i18n'
 import { formatDay, formatInstant, instantAt } from '@/shared/lib'
 import { useRecords } from '@/shared/records'
 import { Button, Sheet, Stack, useDialogs, type Close } from '@/shared/ui'
-import { changesDoses, firstClash, usualTakeover, withDosing, type Takeover } from '../model/prescribing'
+import {
+  changesDoses,
+  doubtfulInstructions,
+  firstClash,
+  usualTakeover,
+  withDosing,
+  type Takeover,
+} from '../model/prescribing'
 import type { Dosing } from '../model/rules'
 import { TakeoverFields } from './TakeoverFields'
 
@@ -62,6 +70,18 @@ export function useDosingQuestions() {
         <TakeoverSheet plan={plan} dosing={dosing} onClose={close} />
       ))
       return takeover && { takeover }
+    },
+
+    confirmInstructions(plan: Plan | undefined, { prescription }: Dosing): Promise<boolean> {
+      const instructions = plan && doubtfulInstructions(prescriptionOn(plan, today), prescription)
+      return instructions
+        ? confirm({
+            title: t('medications.instructionsStillRight'),
+            message: t('medications.instructionsUnchanged', { instructions }),
+            yes: t('medications.stillRight'),
+            no: t('common.keepEditing'),
+          })
+        : Promise.resolve(true)
     },
 
     /** Questions a schedule that gives two doses at once, or none at all. */

@@ -105,4 +105,7 @@ export const medications = {
   correction: 'It corrects a mistake',
   saveChange: 'Save change',
   saveAnyway: 'Save anyway',
+  instructionsStillRight: 'Is “How to take it” still right?',
+  instructionsUnchanged: 'The dose has changed, and each one will still show: {{instructions}}',
+  stillRight: 'It is still right',
 } as const

@@ -61,7 +61,7 @@ export const schedule = {
   startsOn: 'From {{day}}.',
   stopsOn: 'Stop date: {{day}}.',
   noEnd: 'No end date.',
-  datesUndecided: 'Later dates are not known yet.',
+  datesUndecided: 'Its dates are not known yet.',
   daysInMonth: 'Days with doses in {{month}}: {{days}}.',
   noneInMonth: 'No doses in {{month}}.',
   stopped: 'Stopped {{day}}',
@@ -164,4 +164,5 @@ export const schedule = {
   clash: 'On {{when}}, one line gives {{one}} and another gives {{other}}. Save only if the prescription gives both.',
   emptyTitle: 'This schedule has no doses',
   empty: 'Check its start, its end and its days.',
+  noneUntilResumed: 'No doses from {{day}} until it is resumed.',
 } as const

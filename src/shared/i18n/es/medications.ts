@@ -108,4 +108,7 @@ export const medications: Translation<'medications'> = {
   correction: 'Corrige un error',
   saveChange: 'Guardar el cambio',
   saveAnyway: 'Guardar así',
+  instructionsStillRight: '¿Sigue siendo correcto “Cómo tomarla”?',
+  instructionsUnchanged: 'La dosis cambió, y cada una seguirá mostrando: {{instructions}}',
+  stillRight: 'Sigue siendo correcto',
 }

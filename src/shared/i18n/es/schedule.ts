@@ -63,7 +63,7 @@ export const schedule: Translation<'schedule'> = {
   startsOn: 'Desde el {{day}}.',
   stopsOn: 'Fecha de fin: {{day}}.',
   noEnd: 'Sin fecha final.',
-  datesUndecided: 'Aún no se conocen las fechas siguientes.',
+  datesUndecided: 'Aún no se conocen sus fechas.',
   daysInMonth: 'Días con dosis en {{month}}: {{days}}.',
   noneInMonth: 'No hay dosis en {{month}}.',
   stopped: 'Se dejó el {{day}}',
@@ -166,4 +166,5 @@ export const schedule: Translation<'schedule'> = {
   clash: 'El {{when}}, una línea indica {{one}} y otra {{other}}. Guarde solo si la receta indica ambas.',
   emptyTitle: 'Esta pauta no tiene dosis',
   empty: 'Revise su inicio, su fin y sus días.',
+  noneUntilResumed: 'Sin dosis desde el {{day}} hasta que se reanude.',
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { SPACE } from '@/shared/appearance'
-import { Disc } from '../basics/Disc'
 import type { IconName } from '../basics/Icon'
 import { Note } from '../basics/Note'
 import { Stack } from '../basics/Stack'
 import { Text } from '../basics/Text'
+import { Picture } from './Picture'
 
 interface EmptyStateProps {
   icon: IconName
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
     <Stack style={styles.box}>
-      <Disc icon={icon} size={96} />
+      <Picture icon={icon} />
       <Stack gap='sm' style={styles.words}>
         <Text role='heading' variant='heading' centered>
           {title}
