@@ -1,5 +1,18 @@
-export { isRecentFever, MEASUREMENT_NOTES_LIMIT, measurements, type Measurement } from './model/measurement'
-export { measurementSeries } from './model/series'
-export { convert, formatReading, MEASURES, unitOptions, usualUnit } from './model/units'
+export { isRecentFever, unsavedFever, useTemperatures } from './model/fever'
+export { measurements, type Measurement } from './model/measurement'
+export { measuredIn, measurementSeries } from './model/series'
+export {
+  convert,
+  formatReading,
+  MEASURE_KEYS,
+  measureName,
+  MEASURES,
+  POUNDS_PER_STONE,
+  reachedAs,
+  stonesAndPounds,
+  unitLabel,
+  unitOptions,
+  usualUnit,
+} from './model/units'
 export type { Measure, Reading, Unit } from './model/units'
 export { MeasurementRow } from './ui/MeasurementRow'

@@ -1,9 +1,10 @@
-export { suggestNames } from './model/commonNames'
-export { describeSeverity, severityPoints, severitySeries, TREND_LENGTH } from './model/severity'
+export { TREND_LENGTH } from '@/shared/chart'
+export { builtInSymptomName, findSymptomKey, suggestsFever, symptomName, symptomNames } from './model/names'
+export type { SymptomKey } from './model/names'
+export { describeSeverity, severityPoints, severitySeries } from './model/severity'
 export {
-  findByName,
   MAX_SEVERITY,
-  SYMPTOM_LIMITS,
+  SYMPTOM_NAME_LIMIT,
   symptomEntries,
   symptomTypes,
   typeNamed,

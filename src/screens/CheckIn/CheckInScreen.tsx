@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { findByName, suggestNames, symptomTypes, typeNamed } from '@/entities/symptom'
+import { symptomNames, symptomTypes, typeNamed } from '@/entities/symptom'
 import { createCheckIn } from '@/features/log-symptom'
 import { useAll, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
@@ -11,7 +11,7 @@ export function CheckInScreen({ navigation }: ScreenProps<'CheckIn'>) {
   const [checkIn] = useState(() => createCheckIn(services))
   const types = useAll(symptomTypes)
   const asked = types.filter(({ inCheckIn }) => inCheckIn)
-  const offered = suggestNames(types.map(({ name }) => name)).filter(name => !findByName(asked, name))
+  const offered = symptomNames.suggest(types).filter(name => !symptomNames.find(asked, name))
 
   const handleAdd = (name: string) =>
     services.records.change(change =>

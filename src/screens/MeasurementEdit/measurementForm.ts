@@ -1,13 +1,6 @@
 import * as z from 'zod'
-import {
-  convert,
-  formatReading,
-  MEASUREMENT_NOTES_LIMIT,
-  MEASURES,
-  type Measure,
-  type Reading,
-  type Unit,
-} from '@/entities/measurement'
+import { convert, formatReading, MEASURES, type Measure, type Reading, type Unit } from '@/entities/measurement'
+import { ENTRY_NOTES_LIMIT } from '@/shared/entries'
 import { formatNumber, typed } from '@/shared/lib'
 
 /** What a thermometer or scales can show for a person. These catch slips; they say nothing about health. */
@@ -16,6 +9,12 @@ const POSSIBLE: Record<Unit, [least: number, most: number]> = {
   '°F': [86, 113],
   kg: [2, 350],
   lb: [4, 770],
+  st: [0.3, 55],
+  mmHg: [20, 300],
+  bpm: [20, 300],
+  '%': [40, 100],
+  'mmol/L': [0.5, 60],
+  'mg/dL': [10, 1100],
 }
 
 const LIKELY_MOST_KG = 150
@@ -40,7 +39,7 @@ export function measurementRules(measure: Measure, unit: Unit, now: number) {
         .number(`Enter the ${measure}.`)
         .pipe(z.number().refine(value => isPossible({ value, unit }), { error: ({ input }) => doubt(Number(input)) })),
       recordedAt: typed.pastInstant(now),
-      notes: typed.optionalText(MEASUREMENT_NOTES_LIMIT),
+      notes: typed.optionalText(ENTRY_NOTES_LIMIT),
     })
     .transform(fields => ({ ...fields, measure, unit }))
 }

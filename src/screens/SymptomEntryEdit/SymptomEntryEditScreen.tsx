@@ -1,4 +1,4 @@
-import { suggestNames, symptomEntries, useSymptomTypes } from '@/entities/symptom'
+import { symptomNames, symptomEntries, useSymptomTypes } from '@/entities/symptom'
 import { CalendarButton, useCalendar } from '@/features/calendar-link'
 import { entryRules, saveEntry } from '@/features/log-symptom'
 import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
@@ -31,7 +31,10 @@ export function SymptomEntryEditScreen({ route: { params }, navigation }: Screen
   const ownNames = [...types.filter(type => type.inCheckIn), ...types.filter(type => !type.inCheckIn)].map(
     type => type.name,
   )
-  const matches = suggestNames(ownNames, form.values.name)
+  const matches = symptomNames.suggest(
+    ownNames.map(name => ({ name })),
+    form.values.name,
+  )
   const offered = matches.some(name => fold(name) === fold(form.values.name)) ? [] : matches
 
   const handleMore = async () => {

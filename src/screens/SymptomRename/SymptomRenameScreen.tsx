@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { findByName, SYMPTOM_LIMITS, symptomTypes } from '@/entities/symptom'
+import { symptomNames, SYMPTOM_NAME_LIMIT, symptomTypes } from '@/entities/symptom'
 import { mergeTypes } from '@/features/log-symptom'
 import { SaveButton, useForm } from '@/shared/forms'
 import { tidy, typed } from '@/shared/lib'
@@ -15,9 +15,9 @@ export function SymptomRenameScreen({ route, navigation }: ScreenProps<'SymptomR
 
   const form = useForm({
     initial: { name: type?.name ?? '' },
-    rules: () => z.object({ name: typed.text(SYMPTOM_LIMITS.name, 'Enter a name.').transform(tidy) }),
+    rules: () => z.object({ name: typed.text(SYMPTOM_NAME_LIMIT, 'Enter a name.').transform(tidy) }),
     async save({ name }) {
-      const twin = findByName(
+      const twin = symptomNames.find(
         records.all(symptomTypes).filter(other => other.id !== id),
         name,
       )

@@ -1,8 +1,9 @@
-type Measure = 'temperature' | 'weight'
+type Measure = 'temperature' | 'weight' | 'bloodPressure' | 'pulse' | 'oxygen' | 'glucose'
 
 export interface SymptomRoutes {
   CheckIn: undefined
-  SymptomEntryEdit: { id?: string; symptomTypeId?: string }
+  /** `symptomKey` names a built-in symptom, which the user need not have logged before. */
+  SymptomEntryEdit: { id?: string; symptomTypeId?: string; symptomKey?: string }
   SymptomChart: { symptomTypeId: string }
   SymptomRename: { id: string }
   MeasurementEdit: { measure: Measure; id?: string }

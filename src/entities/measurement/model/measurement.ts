@@ -1,21 +1,21 @@
 import * as z from 'zod'
-import { DAY, stored } from '@/shared/lib'
+import { entryFields } from '@/shared/entries'
 import { defineLog } from '@/shared/records'
-import { MEASURES, reaches, type Reading } from './units'
+import { MEASURE_KEYS, MEASURES, UNITS } from './units'
 
-export const MEASUREMENT_NOTES_LIMIT = 2000
+const amount = z.number().positive().max(2000)
 
 /** The value and unit are kept as they were entered. */
 const schema = z
   .object({
-    id: stored.id,
-    measure: z.enum(['temperature', 'weight']),
-    value: z.number().positive().max(1000),
-    unit: z.enum(['°C', '°F', 'kg', 'lb']),
-    recordedAt: stored.instant,
-    notes: stored.text(MEASUREMENT_NOTES_LIMIT).optional(),
+    ...entryFields,
+    measure: z.enum(MEASURE_KEYS),
+    value: amount,
+    diastolic: amount.optional(),
+    unit: z.enum(UNITS),
   })
   .refine(({ measure, unit }) => MEASURES[measure].units.includes(unit))
+  .refine(({ measure, diastolic }) => (measure === 'bloodPressure') === (diastolic !== undefined))
 
 export type Measurement = z.infer<typeof schema>
 
@@ -23,13 +23,9 @@ export const measurements = defineLog<Measurement>({
   key: 'measurements',
   label: 'measurements.records',
   scope: 'personal',
-  version: 1,
+  version: 2,
+  upgrades: { 1: measurement => measurement },
   schema,
   parentOf: ({ measure }) => measure,
   timeOf: ({ recordedAt }) => recordedAt,
 })
-
-/** A temperature from the last 24 hours that is at or above the threshold. */
-export function isRecentFever(entry: Omit<Measurement, 'id'>, threshold: Reading, now: number): boolean {
-  return entry.measure === 'temperature' && now - Date.parse(entry.recordedAt) <= DAY && reaches(entry, threshold)
-}

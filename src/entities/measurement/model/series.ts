@@ -1,21 +1,55 @@
-import { scaleAround } from '@/shared/chart'
+import { evenScale, NO_FIGURE, oneEachDay, type Series } from '@/shared/chart'
+import { dayOfEntry, happenedBy } from '@/shared/entries'
+import { t } from '@/shared/i18n'
+import { sortBy } from '@/shared/lib'
 import type { Measurement } from './measurement'
-import { convert, formatReading, MEASURES, type Unit } from './units'
+import { convert, formatReading, POUNDS_PER_STONE, type Unit } from './units'
 
-/** Measurements in time order, as a chart's points and its figures in one unit. */
-export function measurementSeries(entries: readonly Measurement[], unit: Unit) {
-  const points = entries.map(entry => ({ time: Date.parse(entry.recordedAt), value: convert(entry, unit).value }))
-  const latest = points.at(-1)?.value ?? 0
-  const figure = (label: string, value: number) => ({ label, figure: formatReading({ value, unit }) })
-  const highest = points.reduce((most, { value }) => Math.max(most, value), latest)
+/** Those that can share a line in this unit. */
+export function measuredIn(entries: readonly Measurement[], unit: Unit): Measurement[] {
+  return entries.filter(entry => convert(entry, unit).unit === unit)
+}
+
+/** One measure's entries in time order, as a chart's points and its figures. Unconverted units are left out. */
+export function measurementSeries(all: readonly Measurement[], unit: Unit, now = Infinity): Series {
+  const entries = measuredIn(all, unit)
+  const past = happenedBy(entries, now)
+  const measure = entries[0]?.measure
+  // Stones are drawn as pounds, so that the lines of the scale fall on whole ones.
+  const valueOf = (entry: Measurement) => convert(entry, unit === 'st' ? 'lb' : unit).value
+  const shown = (entry?: Measurement) => (entry ? formatReading(convert(entry, unit)) : NO_FIGURE)
+
+  const points = entries.map(entry => ({ at: Date.parse(entry.recordedAt), value: valueOf(entry) }))
+  const second = entries.flatMap(({ recordedAt, diastolic: value }) =>
+    value ? { at: Date.parse(recordedAt), value } : [],
+  )
+  const values = [...points, ...second].map(({ value }) => value)
+
+  function secondFigure() {
+    if (measure === 'weight') {
+      return { label: t('chart.first'), figure: shown(past[0]) }
+    }
+    const ranked = sortBy(past, valueOf)
+    return measure === 'oxygen'
+      ? { label: t('chart.lowest'), figure: shown(ranked[0]) }
+      : { label: t('chart.highest'), figure: shown(ranked.at(-1)) }
+  }
 
   return {
     points,
-    scale: scaleAround(points),
+    second: second.length > 0 ? second : undefined,
+    ...evenScale(values, 1),
+    tickLabel: unit === 'st' ? pounds => formatReading({ value: pounds / POUNDS_PER_STONE, unit }) : undefined,
     figures: [
-      figure('Latest', latest),
-      MEASURES.weight.units.includes(unit) ? figure('First', points[0]?.value ?? 0) : figure('Highest', highest),
-      { label: 'Entries', figure: entries.length },
+      { label: t('chart.latest'), figure: shown(past.at(-1)) },
+      secondFigure(),
+      { label: t('chart.entries'), figure: entries.length },
     ],
+    dailyMeaning: t(measure === 'bloodPressure' ? 'measurements.dailyUpper' : 'chart.dailyHighest'),
+    daily: () =>
+      oneEachDay(
+        past.map(entry => ({ day: dayOfEntry(entry), value: valueOf(entry), text: shown(entry) })),
+        (value, other) => value > other,
+      ),
   }
 }

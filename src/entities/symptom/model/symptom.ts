@@ -1,35 +1,46 @@
 import { useMemo } from 'react'
 import * as z from 'zod'
-import { fold, isoOf, newId, sortBy, stored, tidy } from '@/shared/lib'
+import { entryFields } from '@/shared/entries'
+import { inLanguage, useLanguage } from '@/shared/i18n'
+import { fold, isoOf, newId, sortBy, stored } from '@/shared/lib'
 import { defineKind, defineLog, useAll, type Change } from '@/shared/records'
+import { symptomName, symptomNames } from './names'
 
-export const SYMPTOM_LIMITS = { name: 60, notes: 2000 } as const
+export const SYMPTOM_NAME_LIMIT = 60
 export const MAX_SEVERITY = 10
 
 const typeSchema = z.object({
   id: stored.id,
-  name: stored.text(SYMPTOM_LIMITS.name),
+  /** As it was chosen or typed. Show it with `symptomName`. */
+  name: stored.text(SYMPTOM_NAME_LIMIT),
+  builtIn: z.enum(symptomNames.keys).optional(),
   inCheckIn: z.boolean(),
   createdAt: stored.instant,
 })
 
 const entrySchema = z.object({
-  id: stored.id,
+  ...entryFields,
   symptomTypeId: stored.id,
   severity: z.int().min(0).max(MAX_SEVERITY),
-  recordedAt: stored.instant,
-  notes: stored.text(SYMPTOM_LIMITS.notes).optional(),
   calendarEventId: z.string().optional(),
 })
 
 export type SymptomType = z.infer<typeof typeSchema>
 export type SymptomEntry = z.infer<typeof entrySchema>
 
+/** Format 1 offered its names in English, and kept only the words. */
+function withBuiltInKey(record: unknown) {
+  const type = record as SymptomType
+  const { builtIn } = inLanguage('en', () => symptomNames.named(type.name))
+  return builtIn ? { ...type, builtIn } : type
+}
+
 export const symptomTypes = defineKind({
   key: 'symptomTypes',
   label: 'symptoms.typeRecords',
   scope: 'personal',
-  version: 1,
+  version: 2,
+  upgrades: { 1: withBuiltInKey },
   schema: typeSchema,
 })
 
@@ -37,7 +48,8 @@ export const symptomEntries = defineLog<SymptomEntry>({
   key: 'symptomEntries',
   label: 'symptoms.entryRecords',
   scope: 'personal',
-  version: 1,
+  version: 2,
+  upgrades: { 1: entry => entry },
   schema: entrySchema,
   parentKey: symptomTypes.key,
   parentOf: entry => entry.symptomTypeId,
@@ -45,21 +57,17 @@ export const symptomEntries = defineLog<SymptomEntry>({
   deviceFields: ['calendarEventId'],
 })
 
-export function findByName(types: readonly SymptomType[], name: string): SymptomType | undefined {
-  const wanted = fold(name)
-  return types.find(type => fold(type.name) === wanted)
-}
-
-/** The type with this name, however it is capitalised or spaced. Made if there is none. */
+/** The symptom with this name. Made if there is none. */
 export function typeNamed(change: Change, name: string, now: number): SymptomType {
   return (
-    findByName(change.all(symptomTypes), name) ??
-    change.put(symptomTypes, { id: newId(), name: tidy(name), inCheckIn: true, createdAt: isoOf(now) })
+    symptomNames.find(change.all(symptomTypes), name) ??
+    change.put(symptomTypes, { id: newId(), ...symptomNames.named(name), inCheckIn: true, createdAt: isoOf(now) })
   )
 }
 
 /** In alphabetical order. */
 export function useSymptomTypes(): SymptomType[] {
   const types = useAll(symptomTypes)
-  return useMemo(() => sortBy(types, ({ name }) => fold(name)), [types])
+  const language = useLanguage()
+  return useMemo(() => inLanguage(language, () => sortBy(types, type => fold(symptomName(type)))), [types, language])
 }

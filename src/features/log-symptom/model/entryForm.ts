@@ -1,14 +1,14 @@
 import * as z from 'zod'
-import { SYMPTOM_LIMITS, symptomEntries, typeNamed } from '@/entities/symptom'
+import { SYMPTOM_NAME_LIMIT, symptomEntries, typeNamed } from '@/entities/symptom'
 import { typed } from '@/shared/lib'
 import type { Services } from '@/shared/records'
 
 export function entryRules({ now }: { now: number }) {
   return z.object({
-    name: typed.text(SYMPTOM_LIMITS.name, 'Choose a symptom, or type its name.'),
+    name: typed.text(SYMPTOM_NAME_LIMIT, 'Choose a symptom, or type its name.'),
     severity: z.number(),
     recordedAt: typed.pastInstant(now),
-    notes: typed.optionalText(SYMPTOM_LIMITS.notes),
+    notes: typed.optionalText(2000),
   })
 }
 

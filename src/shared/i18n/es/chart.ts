@@ -1,3 +1,32 @@
 import type { Translation } from '../catalogue'
 
-export const chart: Translation<'chart'> = {}
+export const chart: Translation<'chart'> = {
+  figure: '{{label}} {{figure}}',
+  latest: 'Último',
+  first: 'Primero',
+  highest: 'Máximo',
+  lowest: 'Mínimo',
+  entries: 'Registros',
+  noEntriesYet: 'Aún no hay registros',
+  logScale: 'Escala logarítmica: cada línea es un múltiplo de la anterior.',
+  'key.below': '▽ Informado como menor que un límite; se dibuja fuera de la escala.',
+  'key.above': '△ Informado como mayor que un límite; se dibuja fuera de la escala.',
+  'key.words': '□ Informado con palabras; se dibuja fuera de la escala.',
+  unknownDays: 'Un punto es un día anotado como cero. De un día vacío no hay datos.',
+  crowded: 'La línea sigue los valores máximos. La sombra llega a los mínimos.',
+  crowdedBars: 'Cada barra es el máximo de varios días.',
+  dailyHighest: 'Cada punto es el valor máximo de ese día.',
+  dayOfCycle: 'Día del ciclo',
+  cycleDay: 'Día {{day}}',
+  dayRun: '{{from}} a {{to}}',
+  nothingLogged: 'Nada anotado.',
+  onCycleDay: 'Día {{day}}: {{value}}',
+  cyclePeak_one: 'Máximo {{value}}, el día {{days}}.',
+  cyclePeak_other: 'Máximo {{value}}, los días {{days}}.',
+  daysLogged_one: '{{count}} día anotado.',
+  daysLogged_other: '{{count}} días anotados.',
+  cycleLegend: 'El ciclo {{cycle}} va en trazo grueso y los anteriores en trazo fino.',
+  cycleAlone: 'La línea es el ciclo {{cycle}}.',
+  cycleOfLength_one: 'Ciclo {{cycle}} ({{count}} día)',
+  cycleOfLength_other: 'Ciclo {{cycle}} ({{count}} días)',
+}

@@ -1,3 +1,26 @@
 import type { Translation } from '../catalogue'
 
-export const counts: Translation<'counts'> = {}
+export const counts: Translation<'counts'> = {
+  counterRecords: 'conteos',
+  records: 'registros de conteos',
+  'name.bowelMovements': 'Evacuaciones',
+  'name.vomiting': 'Vómitos',
+  'name.looseStools': 'Heces líquidas',
+  'name.drinks': 'Bebidas',
+  'name.urination': 'Veces que orina',
+  'name.stomaBag': 'Vaciados de la bolsa',
+  'name.hotFlashes': 'Sofocos',
+  none: 'Ninguna vez',
+  times_one: '{{count}} vez',
+  times_other: '{{count}} veces',
+  justNow: 'Última anotada hace un momento',
+  minutesAgo_one: 'Última anotada hace {{count}} minuto',
+  minutesAgo_other: 'Última anotada hace {{count}} minutos',
+  hoursAgo_one: 'Última anotada hace {{count}} hora',
+  hoursAgo_other: 'Última anotada hace {{count}} horas',
+  daysAgo_one: 'Última anotada hace {{count}} día',
+  daysAgo_other: 'Última anotada hace {{count}} días',
+  mostInADay: 'Máximo en un día',
+  daysLogged: 'Días anotados',
+  dailyTotal: 'Cada punto es el total de ese día. De un día sin punto no hay datos.',
+}

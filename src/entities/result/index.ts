@@ -1,0 +1,6 @@
+export { labTests, RESULT_LIMITS, testName, testNames, type LabTest } from './model/labTest'
+export { useLatestBloodCount } from './model/latest'
+export { labReports, labResults, type LabReport, type LabResult, type ResultValue } from './model/result'
+export { lineUnits, resultSeries } from './model/series'
+export { factorBetween, isSameUnit, usualUnits } from './model/units'
+export { convertResult, describeRange, formatResult, formatValue } from './model/words'

@@ -1,0 +1,47 @@
+import { fittingScale, NO_FIGURE, type Point, type Series } from '@/shared/chart'
+import { t } from '@/shared/i18n'
+import { instantAt } from '@/shared/lib'
+import type { LabTest } from './labTest'
+import type { LabResult } from './result'
+import { factorBetween } from './units'
+import { convertResult, formatResult, rangeIn } from './words'
+
+const OFF_SCALE = { '<': 'below', '≤': 'below', '>': 'above', '≥': 'above' } as const
+
+function placeOf({ digits, sign }: LabResult): Omit<Point, 'at'> {
+  return digits ? { value: Number(digits), offScale: sign && OFF_SCALE[sign] } : { value: 0, offScale: 'words' }
+}
+
+/** One unit for each line that the results need, the newest first. Units that cannot be converted never share one. */
+export function lineUnits(test: LabTest, results: readonly LabResult[]): (string | undefined)[] {
+  const used = [...new Set(results.flatMap(({ digits, unit }) => (digits ? [unit] : [])).reverse())]
+  const apart = used.filter((unit, index) => used.findIndex(other => factorBetween(test, unit, other)) === index)
+  return apart.length > 0 ? apart : [test.unit]
+}
+
+/** One test's results in date order, as a chart's points and its figures. Unconverted units are left out. */
+export function resultSeries(
+  test: LabTest,
+  all: readonly LabResult[],
+  { unit, today }: { unit: string | undefined; today: string },
+): Series {
+  const results = all.flatMap(result => convertResult(test, result, unit) ?? [])
+  const past = results.filter(({ day }) => day <= today)
+  const points = results.map(result => ({ ...placeOf(result), at: instantAt(result.day, '12:00') }))
+  const values = points.flatMap(({ value, offScale }) => (offScale ? [] : value))
+  const range = rangeIn(test, unit)
+  const [low, high] = [range?.low, range?.high].map(digits => (digits ? Number(digits) : undefined))
+  const drawn = [...values, ...[low, high].flatMap(end => end || [])]
+  const [latest, previous] = [past.at(-1), past.at(-2)].map(result => result && formatResult(result))
+
+  return {
+    points,
+    ...(drawn.length > 0 ? fittingScale(drawn) : { scale: [] }),
+    range: range && { low, high },
+    figures: [
+      { label: t('chart.latest'), figure: latest ?? NO_FIGURE },
+      ...(previous ? [{ label: t('results.previous'), figure: previous }] : []),
+    ],
+    daily: () => past.map(result => ({ ...placeOf(result), day: result.day, text: formatResult(result) })),
+  }
+}
