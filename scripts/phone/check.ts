@@ -6,9 +6,10 @@ import { linkingFaults, readLinking } from './autolinking'
 import { buildReleaseBundle, bundleFaults } from './releaseBundle'
 import { PLATFORMS, type Platform } from './tools'
 
-function addressFaults(address = ''): string[] {
-  console.log(`Guide service: ${address || 'none set'}`)
-  return address && !isGuideAddress(address, 'release') ? ['A release would ignore this guide service address'] : []
+function addressFaults(setting: string): string[] {
+  const address = process.env[setting]
+  console.log(`${setting}: ${address || 'none set'}`)
+  return address && !isGuideAddress(address, 'release') ? [`A release would ignore the address in ${setting}`] : []
 }
 
 function platformFaults(platform: Platform, folder: string): string[] {
@@ -26,7 +27,7 @@ if (existsSync('.env')) {
 const folder = mkdtempSync(path.join(tmpdir(), 'fernway-release-'))
 try {
   const faults = [
-    ...addressFaults(process.env.EXPO_PUBLIC_GUIDES_URL),
+    ...['EXPO_PUBLIC_GUIDES_URL', 'EXPO_PUBLIC_GUIDES_ES_URL'].flatMap(addressFaults),
     ...PLATFORMS.flatMap(platform => platformFaults(platform, folder)),
   ]
   faults.forEach(fault => console.error(fault))

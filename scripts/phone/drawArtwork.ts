@@ -46,6 +46,7 @@ async function drawAndroid() {
   const marks = {
     'mipmap-*/ic_launcher': { canvas: 48, disc: 44, fern: 34 },
     'mipmap-*/ic_launcher_foreground': { canvas: 108, fern: 60 },
+    'drawable-*/ic_notification': { canvas: 24, fern: 27 },
     'drawable-*/bootsplash_logo': { canvas: 288, ...LAUNCH_MARK },
   }
   for (const [name, mark] of Object.entries(marks)) {

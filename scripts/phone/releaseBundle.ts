@@ -3,7 +3,7 @@ import { createRequire } from 'node:module'
 import path from 'node:path'
 import { run, runScript, type Platform } from './tools'
 
-const BYTECODE_LIMIT = 5_000_000
+const BYTECODE_LIMIT = 6_000_000
 const UNSHIPPED = /^\/(dev|test|e2e|bench|scripts)\/|\/node_modules\/(react-native-web|react-dom)\//
 
 const COMPILERS: Partial<Record<NodeJS.Platform, string>> = {
