@@ -20,6 +20,7 @@ import type { PreviewOptions } from './options'
 export function createBrowserDevice({ switches, guidesUrl, guidesEsUrl, textScale }: PreviewOptions) {
   const shelves = {
     storage: browserShelf<string>('storage'),
+    flags: browserShelf<string>('flags'),
     photos: browserShelf<Blob>('photos'),
     calendar: browserShelf<string>('calendar'),
     notifications: browserShelf<string>('notifications'),
@@ -28,7 +29,7 @@ export function createBrowserDevice({ switches, guidesUrl, guidesEsUrl, textScal
   window.ononline = window.onoffline = () => switches.setState({})
 
   const device = {
-    storage: createStorage(shelves.storage, switches),
+    storage: createStorage(shelves.storage, switches, shelves.flags),
     calendar: createCalendar(shelves.calendar, switches),
     photos: createPhotos(shelves.photos, switches, browserCamera),
     network,

@@ -1,6 +1,7 @@
 import type { PhotoEncoding, PhotoPort, PhotoSize } from '@/shared/device'
 import { newId } from '@/shared/lib'
 import type { Shelf } from './shelf'
+import { checkWritable } from './storage'
 import type { Switches } from './switches'
 
 export interface Camera {
@@ -33,9 +34,7 @@ export function createPhotos(shelf: Shelf<Blob>, switches: Switches, camera: Cam
     },
     measure: async uri => camera.measure(await pickedFile(uri)),
     async keep(uri, path, encoding) {
-      if (switches.getState().storage === 'full') {
-        throw new Error('The disk is full')
-      }
+      checkWritable(switches)
       await shelf.set(path, await camera.encode(await pickedFile(uri), encoding))
     },
     locate: path => shelf.get(path).then(file => file && camera.addressOf(file)),

@@ -27,7 +27,7 @@ test.each([
   const second = await start(first.device)
   expect(await second.records.read(symptomEntries)).toHaveLength(300)
   expect(second.records.status.getState().damage).toEqual([
-    { key: 'medications', label: 'medications', cause: 'unparsable' },
+    { key: 'medications', label: medications.label, cause: 'unparsable' },
   ])
 
   await enterMedication(second, 'new', {})
@@ -56,6 +56,12 @@ test('storage that comes back empty while photos remain is damage, and costs no 
   await enterMedication(third, 'new', {})
   await sweepPhotos(await start(first.device))
   expect(photoFiles.size).toBe(1)
+})
+
+test('storage that comes back empty is damage on a phone with no photos too', async () => {
+  const { device } = await start()
+  await device.storage.setFlag('in-use', true)
+  expect((await start(device)).records.status.getState().damage).toMatchObject([{ cause: 'missing' }])
 })
 
 test('with 200,000 entries, tens of thousands in a month, no stored value passes 1 MB', async () => {

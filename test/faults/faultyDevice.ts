@@ -5,6 +5,7 @@ function plainArchive(keep) {
   let saved
   const entry = name => saved.find(each => each.name === name)
   const file = {
+    bytes: 1,
     list: () => Promise.resolve(saved.map(({ name }) => ({ name, bytes: 1, encrypted: true }))),
     unlock: () => Promise.resolve('unlocked'),
     readText: name => Promise.resolve(entry(name).text),
@@ -20,8 +21,7 @@ function plainArchive(keep) {
 }
 
 /** A device on which the nth read or write of an action fails, or kills the app. `sound` is the same without faults. */
-export function createFaultyDevice() {
-  const sound = createTestDevice()
+export function createFaultyDevice(sound = createTestDevice()) {
   let fault
   let count = 0
   let dead = false
@@ -58,6 +58,8 @@ export function createFaultyDevice() {
         read: guard('read', storage.read),
         write: guard('write', storage.write),
         remove: guard('write', storage.remove),
+        hasFlag: guard('read', storage.hasFlag),
+        setFlag: guard('write', storage.setFlag),
       },
       photos: { ...photos, keep: (_, path) => keep(path), remove: guard('write', photos.remove) },
       archive: plainArchive(keep),

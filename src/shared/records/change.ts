@@ -9,9 +9,8 @@ import { withoutDeadLinks } from './links'
 export class Change {
   private readonly drafts = new Map<string, Draft>()
   private readonly shrunkKinds = new Set<string>()
-  /** Set by Delete all: the copies of damaged text go too, and removals go ahead when storage is full. */
-  erases = false
   private readonly clearedKinds = new Set<string>()
+  setsAside = false
 
   constructor(
     private readonly kinds: readonly RecordKind[],
@@ -34,7 +33,7 @@ export class Change {
     const partKeys = collection.partKeys(parentId)
     await collection.read(partKeys)
     if (partKeys.some(partKey => collection.damage.has(partKey))) {
-      throw new ExplainedError(`Nothing was changed, because some ${t(kind.label)} could not be read.`)
+      throw new ExplainedError(t('storage.nothingChanged', { records: t(kind.label) }))
     }
     return this.all(kind).filter(record => parentId === undefined || kind.parentOf?.(record) === parentId)
   }
@@ -45,9 +44,12 @@ export class Change {
     return valid
   }
 
-  /** Sets some fields of the record as it now stands. Does nothing when it is gone. */
+  /** Sets some fields of the record as it now stands. Does nothing when it is gone, and gives nothing while it is unread. */
   patch<T extends Stored>(kind: RecordKind<T>, id: string, fields: Partial<NoInfer<T>>): T | undefined {
     const record = this.get(kind, id)
+    if (!record) {
+      this.draft<T>(kind.key).patchOnceRead(id, fields)
+    }
     return record && this.put(kind, { ...record, ...fields })
   }
 
@@ -72,6 +74,11 @@ export class Change {
     this.cascade(kind, undefined)
   }
 
+  setDamageAside() {
+    this.setsAside = true
+    this.kinds.forEach(kind => this.draft(kind.key).setAside())
+  }
+
   /** True once every personal kind has been cleared, as by a restore or Delete all. */
   get replacesAll(): boolean {
     return (
@@ -81,14 +88,17 @@ export class Change {
   }
 
   /** Mends links, checks parents, and gives the drafts to save. */
-  settle(): Draft[] {
+  async settle(): Promise<Draft[]> {
+    for (const draft of this.drafts.values()) {
+      await draft.findUnread()
+    }
     const isGone = (kindKey: string, id: string) => this.draft(kindKey).isGone(id)
     for (const kind of this.kinds) {
       const lostTargets = Object.values(kind.links ?? {}).some(kindKey => this.shrunkKinds.has(kindKey))
       const suspects = lostTargets ? this.all(kind) : [...(this.drafts.get(kind.key)?.edits.values() ?? [])]
       for (const record of suspects.filter(suspect => suspect !== null)) {
         if (kind.parentKey && kind.parentOf && isGone(kind.parentKey, kind.parentOf(record))) {
-          throw new ExplainedError('Not saved, because what this belongs to has been deleted.')
+          throw new ExplainedError(t('storage.parentIsGone'))
         }
         const mended = withoutDeadLinks(kind, record, isGone)
         if (mended !== record) {
@@ -96,7 +106,7 @@ export class Change {
         }
       }
       if (lostTargets && this.draft(kind.key).hidesRecords) {
-        throw new ExplainedError(`Nothing was deleted, because some ${t(kind.label)} could not be read.`)
+        throw new ExplainedError(t('storage.nothingDeleted', { records: t(kind.label) }))
       }
     }
     return [...this.drafts.values()].filter(draft => !draft.isEmpty)

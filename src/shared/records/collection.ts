@@ -1,5 +1,5 @@
 import { createStore } from 'zustand'
-import { groupBy } from '@/shared/lib'
+import { groupBy, isMadeAfter, newId } from '@/shared/lib'
 import type { RecordKind, Stored } from './kinds'
 import { damageOf, EMPTY_PART, readPart, type DamageCause, type PageSource, type Part } from './part'
 
@@ -11,6 +11,7 @@ export class Collection<T extends Stored = Stored> {
   private pageKeys = new Map<string, readonly string[]>()
   private readonly parts = new Map<string, Part<T>>()
   private readonly byId = new Map<string, T>()
+  private firstId = ''
   private list: readonly T[] | undefined
   private partKeysByParent: Map<string, string[]> | undefined
 
@@ -21,6 +22,7 @@ export class Collection<T extends Stored = Stored> {
 
   reset(pageKeys: Map<string, readonly string[]>) {
     this.pageKeys = pageKeys
+    this.firstId = this.kind.parentOf ? newId() : ''
     this.partKeysByParent = undefined
     for (const partKey of [...this.parts.keys()]) {
       this.hold(partKey, undefined)
@@ -46,6 +48,11 @@ export class Collection<T extends Stored = Stored> {
 
   get(id: string): T | undefined {
     return this.byId.get(id)
+  }
+
+  /** Whether a month of this log that has not been read could hold the id. One made since could not have got there. */
+  mayHideId(id: string): boolean {
+    return this.kind.parentOf !== undefined && !this.byId.has(id) && !isMadeAfter(id, this.firstId)
   }
 
   all(): readonly T[] {

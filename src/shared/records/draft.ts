@@ -12,6 +12,10 @@ export class Draft<T extends Stored = Stored> {
   readonly edits = new Map<string, T | null>()
   private readonly touched = new Set<string>()
   private readonly dropped = new Set<string>()
+  /** Edited ids that an unread month may hold. */
+  private readonly unplaced = new Set<string>()
+  private readonly waitingPatches = new Map<string, Partial<T>>()
+  private setsAside = false
 
   constructor(readonly collection: Collection<T>) {}
 
@@ -38,6 +42,43 @@ export class Draft<T extends Stored = Stored> {
     this.touched.add(this.partKeyOf(record))
     this.touched.add(this.partKeyOf(this.collection.get(record.id) ?? record))
     this.edits.set(record.id, next)
+    this.waitingPatches.delete(record.id)
+    if (this.collection.mayHideId(record.id) && !this.collection.kind.idFixesPart?.(record)) {
+      this.unplaced.add(record.id)
+    }
+  }
+
+  patchOnceRead(id: string, fields: Partial<T>) {
+    if (!this.edits.has(id) && this.collection.mayHideId(id)) {
+      this.waitingPatches.set(id, { ...this.waitingPatches.get(id), ...fields })
+    }
+  }
+
+  /** Reads the rest of a log when an edit names a record that is not in memory, so that it meets its stored self. */
+  async findUnread() {
+    const { collection } = this
+    if (this.unplaced.size + this.waitingPatches.size > 0) {
+      await collection.read(collection.partKeys().filter(partKey => !this.dropped.has(partKey)))
+    }
+    for (const saved of [...this.unplaced].flatMap(id => collection.get(id) ?? [])) {
+      this.touched.add(this.partKeyOf(saved))
+    }
+    for (const [id, fields] of [...this.waitingPatches]) {
+      const saved = this.get(id)
+      if (saved) {
+        const patched = collection.kind.schema.parse({ ...saved, ...fields })
+        this.edit(patched, patched)
+      } else if (this.hidesRecords) {
+        throw new ExplainedError(t('storage.kindIsUnreadable', { records: t(collection.kind.label) }))
+      }
+    }
+  }
+
+  /** Takes what is damaged out of each part that can be written, and keeps it under a key of its own. */
+  setAside() {
+    this.setsAside = true
+    const writable = [...this.collection.damage.keys()].filter(partKey => !this.collection.part(partKey)?.locked)
+    writable.forEach(partKey => this.touched.add(partKey))
   }
 
   /** Removes whole parts without reading them. */
@@ -69,7 +110,9 @@ export class Draft<T extends Stored = Stored> {
         ({ version, records }) => encodePages(version, records),
       )
       if (collection.kind.scope !== 'cache') {
-        collection.part(partKey)?.unparsable.forEach(text => writes.set(asideKeyOf(partKey), text))
+        const { unparsable, rejects } = collection.part(partKey) ?? EMPTY_PART
+        const rejected = this.setsAside ? rejects.flatMap(({ version, records }) => encodePages(version, records)) : []
+        unparsable.concat(rejected).forEach(text => writes.set(asideKeyOf(partKey), text))
       }
       collection.pagesOf(partKey).forEach(key => writes.set(key, null))
       pages.forEach((text, index) => writes.set(pageKeyOf(partKey, index), text))
@@ -101,7 +144,11 @@ export class Draft<T extends Stored = Stored> {
       arriving.delete(record.id)
       return replacement ?? record
     })
-    return { records: records.concat([...arriving.values()]), rejects: before.rejects, unparsable: [] }
+    return {
+      records: records.concat([...arriving.values()]),
+      rejects: this.setsAside ? [] : before.rejects,
+      unparsable: [],
+    }
   }
 
   private partKeyOf(record: T): string {

@@ -7,7 +7,7 @@ export type Writes = Map<string, string | null>
 
 const INTENT_KEY = 'intent'
 const PIECE_PREFIX = 'intent/'
-export const ASIDE_KEY = 'damaged'
+const ASIDE_PREFIX = 'damaged/'
 
 interface Intent {
   /** Keys that hold the start of the text, when it is too long for one value. */
@@ -46,8 +46,27 @@ export class Journal {
     return unwritten === undefined ? this.storage.read(key) : Promise.resolve(unwritten)
   }
 
-  /** With `force`, a change that only removes keys goes ahead even when there is no room for its intent. */
+  /** With `force`, a change that only removes keys goes ahead even when storage takes no new value. */
   async commit(writes: Writes, force: boolean): Promise<void> {
+    try {
+      await this.commitWhole(writes)
+    } catch (error) {
+      if (!force || [...writes.values()].some(value => value !== null)) {
+        throw error
+      }
+      await this.removeRegardless(writes)
+    }
+  }
+
+  /** An unfinished change holds records too, and may be what there is no room for. Only its removals are kept. */
+  private async removeRegardless(removals: Writes) {
+    const unfinished = [...(this.unfinished ?? [])].filter(([, value]) => value === null)
+    await this.apply(new Map([...removals, ...unfinished, [INTENT_KEY, null]]))
+    this.unfinished = undefined
+    await this.finish()
+  }
+
+  private async commitWhole(writes: Writes): Promise<void> {
     await this.finish()
     if (writes.size <= 1) {
       return this.apply(writes)
@@ -57,9 +76,6 @@ export class Journal {
     } catch (error) {
       // The pieces that did fit would keep storage full.
       await this.finish().catch(() => undefined)
-      if (force && [...writes.values()].every(value => value === null)) {
-        return this.apply(writes)
-      }
       throw error
     }
     this.unfinished = writes
@@ -124,5 +140,9 @@ export class Journal {
 
 /** Where text that cannot be parsed is kept, once its own key is needed again. */
 export function asideKeyOf(key: string): string {
-  return `${ASIDE_KEY}/${newId()}/${key}`
+  return `${ASIDE_PREFIX}${newId()}/${key}`
 }
+
+export const isAsideKey = (key: string) => key.startsWith(ASIDE_PREFIX)
+
+export const originalKeyOf = (asideKey: string) => asideKey.split('/').slice(2).join('/')

@@ -34,6 +34,8 @@ export interface RecordKind<T extends Stored = Stored> extends Declaration<T> {
   /** The kind whose removal removes these records. */
   parentKey?: string
   parentOf?(record: T): string
+  /** True for a log record whose id is made from its parent and day, so that no other month need be searched for it. */
+  idFixesPart?(record: T): boolean
 }
 
 export interface LogKind<T extends Stored = Stored> extends RecordKind<T> {

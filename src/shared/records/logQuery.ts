@@ -1,6 +1,7 @@
 import { sortBy } from '@/shared/lib'
 import type { Collection } from './collection'
 import { monthOf, type LogKind, type Stored } from './kinds'
+import type { Part } from './part'
 
 export interface LogQuery {
   /** Without it, every parent's records. */
@@ -19,10 +20,20 @@ interface Answer<T> {
   unread: string[]
 }
 
-function inTimeOrder<T extends Stored>(log: LogKind<T>, records: T[]): T[] {
-  const times = records.map(log.timeOf)
-  return times.every((time, index) => (times[index - 1] ?? '') <= time) ? records : sortBy(records, log.timeOf)
+const orderedParts = new WeakMap<Part, readonly Stored[]>()
+
+/** A part never changes, so its order is worked out once. */
+function inTimeOrder<T extends Stored>(log: LogKind<T>, part: Part<T>): readonly T[] {
+  if (!orderedParts.has(part)) {
+    const times = part.records.map(log.timeOf)
+    const ordered = times.every((time, index) => (times[index - 1] ?? '') <= time)
+    orderedParts.set(part, ordered ? part.records : sortBy(part.records, log.timeOf))
+  }
+  return orderedParts.get(part) as readonly T[]
 }
+
+// Many times quicker than `flat`.
+const joined = <T>(lists: (readonly T[])[]) => ([] as T[]).concat(...lists)
 
 /** Answers from memory, newest month first, so that a short query touches few parts. */
 export function answerLogQuery<T extends Stored>(
@@ -35,8 +46,8 @@ export function answerLogQuery<T extends Stored>(
   const unread: string[] = []
   const isWanted = (record: T) => log.timeOf(record) >= from && log.timeOf(record) <= to
 
-  const records = parentIds.flatMap(parentId => {
-    const months: T[][] = []
+  const byParent = parentIds.map(parentId => {
+    const months: (readonly T[])[] = []
     let count = 0
     for (const partKey of collection.partKeys(parentId).reverse()) {
       const month = partKey.slice(-7)
@@ -45,7 +56,8 @@ export function answerLogQuery<T extends Stored>(
         break
       }
       if (month <= monthOf(to) && part) {
-        months.unshift(inTimeOrder(log, part.records.filter(isWanted)))
+        const whollyInside = month > monthOf(from) && month < monthOf(to)
+        months.unshift(whollyInside ? inTimeOrder(log, part) : inTimeOrder(log, part).filter(isWanted))
         count += months[0]?.length ?? 0
       } else if (month <= monthOf(to)) {
         unread.push(partKey)
@@ -53,7 +65,8 @@ export function answerLogQuery<T extends Stored>(
         count += query.newest ?? 0
       }
     }
-    return months.flat().slice(-newest)
+    return joined(months).slice(-newest)
   })
-  return { records: parentIds.length > 1 ? inTimeOrder(log, records) : records, unread }
+  const records = joined(byParent)
+  return { records: parentIds.length > 1 ? sortBy(records, log.timeOf) : records, unread }
 }

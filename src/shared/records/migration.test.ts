@@ -38,7 +38,7 @@ beforeEach(() => {
 })
 
 async function open(migrations = [migration]) {
-  const records = new Records(device.storage, KINDS, () => Promise.resolve(false), migrations)
+  const records = new Records(device.storage, KINDS, { migrations })
   await records.open()
   return records
 }
@@ -88,6 +88,18 @@ test('while an old key cannot be read, nothing is migrated in storage and other 
   expect([await records.read(takings), causes(records)]).toEqual([TAKEN, []])
 })
 
+test('an old key that cannot be parsed holds the migration back until it is set aside, and its text is kept', async () => {
+  device.values.set('ticks/a/2026-12', 'cut sh')
+  const records = await open()
+  await expect(addPill(records)).rejects.toThrow('update is not finished')
+  expect([causes(records), device.values.get('pills')]).toEqual([['unparsable'], OLD.pills])
+
+  await records.change(change => change.setDamageAside())
+  const restarted = await open([])
+  expect([await restarted.read(takings), causes(restarted), causes(records)]).toEqual([TAKEN, [], []])
+  expect([...device.values].filter(([key]) => key.startsWith('damaged/')).map(([, text]) => text)).toEqual(['cut sh'])
+})
+
 test('a migration that throws leaves the old records as they are', async () => {
   const records = await open([{ ...migration, run: () => JSON.parse('') }])
   await expect(addPill(records)).rejects.toThrow('Not saved')
@@ -100,7 +112,6 @@ test('erasing on full storage also removes the kinds that were waiting to be mig
   await (
     await open()
   ).change(change => {
-    change.erases = true
     KINDS.forEach(kind => change.clear(kind))
   })
   expect(keys()).toEqual([])

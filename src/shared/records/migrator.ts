@@ -1,8 +1,10 @@
 import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
+import type { Change } from './change'
 import type { Journal, Writes } from './journal'
 import { kindKeyOf, type RecordKind } from './kinds'
 import { planMigration, type Migration, type MigrationPlan } from './migration'
+import { parsePage } from './pages'
 
 /**
  * Shows storage as it stands after migrating. A plan that found no room is saved with the next change that needs it.
@@ -56,10 +58,13 @@ export class Migrator {
   }
 
   /** What must be saved along with a change to the given kinds, if anything. */
-  writesFor(edited: readonly RecordKind[], replacesAll: boolean): Writes | undefined {
+  writesFor(edited: readonly RecordKind[], { replacesAll, setsAside }: Change): Writes | undefined {
     const { plan } = this
     if (replacesAll) {
       return new Map([...this.retiredKeys.map(key => [key, null] as const), ...(plan?.writes ?? [])])
+    }
+    if (plan && setsAside && ![...plan.gaps.values()].includes('unreadable')) {
+      return new Map(plan.writes)
     }
     if (!plan?.kinds.some(kind => edited.includes(kind))) {
       return undefined
@@ -76,8 +81,12 @@ export class Migrator {
   }
 
   private async canFillGap(): Promise<boolean> {
-    const unreadable = [...(this.plan?.gaps ?? [])].filter(([, cause]) => cause === 'unreadable')
-    const reads = await Promise.allSettled(unreadable.map(([key]) => this.journal.read(key)))
-    return reads.some(({ status }) => status === 'fulfilled')
+    for (const [key, cause] of this.plan?.gaps ?? []) {
+      const text = await this.journal.read(key).catch(() => undefined)
+      if (cause === 'unreadable' ? text !== undefined : parsePage(text ?? '')) {
+        return true
+      }
+    }
+    return false
   }
 }

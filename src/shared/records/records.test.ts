@@ -1,8 +1,9 @@
 import * as z from 'zod'
+import { newId } from '@/shared/lib'
 import { createTestDevice } from '../../../test/support/testDevice'
 import { defineKind, defineLog, Records } from '.'
 
-const declared = { label: 'notes', scope: 'personal', version: 1 }
+const declared = { label: 'storage.records', scope: 'personal', version: 1 }
 const notes = defineKind({ ...declared, key: 'notes', schema: z.object({ id: z.string(), text: z.string() }) })
 const log = defineLog({
   ...declared,
@@ -17,7 +18,7 @@ let device
 beforeEach(() => (device = createTestDevice()))
 
 async function open(kinds = [notes, log]) {
-  const records = new Records(device.storage, kinds, () => Promise.resolve(false))
+  const records = new Records(device.storage, kinds)
   await records.open()
   return records
 }
@@ -25,16 +26,19 @@ async function open(kinds = [notes, log]) {
 const add = (records, id, text = id) => records.change(change => change.put(notes, { id, text }))
 const causes = records => records.status.getState().damage.map(({ cause }) => cause)
 
-test('a failed write reaches the caller and is never shown', async () => {
+test.each([
+  ['full', 'Not saved. The phone’s storage is full.'],
+  ['failing', 'Not saved. The phone’s storage reported an error.'],
+])('a write to %s storage names its cause, and is never shown', async (storage, message) => {
   const records = await open()
-  device.switches.setState({ storage: 'full' })
-  await expect(add(records, 'a')).rejects.toThrow('Not saved')
+  device.switches.setState({ storage })
+  await expect(add(records, 'a')).rejects.toThrow(message)
   expect(records.all(notes)).toEqual([])
 })
 
 test('a save before loading waits for it', async () => {
   await add(await open(), 'a')
-  await add(new Records(device.storage, [notes], () => Promise.resolve(false)), 'b')
+  await add(new Records(device.storage, [notes]), 'b')
   expect((await open()).all(notes).map(({ id }) => id)).toEqual(['a', 'b'])
 })
 
@@ -74,6 +78,57 @@ test('an invalid record is carried through later saves unchanged', async () => {
   const records = await open()
   expect([causes(records), records.all(notes).length]).toEqual([['invalid'], 2])
   expect([...device.values.values()].join()).toContain('{"id":"b","text":7}')
+})
+
+test('an invalid record can be set aside, which ends the notice and keeps its text', async () => {
+  device.values.set('notes', '{"version":1,"records":[{"id":"a","text":"a"},{"id":"b","text":7}]}')
+  await (await open()).change(change => change.setDamageAside())
+  const records = await open()
+  expect([causes(records), records.all(notes).length, records.unsoundLabels()]).toEqual([[], 1, [notes.label]])
+  expect([...device.values.values()].join()).toContain('{"id":"b","text":7}')
+})
+
+describe('a log record that has not been read', () => {
+  let entry, records
+  beforeEach(async () => {
+    const first = await open()
+    entry = { id: newId(), noteId: 'a', day: '2027-01-05' }
+    await Promise.all([add(first, 'a'), add(first, 'b'), first.change(change => change.put(log, entry))])
+    records = await open()
+  })
+  const stored = async () => (await open()).read(log)
+
+  test.each([{ day: '2027-02-05' }, { noteId: 'b' }])('is stored once when it is put elsewhere: %j', async fields => {
+    await records.change(change => change.put(log, { ...entry, ...fields }))
+    expect(await stored()).toEqual([{ ...entry, ...fields }])
+  })
+
+  test('can be patched', async () => {
+    await records.change(change => {
+      change.patch(log, entry.id, { day: '2027-02-05' })
+      change.patch(log, entry.id, { noteId: 'b' })
+      change.patch(log, 'gone', { noteId: 'b' })
+    })
+    expect(await stored()).toEqual([{ id: entry.id, noteId: 'b', day: '2027-02-05' }])
+  })
+
+  test('is not silently left unpatched when its month cannot be read', async () => {
+    device.switches.setState({ storage: 'unreadable' })
+    await expect(records.change(change => change.patch(log, entry.id, { noteId: 'b' }))).rejects.toThrow(
+      'could not be read',
+    )
+  })
+
+  test('can be read from inside a change', async () => {
+    const found = await records.change(async () => [await records.read(log), await records.readLog(log, { newest: 1 })])
+    expect(found).toEqual([[entry], [entry]])
+  })
+
+  test('stays unread when a new record is saved in another month', async () => {
+    const read = jest.spyOn(device.storage, 'read')
+    await records.change(change => change.put(log, { id: newId(), noteId: 'a', day: '2027-03-01' }))
+    expect(read).not.toHaveBeenCalled()
+  })
 })
 
 test('records of a newer version are left alone', async () => {
