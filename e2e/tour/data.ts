@@ -11,7 +11,7 @@ export const DATA_LEGS = {
     await app.fill('Passphrase', 'green fern by the river')
     await stop('restore passphrase')
     await app.tap('Open backup')
-    await app.see(/^Backup from/)
+    await app.see('It replaces everything now on this phone')
     await stop('restore summary')
     await app.tap('Cancel')
     await app.tap('Delete all my data')
@@ -26,11 +26,23 @@ export const DATA_LEGS = {
     await stop('empty call my team')
   },
 
+  async lock(app, stop) {
+    await app.tap('Settings')
+    await app.tap('App lock')
+    await app.role('switch', 'Lock Fernway').click()
+    await app.role('switch', 'Show emergency card while locked').click()
+    await stop('app lock')
+    await app.restart()
+    await app.see('Fernway is locked')
+    await stop('locked')
+    await app.tap('Unlock')
+  },
+
   async damage(app, stop) {
     await app.open({ ...app.options, storage: 'unreadable' })
     await app.see('Welcome to Fernway')
     await stop('welcome')
-    await app.tap(/could not be read/)
+    await app.tap('Some records could not be read. Details')
     await stop('damage dialog')
   },
 }

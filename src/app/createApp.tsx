@@ -4,12 +4,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
 import { SafeAreaProvider } from 'react-native-safe-area-context'
 import { followLanguage } from '@/features/choose-language'
+import { finishErasing } from '@/features/erase-all'
 import { GuideDownloadsProvider } from '@/features/refresh-guides'
 import { DeviceContext, type Device } from '@/shared/device'
-import { OverlayProvider } from '@/shared/ui'
 import { RootStack } from './navigation/RootStack'
 import { CrashBoundary } from './providers/CrashBoundary'
 import { Housekeeping } from './providers/Housekeeping'
+import { LockedOverlays } from './providers/LockedOverlays'
 import { OpenRecords } from './providers/OpenRecords'
 import { createReminders } from './providers/Reminders'
 import { SystemPalette } from './providers/SystemPalette'
@@ -18,7 +19,7 @@ import { createRecords } from './createRecords'
 /** The whole app on a given device. A second app on the same storage is a restart. */
 export function createApp(device: Device): ComponentType {
   const records = createRecords(device)
-  records.open()
+  const opening = Promise.allSettled([records.open(), finishErasing({ records, device })])
   followLanguage({ records, device })
   const Reminders = createReminders({ records, device })
 
@@ -29,15 +30,15 @@ export function createApp(device: Device): ComponentType {
           <SafeAreaProvider>
             <KeyboardProvider preload={false}>
               <SystemPalette>
-                <OpenRecords records={records}>
+                <OpenRecords records={records} opening={opening}>
                   <Housekeeping />
                   <CrashBoundary>
                     <GuideDownloadsProvider>
-                      <OverlayProvider>
+                      <LockedOverlays>
                         <Reminders>
                           <RootStack />
                         </Reminders>
-                      </OverlayProvider>
+                      </LockedOverlays>
                     </GuideDownloadsProvider>
                   </CrashBoundary>
                 </OpenRecords>

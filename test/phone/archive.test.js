@@ -166,7 +166,13 @@ describe('the archive adapter', () => {
     phone.chosenFile = await locked({ 0: TEXT })
     const picked = await adapter.pick(LIMIT)
     phone.diskFull = true
-    await expect(picked.unlock(PASSPHRASE)).rejects.toThrow('too little free space')
-    await expect(adapter.pick(LIMIT)).rejects.toThrow('could not be copied')
+    await expect(picked.unlock(PASSPHRASE)).rejects.toMatchObject({ reason: 'full' })
+    await expect(adapter.pick(LIMIT)).rejects.toMatchObject({ reason: 'full' })
+  })
+
+  test('never offers a file that the disk filled up under', async () => {
+    phone.nearlyFull = true
+    await expect(adapter.save(REQUEST)).rejects.toMatchObject({ reason: 'full' })
+    expect([...phone.savedFiles, ...filesOnPhone()]).toEqual([])
   })
 })

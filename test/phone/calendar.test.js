@@ -1,7 +1,7 @@
 import { calendar as adapter } from '@/app/phone/calendar'
 import { createTestDevice } from '../support/testDevice'
 import { occurrencesOf } from './doubles/calendar'
-import { phone } from './doubles/phone'
+import { IOS, phone } from './doubles/phone'
 
 const DOSE = { title: 'Medication reminder', notes: 'Mark 1', startsAt: '2027-03-01T08:00:00.000Z', minutes: 15 }
 const DAILY = { unit: 'day', every: 1 }
@@ -107,6 +107,34 @@ describe('the calendar adapter', () => {
       { id: '3', title: 'Work', account: 'work@example.org' },
     ])
     await expect(adapter.create('1', DOSE)).rejects.toThrow('Choose another one')
+  })
+
+  test('suggests the primary calendar, and on Android offers none that is hidden and so never rings', async () => {
+    phone.calendars.unshift({
+      id: '4',
+      title: 'Old',
+      source: 'old@example.org',
+      allowsModifications: true,
+      hidden: true,
+    })
+    phone.calendars.at(-1).isPrimary = true
+    expect((await adapter.listCalendars()).map(({ id }) => id)).toEqual(IOS ? ['3', '4', '2'] : ['3', '2'])
+  })
+
+  test('adds an event straight after the user allows it', async () => {
+    phone.calendarAccess = 'undetermined'
+    await adapter.requestAccess()
+    expect(await adapter.find(await adapter.create('2', DOSE))).toMatchObject({ notes: DOSE.notes })
+  })
+
+  test('survives a search of many occurrences, and a calendar that throws', async () => {
+    const year = ['2027-03-01T00:00:00.000Z', '2028-02-28T00:00:00.000Z']
+    await Promise.all([1, 2, 3].map(() => adapter.create('2', { ...DOSE, repeat: DAILY })))
+    expect(await adapter.search(...year)).toHaveLength(3)
+
+    phone.calendarThrows = true
+    await expect(adapter.search(...year)).rejects.toThrow('threw')
+    await expect(adapter.find('1')).rejects.toThrow('threw')
   })
 
   test.each([

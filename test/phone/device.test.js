@@ -1,18 +1,23 @@
+import { readFileSync } from 'node:fs'
 import { Linking } from 'react-native'
 import { createPhoneDevice } from '@/app/phone'
+import { hasUnsavedForm } from '@/shared/forms'
 import { newId } from '@/shared/lib'
 import { createTestDevice } from '../support/testDevice'
+import { DOCUMENTS } from './doubles/files'
 import { IOS, phone, returnToApp } from './doubles/phone'
 import { setConnected } from './doubles/system'
+
+jest.mock('@/shared/forms', () => ({ hasUnsavedForm: jest.fn() }))
 
 const settle = () => new Promise(resolve => setTimeout(resolve))
 
 afterEach(() => jest.restoreAllMocks())
 
 describe.each([
-  ['adapter', createPhoneDevice, () => (phone.diskFull = true)],
-  ['stand-in', createTestDevice, device => device.switches.setState({ storage: 'full' })],
-])('the storage contract, on the %s', (_, createDevice, fillDisk) => {
+  ['adapter', createPhoneDevice, (_, reason) => (phone[reason === 'full' ? 'diskFull' : 'storageFails'] = true)],
+  ['stand-in', createTestDevice, (device, storage) => device.switches.setState({ storage })],
+])('the storage contract, on the %s', (_, createDevice, spoil) => {
   test('values are written, listed, read and removed', async () => {
     const { storage } = createDevice()
     await storage.write('doctors', '[]')
@@ -30,10 +35,55 @@ describe.each([
     expect(await storage.read('medications')).toBe('')
   })
 
-  test('a failed write rejects', async () => {
+  test.each(['full', 'failing'])('a write to storage that is %s says so', async reason => {
     const device = createDevice()
-    fillDisk(device)
-    await expect(device.storage.write('doctors', '[]')).rejects.toThrow()
+    spoil(device, reason)
+    await expect(device.storage.write('doctors', '[]')).rejects.toMatchObject({ reason })
+  })
+
+  test('a flag is no key, and needs no room', async () => {
+    const device = createDevice()
+    const { storage } = device
+    spoil(device, 'full')
+    await storage.setFlag('erasing', true)
+    expect([await storage.hasFlag('erasing'), await storage.hasFlag('in-use'), await storage.listKeys()]).toEqual([
+      true,
+      false,
+      [],
+    ])
+    await storage.setFlag('erasing', false)
+    expect(await storage.hasFlag('erasing')).toBe(false)
+  })
+})
+
+test.each([1, 2])('a database that fails to open %i times keeps its records', async failedOpenings => {
+  const { storage } = createPhoneDevice()
+  await storage.write('doctors', '[]')
+  phone.failedOpenings = failedOpenings
+  await storage.listKeys().catch(() => undefined)
+  expect(await storage.listKeys()).toEqual(['doctors'])
+})
+
+describe('the lock', () => {
+  test.each([
+    ['face', true, true, true],
+    ['face', false, true, false],
+    ['passcode', true, true, true],
+    ['none', true, false, false],
+  ])('with the screen lock %s, held by its owner: %s', async (...[screenLock, heldByOwner, available, confirmed]) => {
+    const { lock } = createPhoneDevice()
+    Object.assign(phone, { screenLock, heldByOwner })
+    expect([await lock.isAvailable(), await lock.confirm({ prompt: 'Unlock', cancel: 'Cancel' })]).toEqual([
+      available,
+      confirmed,
+    ])
+  })
+
+  test('sets the flag that Android’s activity looks for, outside any cloud backup', async () => {
+    await createPhoneDevice().lock.hideFromSwitcher(true)
+    const activity = readFileSync('android/app/src/main/java/app/fernway/MainActivity.kt', 'utf8')
+    expect(readFileSync(`${DOCUMENTS}/${/File\(filesDir, "(.+)"\)/.exec(activity)[1]}`, 'utf8')).toBe('')
+    expect([...phone.notBackedUp]).toEqual([`${DOCUMENTS}/flags`])
   })
 })
 
@@ -94,6 +144,21 @@ test('the app reloads when it comes back in another time zone, and only then', (
   globalThis.setTimeZone('America/New_York')
   returnToApp()
   expect(phone.reloads).toBe(1)
+})
+
+test('it also reloads while it stays open, but only once no form holds unsaved typing', () => {
+  jest.useFakeTimers()
+  const { clock } = createPhoneDevice()
+  hasUnsavedForm.mockReturnValue(true)
+  globalThis.setTimeZone('America/New_York')
+  jest.advanceTimersByTime(60_000)
+  returnToApp()
+  expect([phone.reloads, clock.timeZone()]).toEqual([0, 'UTC'])
+
+  hasUnsavedForm.mockReturnValue(false)
+  jest.advanceTimersToNextTimer()
+  expect(phone.reloads).toBe(1)
+  jest.useRealTimers()
 })
 
 test('record ids have a random source on an engine without one', () => {

@@ -3,6 +3,7 @@ const { calendarModule } = require('./doubles/calendar')
 const { documentPickerModule, printModule, shareModule } = require('./doubles/documents')
 const { fileModule, installApp, uninstallApp } = require('./doubles/files')
 const { localeModule } = require('./doubles/locale')
+const { lockModule } = require('./doubles/lock')
 const { phone, resetPhone } = require('./doubles/phone')
 const { imageManipulatorModule, imagePickerModule, permissionsModule } = require('./doubles/photos')
 const { systemModules } = require('./doubles/system')
@@ -24,7 +25,11 @@ for (const [name, module] of Object.entries(nativeModules)) {
   const value = { addListener() {}, removeListeners() {}, getConstants: () => ({}), ...module }
   Object.defineProperty(NativeModules, name, { configurable: true, value })
 }
-Object.assign(globalThis.expo.modules, { ExpoImageManipulator: imageManipulatorModule, ExpoPrint: printModule })
+Object.assign(globalThis.expo.modules, {
+  ExpoImageManipulator: imageManipulatorModule,
+  ExpoLocalAuthentication: lockModule,
+  ExpoPrint: printModule,
+})
 globalThis.expo.reloadAppAsync = () => phone.reloads++
 
 // Without it, the random source takes Jest for a remote debugger and skips its native module.
@@ -43,7 +48,17 @@ AppState.addEventListener = (_, listener) => {
   return { remove: () => phone.appStateListeners.delete(listener) }
 }
 
+// The phone's clock ticks for as long as the app runs, which here is one test.
+const ticks = []
+const { setInterval: startTicking } = globalThis
+globalThis.setInterval = (...args) => {
+  ticks.push(startTicking(...args))
+  return ticks.at(-1)
+}
+afterEach(() => ticks.splice(0).forEach(timer => clearInterval(timer)))
+
 beforeEach(() => {
+  AppState.currentState = 'active'
   resetPhone()
   installApp()
 })

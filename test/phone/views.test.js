@@ -1,7 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native'
 import { Dimensions, Linking, NativeModules } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context'
 import { datePicker } from '@/app/phone/datePicker'
 import { HtmlView } from '@/app/phone/HtmlView'
+import { ListPage } from '@/shared/ui'
+import { unpatched } from './doubles/patches'
 import { IOS, phone } from './doubles/phone'
 
 const nativeView = name => screen.UNSAFE_getByType(name)
@@ -33,11 +37,24 @@ describe('the guide page', () => {
     expect(Linking.canOpenURL).not.toHaveBeenCalled()
   })
 
+  test('loads no link without asking: not as a preview on iOS, nor when Android tires of waiting', () => {
+    expect(IOS ? nativeView('RNCWebView').props.allowsLinkPreview : unpatched.loadsUnansweredLink()).toBe(false)
+  })
+
   test('is made anew when the system ends its process', () => {
     const ended = nativeView('RNCWebView')
     send(ended, IOS ? 'onContentProcessDidTerminate' : 'onRenderProcessGone', {})
     expect(nativeView('RNCWebView') === ended).toBe(false)
   })
+})
+
+test('a list with a field in it scrolls clear of the keyboard', () => {
+  render(
+    <SafeAreaInsetsContext value={{ top: 0, right: 0, bottom: 0, left: 0 }}>
+      <ListPage hasFields groups={[]} renderItem={() => null} />
+    </SafeAreaInsetsContext>,
+  )
+  expect(screen.UNSAFE_getAllByType(KeyboardAwareScrollView)[0].props.bottomOffset).toBeGreaterThan(0)
 })
 
 describe('the date picker', () => {

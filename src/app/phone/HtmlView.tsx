@@ -9,7 +9,8 @@ const WEB_LINK = /^https?:\/\//i
 // The library hands an address outside this list straight to the system, without asking the app.
 const ANY_ORIGIN = ['*']
 
-const IOS_PROPS: WebViewProps = { contentMode: 'mobile', dataDetectorTypes: ['none'] }
+// A link's preview would load its page without asking the app.
+const IOS_PROPS: WebViewProps = { contentMode: 'mobile', dataDetectorTypes: ['none'], allowsLinkPreview: false }
 
 /** Android's web view follows the system's text size by itself. */
 function withTextSize(html: string, fontScale: number) {

@@ -1,10 +1,11 @@
 import { errorCodes, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker'
 import FileSystem from 'react-native-fs'
-import { EncryptionMethods, subscribe, zipWithPassword } from 'react-native-zip-archive'
-import type { ArchivePort, ArchiveRequest } from '@/shared/device'
+import { EncryptionMethods, subscribe, unzipWithPassword, zipWithPassword } from 'react-native-zip-archive'
+import { StorageError, type ArchivePort, type ArchiveRequest } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { ExplainedError, newId } from '@/shared/lib'
 import { addressOf, discard, discardTemporary, inside, pathOf } from './files'
-import { expecting } from './nativeErrors'
+import { expecting, failedWrite, isOutOfRoom, namingFullDisk } from './nativeErrors'
 import { openArchive } from './pickedArchive'
 import { privatePath } from './privateFolder'
 
@@ -21,19 +22,43 @@ async function makeWorkFolder() {
   return folder
 }
 
+async function sizesIn(folder: string): Promise<string> {
+  return (await FileSystem.readDir(folder))
+    .map(({ name, size }) => `${name}:${size}`)
+    .sort()
+    .join()
+}
+
+/** iOS ignores write errors while it zips, and such a file can still be listed. Unpacking checks every byte. */
+async function checkZip(zip: string, folder: string, passphrase: string) {
+  const sizes = await sizesIn(folder)
+  await discard(folder)
+  await unzipWithPassword(zip, folder, passphrase)
+  if ((await sizesIn(folder)) !== sizes) {
+    throw new Error('The zip does not hold all that was put in')
+  }
+}
+
 /** The library zips only files, so the entries are first written out. They are gone before any dialog opens. */
 async function writeZip({ entries, passphrase, onProgress }: ArchiveRequest, zip: string) {
   const folder = await makeWorkFolder()
-  const zipping = subscribe(({ progress }) => onProgress((1 + progress) / 2))
+  let thirdsDone = 1
+  const zipping = subscribe(({ progress }) => onProgress((thirdsDone + progress) / 3))
   try {
     for (const [index, entry] of entries.entries()) {
       const file = inside(folder, entry.name)
-      await ('text' in entry
-        ? FileSystem.writeFile(file, entry.text)
-        : FileSystem.copyFile(privatePath(entry.photoPath), file))
-      onProgress((index + 1) / entries.length / 2)
+      await (
+        'text' in entry
+          ? FileSystem.writeFile(file, entry.text)
+          : FileSystem.copyFile(privatePath(entry.photoPath), file)
+      ).catch(namingFullDisk)
+      onProgress((index + 1) / entries.length / 3)
     }
-    await zipWithPassword(folder, zip, passphrase, EncryptionMethods.AES_256)
+    await zipWithPassword(folder, zip, passphrase, EncryptionMethods.AES_256).catch(failedWrite)
+    thirdsDone = 2
+    const reason = (await isOutOfRoom()) ? 'full' : 'failing'
+    await checkZip(zip, folder, passphrase).catch((cause: unknown) => Promise.reject(new StorageError(reason, cause)))
+    onProgress(1)
   } finally {
     zipping.remove()
     await discard(folder)
@@ -43,7 +68,7 @@ async function writeZip({ entries, passphrase, onProgress }: ArchiveRequest, zip
 async function openCopy(uri: string, maxBytes: number) {
   const [copy] = await keepLocalCopy({ files: [{ uri, fileName: 'picked.zip' }], destination: 'cachesDirectory' })
   if (copy.status === 'error') {
-    throw new ExplainedError('That file is empty, or could not be copied to this phone.')
+    return namingFullDisk(new ExplainedError(t('backup.fileNotCopied')))
   }
   // Some Android file providers do not tell a file's size beforehand.
   const { size } = await FileSystem.stat(pathOf(copy.localUri))

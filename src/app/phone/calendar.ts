@@ -1,7 +1,8 @@
 import { Platform } from 'react-native'
 import CalendarEvents, { type CalendarEventReadable } from 'react-native-calendar-events'
 import type { CalendarPort, FoundEvent } from '@/shared/device'
-import { DAY, ExplainedError, isoOf } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { DAY, ExplainedError, isoOf, sortBy } from '@/shared/lib'
 import { eventDetails } from './eventDetails'
 
 // iOS silently cuts a search off at four years, and both systems answer with every occurrence at once.
@@ -23,14 +24,15 @@ export const calendar: CalendarPort = {
   requestAccess: async () => ((await CalendarEvents.requestPermissions()) === 'authorized' ? 'granted' : 'denied'),
 
   listCalendars: async () =>
-    (await CalendarEvents.findCalendars())
+    // The first is the one that the app suggests.
+    sortBy(await CalendarEvents.findCalendars(), ({ isPrimary }) => (isPrimary ? 0 : 1))
       .filter(({ allowsModifications }) => allowsModifications)
       .map(({ id, title, source }) => ({ id, title: title || source, account: source })),
 
   async create(calendarId, draft) {
     // Given a calendar that has gone, the library writes to another one, whoever that is shared with.
     if (!(await calendar.listCalendars()).some(({ id }) => id === calendarId)) {
-      throw new ExplainedError('That calendar can no longer be written to. Choose another one in Settings.')
+      throw new ExplainedError(t('storage.calendarGone'))
     }
     return CalendarEvents.saveEvent(draft.title, eventDetails(calendarId, draft))
   },

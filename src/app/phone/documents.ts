@@ -5,7 +5,7 @@ import Share from 'react-native-share'
 import type { DocumentPort, Printout } from '@/shared/device'
 import { ARCHIVE_LEFTOVERS } from './archive'
 import { addressOf, discard, discardTemporary, pathOf } from './files'
-import { expecting } from './nativeErrors'
+import { expecting, namingFullDisk } from './nativeErrors'
 
 const PAPER_POINTS = { letter: { width: 612, height: 792 }, a4: { width: 595, height: 842 } }
 const MARGIN_POINTS = 34
@@ -32,7 +32,7 @@ const sharedPath = (fileName: string) =>
 async function share(type: string, make: () => Promise<string[]>) {
   let offered = false
   try {
-    await Share.open({ urls: (await make()).map(addressOf), type, failOnCancel: false })
+    await Share.open({ urls: (await make().catch(namingFullDisk)).map(addressOf), type, failOnCancel: false })
     offered = true
   } finally {
     // Android answers before the chosen app has read the files, and can call a completed share cancelled.

@@ -5,6 +5,7 @@ import { launchCamera, launchImageLibrary, type ImagePickerResponse } from 'reac
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions'
 import type { PhotoEncoding, PhotoPort, PickOutcome } from '@/shared/device'
 import { addressOf, discard, discardTemporary, pathOf } from './files'
+import { failedWrite, namingFullDisk } from './nativeErrors'
 import { listPrivate, moveToPrivate, privatePath } from './privateFolder'
 
 // Found by name, because Android's picker makes a second copy of each photo and reports only one.
@@ -53,8 +54,8 @@ export const photos: PhotoPort = {
 
   async keep(pickedUri, path, { resize, quality }) {
     const options = { format: SaveFormat.JPEG, compress: quality }
-    const { uri } = await rendered(pickedUri, resize, image => image.saveAsync(options))
-    await moveToPrivate(pathOf(uri), path)
+    const { uri } = await rendered(pickedUri, resize, image => image.saveAsync(options).catch(namingFullDisk))
+    await moveToPrivate(pathOf(uri), path).catch(failedWrite)
   },
 
   locate: async path => ((await FileSystem.exists(privatePath(path))) ? addressOf(privatePath(path)) : undefined),

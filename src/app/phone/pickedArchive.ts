@@ -1,21 +1,21 @@
 import FileSystem from 'react-native-fs'
 import { ErrorCodes, listContents, unzipWithPassword } from 'react-native-zip-archive'
-import type { PickedArchive } from '@/shared/device'
-import { ExplainedError, newId } from '@/shared/lib'
+import { StorageError, type PickedArchive } from '@/shared/device'
+import { newId } from '@/shared/lib'
 import { discard, inside } from './files'
-import type { NativeError } from './nativeErrors'
+import { failedWrite, type NativeError } from './nativeErrors'
 import { moveToPrivate } from './privateFolder'
 
 // The library has no code for a full disk, and on iOS gives damaged contents the code of a wrong password.
 const FULL_DISK = /failed to write|ENOSPC/
 const DAMAGED_ENTRY = /^failed to (read|extract) zip entry/
 
-function refusalOf({ code, message }: NativeError) {
+function outcomeOf({ code, message }: NativeError) {
   if (code === ErrorCodes.UNSAFE_PATH) {
     return 'unsafe-path'
   }
   if (FULL_DISK.test(message)) {
-    throw new ExplainedError('This phone has too little free space to open the backup. Free some and try again.')
+    throw new StorageError('full')
   }
   return code === ErrorCodes.WRONG_PASSWORD && !DAMAGED_ENTRY.test(message) ? 'wrong-passphrase' : 'damaged'
 }
@@ -35,15 +35,15 @@ export function openArchive({ folder, zip, bytes }: { folder: string; zip: strin
     unlock: passphrase =>
       unzipWithPassword(zip, unpacked, passphrase).then(
         () => 'unlocked',
-        (error: NativeError) => discard(unpacked).then(() => refusalOf(error)),
+        (error: NativeError) => discard(unpacked).then(() => outcomeOf(error)),
       ),
 
     readText: async name => await FileSystem.readFile(inside(unpacked, name)),
 
     async keepPhoto(name, photoPath) {
       const copy = `${folder}/${newId()}`
-      await FileSystem.copyFile(inside(unpacked, name), copy)
-      await moveToPrivate(copy, photoPath)
+      await FileSystem.copyFile(inside(unpacked, name), copy).catch(failedWrite)
+      await moveToPrivate(copy, photoPath).catch(failedWrite)
     },
 
     close: () => discard(folder),

@@ -1,11 +1,20 @@
 import { useEffect } from 'react'
+import { settings } from '@/entities/settings'
 import { watchForUnbackedRecords } from '@/features/back-up'
 import { sweepPhotos } from '@/shared/photos'
-import { useServices } from '@/shared/records'
+import { useRecord, useServices } from '@/shared/records'
 
 /** Quiet work at start-up. What fails is tried again the next time. */
 export function Housekeeping() {
   const services = useServices()
+  // Settings are never removed, so from now on an empty database is a loss.
+  const inUse = useRecord(settings, settings.initial.id) !== undefined
+
+  useEffect(() => {
+    if (inUse) {
+      services.device.storage.setFlag('in-use', true).catch(() => undefined)
+    }
+  }, [inUse, services])
 
   useEffect(() => {
     const { photos, documents } = services.device

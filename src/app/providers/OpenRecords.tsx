@@ -3,35 +3,49 @@ import { useStore } from 'zustand'
 import { useDevice } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { RecordsContext, type Records } from '@/shared/records'
-import { EmptyState, Loading, Page, Progress } from '@/shared/ui'
+import { TaskPage } from '@/shared/tasks'
+import { Loading } from '@/shared/ui'
 
 const SLOW_START_MS = 1000
 
-/** Holds the app back until its records have been read: under the launch screen, or with progress if that takes long. */
-export function OpenRecords({ records, children }: { records: Records; children: ReactNode }) {
+interface OpenRecordsProps {
+  records: Records
+  opening: Promise<unknown>
+  children: ReactNode
+}
+
+/** Holds the app back until its records are ready: under the launch screen, or with progress if that takes long. */
+export function OpenRecords({ records, opening, children }: OpenRecordsProps) {
   const { system } = useDevice()
-  const opened = useStore(records.status, status => status.opened)
-  const migrated = useStore(records.status, status => (status.opened ? undefined : status.migrated))
-  const [slow, setSlow] = useState(false)
+  const [stage, setStage] = useState<'launching' | 'slow' | 'open'>('launching')
+  const migrated = useStore(records.status, status => (stage === 'slow' ? status.migrated : undefined))
 
   useEffect(() => {
-    if (opened || slow) {
-      system.hideLaunchScreen()
-      return undefined
-    }
-    const timer = setTimeout(() => setSlow(true), SLOW_START_MS)
+    const timer = setTimeout(() => setStage('slow'), SLOW_START_MS)
+    opening.then(() => {
+      clearTimeout(timer)
+      setStage('open')
+    })
     return () => clearTimeout(timer)
-  }, [opened, slow, system])
+  }, [opening])
 
-  if (opened) {
+  useEffect(() => {
+    if (stage !== 'launching') {
+      system.hideLaunchScreen()
+    }
+  }, [stage, system])
+
+  if (stage === 'open') {
     return <RecordsContext value={records}>{children}</RecordsContext>
   }
-  return slow && migrated !== undefined ? (
-    <Page>
-      <EmptyState icon='refresh-cw' title={t('storage.migratingTitle')} message={t('storage.migratingMessage')} />
-      <Progress label={t('storage.migrating')} share={migrated} />
-    </Page>
-  ) : (
+  return migrated === undefined ? (
     <Loading label={t('shell.opening')} />
+  ) : (
+    <TaskPage
+      icon='refresh-cw'
+      title={t('storage.migratingTitle')}
+      message={t('storage.migratingMessage')}
+      share={migrated}
+    />
   )
 }

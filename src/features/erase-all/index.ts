@@ -1,1 +1,2 @@
-export { eraseAll } from './model/eraseAll'
+export { eraseAll, finishErasing } from './model/eraseAll'
+export { LostEventsBanner } from './ui/LostEventsBanner'

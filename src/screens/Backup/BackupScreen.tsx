@@ -1,21 +1,34 @@
 import { useState } from 'react'
-import { PASSPHRASE_LENGTH, PassphraseFields, passphraseRules, readPersonal, writeBackup } from '@/features/back-up'
+import {
+  isIncomplete,
+  PASSPHRASE_LENGTH,
+  PassphraseFields,
+  passphraseRules,
+  readContents,
+  writeBackup,
+  type Contents,
+} from '@/features/back-up'
 import { SaveButton, useForm } from '@/shared/forms'
-import { listInWords } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { joinParts, listInWords } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { Banner, FormPage, HeroCard, Progress, useDialogs } from '@/shared/ui'
+
+function describeGaps({ unsound, missingPhotos }: Contents): string {
+  return joinParts(
+    [
+      unsound.length > 0 && t('backup.lacksRecords', { records: listInWords(unsound.map(label => t(label))) }),
+      missingPhotos > 0 && t('backup.lacksPhotos', { count: missingPhotos }),
+      t('backup.keepEarlier'),
+    ],
+    ' ',
+  )
+}
 
 export function BackupScreen() {
   const services = useServices()
   const { confirm } = useDialogs()
   const [percent, setPercent] = useState(0)
-
-  const acceptsDamage = async () => {
-    await readPersonal(services.records)
-    const labels = [...new Set(services.records.status.getState().damage.map(({ label }) => label))]
-    const message = `Some ${listInWords(labels)} could not be read, and will not be in it. Keep your earlier backup too.`
-    return labels.length === 0 || confirm({ title: 'This backup will be incomplete', message, yes: 'Back up the rest' })
-  }
 
   const form = useForm({
     initial: { passphrase: '', again: '' },
@@ -23,37 +36,32 @@ export function BackupScreen() {
     rules: ({ values }) => passphraseRules(values.passphrase),
     async save({ passphrase }) {
       setPercent(0)
-      const outcome =
-        (await acceptsDamage()) &&
-        (await writeBackup(services, passphrase, share => setPercent(Math.round(share * 100))))
+      const contents = await readContents(services)
+      const question = { title: t('backup.incomplete'), message: describeGaps(contents), yes: t('backup.backUpRest') }
+      if (isIncomplete(contents) && !(await confirm(question))) {
+        return undefined
+      }
+      const outcome = await writeBackup(services, passphrase, share => setPercent(Math.round(share * 100)))
       return outcome === 'saved' ? { outcome } : undefined
     },
   })
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <HeroCard
-        icon='lock'
-        title='One locked file'
-        subtitle='It holds all your records and photos. Keep it somewhere other than this phone.'
-      />
+      <HeroCard icon='lock' title={t('backup.heroTitle')} subtitle={t('backup.heroMessage')} />
       <PassphraseFields
         fields={[
           {
-            label: 'Passphrase',
-            hint: `At least ${PASSPHRASE_LENGTH} characters. Four unrelated words work well.`,
+            label: t('backup.passphrase'),
+            hint: t('backup.passphraseHint', { least: PASSPHRASE_LENGTH }),
             ...form.field('passphrase'),
           },
-          { label: 'Passphrase again', ...form.field('again') },
+          { label: t('backup.passphraseAgain'), ...form.field('again') },
         ]}
       />
-      <Banner
-        icon='key'
-        title='Write the passphrase down'
-        message='Fernway does not keep it. Without it, nobody can open the backup.'
-      />
-      {form.saving && <Progress label='Making your backup' share={percent / 100} />}
-      <SaveButton form={form} label='Save backup' done='Backup saved' />
+      <Banner icon='key' title={t('backup.writeItDown')} message={t('backup.notKept')} />
+      {form.saving && <Progress label={t('backup.making')} share={percent / 100} />}
+      <SaveButton form={form} label={t('backup.save')} done={t('backup.saved')} />
     </FormPage>
   )
 }

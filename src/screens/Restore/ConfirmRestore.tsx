@@ -1,57 +1,78 @@
-import { useState } from 'react'
-import { restoreBackup, type Backup, type Holding } from '@/features/back-up'
-import { reconcileCalendar, useCalendar } from '@/features/calendar-link'
+import { restoreBackup, type Backup, type Contents, type RecordsOfKind } from '@/features/back-up'
 import { t } from '@/shared/i18n'
-import { capitalised, formatInstant } from '@/shared/lib'
+import { capitalised, formatInstant, formatNumber, listInWords } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
+import { TaskPage, useUnbrokenTask } from '@/shared/tasks'
 import { Banner, Button, Card, Note, Page, Text, useToast } from '@/shared/ui'
 
 export interface Checked {
   backup: Backup
-  onPhone: Holding[]
+  onPhone: Contents
 }
 
-const countsOf = (holdings: readonly Holding[]) =>
-  holdings.flatMap(({ kind, records }) =>
-    records.length > 0 ? `${capitalised(t(kind.label))}: ${records.length}` : [],
-  )
+const countLine = (label: string, count: number) =>
+  count > 0 ? [t('backup.countLine', { records: capitalised(label), number: formatNumber(count) })] : []
+
+const countLines = (sets: readonly RecordsOfKind[], photos: readonly unknown[]) =>
+  [
+    ...sets.flatMap(({ kind, records }) => countLine(t(kind.label), records.length)),
+    ...countLine(t('backup.photos'), photos.length),
+  ].join('\n')
 
 export function ConfirmRestore({ backup, onPhone }: Checked) {
   const services = useServices()
   const router = useRouter()
-  const calendar = useCalendar()
   const toast = useToast()
-  const [busy, setBusy] = useState(false)
-  const replaced = countsOf(onPhone)
+  const task = useUnbrokenTask()
+  const readable = countLines(onPhone.sets, onPhone.photoPaths)
+  const unreadable = listInWords(onPhone.unsound.map(label => t(label)))
+  const replaces = Boolean(readable || unreadable)
+
+  // Not back to the screen beneath: the welcome is gone once the phone's settings turn out to be readable.
+  const startOver = () =>
+    router.reset({
+      routes: router
+        .getState()
+        .routeNames.slice(0, 1)
+        .map(name => ({ name })),
+    })
 
   const handleRestore = async () => {
-    setBusy(true)
-    await restoreBackup(services, backup).finally(() => setBusy(false))
-    await reconcileCalendar(services)
-    await calendar.offerAgain()
-    toast.show('Backup restored')
-    return router.isFocused() && router.popToTop()
+    await task.run(onProgress => restoreBackup(services, backup, onProgress))
+    toast.show(t('backup.restored'))
+    startOver()
   }
 
+  if (task.share !== undefined) {
+    return <TaskPage icon='upload' title={t('backup.restoring')} message={t('storage.keepOpen')} share={task.share} />
+  }
   return (
     <Page>
       <Card accent>
-        <Text role='heading' variant='heading'>{`Backup from ${formatInstant(backup.madeAt)}`}</Text>
-        <Text>{[...countsOf(backup.holdings), `Photos: ${backup.photos.length}`].join('\n')}</Text>
+        <Text role='heading' variant='heading'>
+          {t('backup.madeAt', { when: formatInstant(backup.madeAt) })}
+        </Text>
+        <Text>{countLines(backup.sets, backup.photos) || t('backup.holdsNothing')}</Text>
       </Card>
-      {replaced.length > 0 ? (
-        <Banner title='It replaces everything now on this phone' message={replaced.join('\n')} />
+      {backup.incomplete && <Banner title={t('backup.incomplete')} message={t('backup.wasIncomplete')} />}
+      {replaces ? (
+        <Banner title={t('backup.replacesAll')} message={readable}>
+          {unreadable ? <Text variant='strong'>{t('backup.replacesUnreadable', { records: unreadable })}</Text> : null}
+        </Banner>
       ) : (
-        <Note variant='body'>This phone has no records for it to replace.</Note>
+        <Note variant='body'>{t('backup.replacesNothing')}</Note>
       )}
       <Button
-        label={replaced.length > 0 ? 'Replace and restore' : 'Restore'}
-        tone={replaced.length > 0 ? 'danger' : 'brand'}
-        busy={busy}
+        label={t(replaces ? 'backup.replaceAndRestore' : 'backup.restore')}
+        tone={replaces ? 'danger' : 'brand'}
         onPress={handleRestore}
       />
-      <Button look='outlined' label='Cancel' disabled={busy} onPress={() => router.goBack()} />
+      <Button
+        look='outlined'
+        label={t('common.cancel')}
+        onPress={() => (router.canGoBack() ? router.goBack() : startOver())}
+      />
     </Page>
   )
 }

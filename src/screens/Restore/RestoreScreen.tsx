@@ -1,17 +1,15 @@
 import { useEffect, useState } from 'react'
 import { pickBackup } from '@/features/back-up'
-import { useDevice, type PickedArchive } from '@/shared/device'
-import { explain } from '@/shared/lib'
+import { failureOf, useDevice, type PickedArchive } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { Banner, Button, HeroCard, Page } from '@/shared/ui'
 import { ConfirmRestore, type Checked } from './ConfirmRestore'
 import { UnlockForm } from './UnlockForm'
 
 export function RestoreScreen() {
   const { archive } = useDevice()
-  const [{ file, checked, refusal }, setStep] = useState<{ file?: PickedArchive; checked?: Checked; refusal?: string }>(
-    {},
-  )
-  const refuse = (error: unknown) => setStep({ refusal: explain(error) })
+  const [{ file, checked, fault }, setStep] = useState<{ file?: PickedArchive; checked?: Checked; fault?: string }>({})
+  const refuse = (error: unknown) => setStep({ fault: failureOf(t('backup.notOpened'), error).message })
 
   useEffect(
     () => () => {
@@ -29,15 +27,11 @@ export function RestoreScreen() {
   }
   return (
     <Page>
-      <HeroCard
-        icon='upload'
-        title='Bring your records back'
-        subtitle='Nothing changes until you have seen what the backup holds.'
-      />
-      {refusal ? <Banner urgent tone='danger' title='That file cannot be restored' message={refusal} /> : null}
+      <HeroCard icon='upload' title={t('backup.restoreTitle')} subtitle={t('backup.restoreMessage')} />
+      {fault ? <Banner urgent tone='danger' title={t('backup.fileRefused')} message={fault} /> : null}
       <Button
         icon='folder'
-        label='Choose backup file'
+        label={t('backup.chooseFile')}
         onPress={() => pickBackup(archive).then(picked => setStep({ file: picked }), refuse)}
       />
     </Page>

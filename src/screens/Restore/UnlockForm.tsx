@@ -1,7 +1,8 @@
 import { useState } from 'react'
-import { PassphraseFields, readBackup, readPersonal } from '@/features/back-up'
+import { PassphraseFields, readBackup, readContents } from '@/features/back-up'
 import type { PickedArchive } from '@/shared/device'
-import { useRecords } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { useServices } from '@/shared/records'
 import { Button, FormPage, Text } from '@/shared/ui'
 import type { Checked } from './ConfirmRestore'
 
@@ -12,27 +13,27 @@ interface UnlockFormProps {
 }
 
 export function UnlockForm({ file, onChecked, onRefused }: UnlockFormProps) {
-  const records = useRecords()
+  const services = useServices()
   const [passphrase, setPassphrase] = useState('')
   const [state, setState] = useState<'typing' | 'checking' | 'wrong'>('typing')
 
   const check = async () => {
     setState('checking')
-    const backup = passphrase.trim()
-      ? await readBackup(file, passphrase, records.kinds, records.migrations)
-      : 'wrong-passphrase'
+    const backup = passphrase.trim() ? await readBackup(file, passphrase, services.records) : 'wrong-passphrase'
     return backup === 'wrong-passphrase'
       ? setState('wrong')
-      : onChecked({ backup, onPhone: await readPersonal(records) })
+      : onChecked({ backup, onPhone: await readContents(services) })
   }
 
-  const error = state === 'wrong' ? 'Wrong passphrase. Check capitals and spelling. Nothing was changed.' : undefined
+  const error = state === 'wrong' ? t('backup.wrongPassphrase') : undefined
 
   return (
     <FormPage>
-      <Text>Enter the passphrase that you chose when you made this backup.</Text>
-      <PassphraseFields fields={[{ label: 'Passphrase', value: passphrase, onChange: setPassphrase, error }]} />
-      <Button label='Open backup' busy={state === 'checking'} onPress={() => check().catch(onRefused)} />
+      <Text>{t('backup.enterPassphrase')}</Text>
+      <PassphraseFields
+        fields={[{ label: t('backup.passphrase'), value: passphrase, onChange: setPassphrase, error }]}
+      />
+      <Button label={t('backup.open')} busy={state === 'checking'} onPress={() => check().catch(onRefused)} />
     </FormPage>
   )
 }

@@ -1,3 +1,4 @@
+import { appLock } from '@/entities/app-lock'
 import { backupState } from '@/features/back-up'
 import { t } from '@/shared/i18n'
 import { formatInstant } from '@/shared/lib'
@@ -9,18 +10,25 @@ import { ExportRow } from './ExportRow'
 export function DataRows() {
   const router = useRouter()
   const { lastSavedAt } = useSingle(backupState)
+  const lock = useSingle(appLock)
   return (
     <>
       <ListRow
+        icon='lock'
+        label={t('lock.title')}
+        detail={t(lock.on ? 'lock.on' : 'lock.off')}
+        onPress={() => router.navigate('AppLock')}
+      />
+      <ListRow
         icon='download'
         label={t('backup.backUp')}
-        detail={lastSavedAt ? `Last saved ${formatInstant(lastSavedAt)}` : 'No backup has been saved'}
+        detail={lastSavedAt ? t('backup.lastSaved', { when: formatInstant(lastSavedAt) }) : t('backup.neverSaved')}
         onPress={() => router.navigate('Backup')}
       />
       <ListRow
         icon='upload'
         label={t('backup.restore')}
-        detail='From a backup file'
+        detail={t('backup.fromFile')}
         onPress={() => router.navigate('Restore')}
       />
       <ExportRow />

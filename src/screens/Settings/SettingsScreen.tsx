@@ -1,6 +1,7 @@
 import { View } from 'react-native'
 import { Disclaimer } from '@/entities/settings'
 import { LanguageRow } from '@/features/choose-language'
+import { LostEventsBanner } from '@/features/erase-all'
 import { RefreshGuidesRow } from '@/features/refresh-guides'
 import { t } from '@/shared/i18n'
 import { Note, Page } from '@/shared/ui'
@@ -10,6 +11,7 @@ import { ReminderRows } from './ReminderRows'
 export function SettingsScreen() {
   return (
     <Page>
+      <LostEventsBanner />
       <View>
         <ReminderRows />
         <LanguageRow />

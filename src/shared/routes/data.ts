@@ -1,4 +1,5 @@
 export interface DataRoutes {
+  AppLock: undefined
   Backup: undefined
   Restore: undefined
   EraseAll: undefined

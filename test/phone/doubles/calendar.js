@@ -1,7 +1,9 @@
 import { RRule } from 'rrule'
+import { unpatched } from './patches'
 import { bridged, crash, IOS, phone, refuse } from './phone'
 
 const FOUR_YEARS = 1461 * 86_400_000
+const MOST_CURSORS = 1000
 
 const calendarOf = id => phone.calendars.find(calendar => calendar.id === id)
 const eventOf = id => phone.events.find(event => event.id === id)
@@ -60,10 +62,21 @@ function findEvent(id) {
 
 function findOccurrences(from, to, calendarIds) {
   const end = IOS ? Math.min(instantOf(to), instantOf(from) + FOUR_YEARS) : instantOf(to)
-  return phone.events
+  const found = phone.events
+    .filter(event => IOS || !calendarOf(event.calendarId).hidden)
     .filter(event => calendarIds.length === 0 || calendarIds.includes(event.calendarId))
     .flatMap(event => occurrencesOf(event, instantOf(from), end).map(() => serialise(event)))
+  return !IOS && found.length > MOST_CURSORS && unpatched.leaksCursors()
+    ? crash('CursorWindowAllocationException')
+    : found
 }
+
+const onThread =
+  method =>
+  (...args) => {
+    const fail = !IOS && phone.calendarThrows && unpatched.threadsCatchNothing() ? crash : refuse
+    return phone.calendarThrows ? fail('The calendar provider threw') : method(...args)
+  }
 
 function saveEvent(title, details) {
   const id = IOS ? `EVENT-${++phone.lastEventId}` : String(++phone.lastEventId)
@@ -93,13 +106,17 @@ export const calendarModule = bridged({
   checkPermissions: () => phone.calendarAccess,
   requestPermissions() {
     if (phone.calendarAccess === 'undetermined') {
-      phone.calendarAccess = phone.calendarAnswer
+      const forgotten = IOS && phone.calendarAnswer === 'authorized' && unpatched.forgetsGrant()
+      phone.calendarAccess = forgotten ? 'undetermined' : phone.calendarAnswer
+      return phone.calendarAnswer
     }
     return phone.calendarAccess
   },
-  findCalendars: withAccess(() => phone.calendars),
+  findCalendars: withAccess(
+    onThread(() => phone.calendars.filter(({ hidden }) => IOS || !hidden || unpatched.listsHiddenCalendars())),
+  ),
   saveEvent: withAccess(saveEvent),
   removeEvent: withAccess(removeEvent),
-  [IOS ? 'findEventById' : 'findById']: withAccess(findEvent),
-  [IOS ? 'fetchAllEvents' : 'findAllEvents']: withAccess(findOccurrences),
+  [IOS ? 'findEventById' : 'findById']: withAccess(onThread(findEvent)),
+  [IOS ? 'fetchAllEvents' : 'findAllEvents']: withAccess(onThread(findOccurrences)),
 })

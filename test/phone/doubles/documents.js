@@ -22,14 +22,14 @@ export const printModule = bridged({
 
 export const shareModule = bridged({
   isBase64File: () => false,
-  open({ url, urls: [address] = [url], type }) {
-    const path = fileAt(address)
-    const text = readFileSync(path, 'utf8')
-    if (!cancelled()) {
+  open({ urls, type }) {
+    for (const path of cancelled() ? [] : urls.map(fileAt)) {
+      const text = readFileSync(path, 'utf8')
       // On Android the chosen app reads the file only after this call has answered.
       phone.shared.push({ name: basename(path), type, read: () => (IOS ? text : readFileSync(path, 'utf8')) })
     }
-    return { success: !cancelled() }
+    // Most Android apps set no result, which the library reports as cancelled.
+    return { success: IOS && !cancelled() }
   },
 })
 

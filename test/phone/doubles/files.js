@@ -19,10 +19,12 @@ export function installApp() {
   }
 }
 
-/** Every file that the app has, as in `documents/private/photos/a.jpg`. */
+/** Every file that the app has but for its flags, as in `documents/private/photos/a.jpg`. */
 export function filesOnPhone() {
   const items = fs.readdirSync(SANDBOX, { recursive: true, withFileTypes: true })
-  return items.filter(item => item.isFile()).map(item => relative(SANDBOX, join(item.parentPath, item.name)))
+  return items
+    .filter(item => item.isFile() && item.parentPath !== join(DOCUMENTS, 'flags'))
+    .map(item => relative(SANDBOX, join(item.parentPath, item.name)))
 }
 
 export const fileAt = uri => (/^file:\/\/\S+$/.test(uri) ? decodeURIComponent(uri.slice(7)) : refuse('Not an address'))
@@ -34,7 +36,7 @@ export function putFile(path, content) {
   return encodeURI(`file://${path}`)
 }
 
-const withRoom = path => (phone.diskFull ? refuse('ENOSPC') : path)
+const withRoom = path => (phone.diskFull ? refuse(IOS ? 'ENSCOCOAERRORDOMAIN640' : 'ENOSPC') : path)
 const vacant = path => (IOS && fs.existsSync(path) ? refuse('An item with the same name already exists') : path)
 
 /** react-native-fs, over real files. */
@@ -46,11 +48,15 @@ export const fileModule = {
   RNFSFileTypeDirectory: 1,
   ...bridged({
     exists: path => fs.existsSync(path),
+    getFSInfo: () => ({ freeSpace: phone.diskFull || phone.nearlyFull ? 0 : 1e10 }),
     stat: path => ({ size: fs.statSync(path).size }),
     readDir: folder =>
-      fs
-        .readdirSync(folder, { withFileTypes: true })
-        .map(item => ({ name: item.name, path: join(folder, item.name), type: Number(item.isDirectory()) })),
+      fs.readdirSync(folder, { withFileTypes: true }).map(item => ({
+        name: item.name,
+        path: join(folder, item.name),
+        size: fs.statSync(join(folder, item.name)).size,
+        type: Number(item.isDirectory()),
+      })),
     mkdir(folder, options) {
       fs.mkdirSync(folder, { recursive: true })
       if (options.NSURLIsExcludedFromBackupKey) {
@@ -58,7 +64,7 @@ export const fileModule = {
       }
     },
     readFile: path => fs.readFileSync(path, 'base64'),
-    writeFile: (path, base64) => fs.writeFileSync(withRoom(path), base64, 'base64'),
+    writeFile: (path, base64) => fs.writeFileSync(base64 ? withRoom(path) : path, base64, 'base64'),
     copyFile: (from, to) => fs.copyFileSync(from, withRoom(vacant(to))),
     moveFile: (from, to) => fs.renameSync(from, vacant(to)),
     unlink: path => fs.rmSync(path, { recursive: true }),

@@ -13,12 +13,20 @@ export function resetPhone() {
     launchScreenShown: true,
     connected: true,
     diskFull: false,
+    /** The disk fills part-way through a zip. */
+    nearlyFull: false,
+    storageFails: false,
+    /** How many of the next tries to open the database throw. */
+    failedOpenings: 0,
+    screenLock: 'face',
+    heldByOwner: true,
     values: new Map(),
     notBackedUp: new Set(),
     pickedTime: undefined,
 
     calendarAccess: 'authorized',
     calendarAnswer: 'authorized',
+    calendarThrows: false,
     calendars: [
       { id: '1', title: 'Holidays', source: 'Subscribed', allowsModifications: false },
       { id: '2', title: 'Home', source: 'home@example.org', allowsModifications: true },

@@ -1,19 +1,42 @@
 import { randomBytes } from 'node:crypto'
 import { DeviceEventEmitter } from 'react-native'
+import { unpatched } from './patches'
 import { bridged, IOS, phone } from './phone'
 
 const ANDROID_ROW_LIMIT = 2 * 1024 * 1024
 
+/** Android tries twice. */
+function openDatabase() {
+  const failures = IOS ? 0 : Math.min(2, phone.failedOpenings)
+  phone.failedOpenings -= failures
+  if (failures > 0 && unpatched.deletesDatabase()) {
+    phone.values.clear()
+  }
+  return failures < 2
+}
+
 const storageModule = {
-  getAllKeys: respond => respond(null, [...phone.values.keys()]),
+  getAllKeys: respond =>
+    openDatabase() ? respond(null, [...phone.values.keys()]) : respond({ message: 'Database Error' }),
   multiGet([key], respond) {
     const value = phone.values.get(key) ?? null
     const tooBig = !IOS && Buffer.byteLength(value ?? '') > ANDROID_ROW_LIMIT
     return tooBig ? respond({ message: 'Row too big to fit into CursorWindow' }) : respond(null, [[key, value]])
   },
   multiSet([[key, value]], respond) {
+    if (phone.storageFails) {
+      return respond(
+        IOS
+          ? [{ message: 'Failed to write value.Error Domain=NSCocoaErrorDomain Code=513' }]
+          : { message: 'disk I/O error' },
+      )
+    }
     if (phone.diskFull) {
-      return respond(IOS ? [{ message: 'Failed to write value.' }] : { message: 'database or disk is full' })
+      return respond(
+        IOS
+          ? [{ message: 'Failed to write value.Error Domain=NSCocoaErrorDomain Code=640' }]
+          : { message: 'database or disk is full' },
+      )
     }
     phone.values.set(key, value)
     respond(null)

@@ -42,7 +42,13 @@ export const zipModule = bridged({
     const report = progress => DeviceEventEmitter.emit('zipArchiveProgressEvent', { progress })
     const files = Object.fromEntries(readdirSync(folder).map(name => [name, readFileSync(join(folder, name))]))
     report(0)
-    writeFileSync(target, await zipOf(files, { password, zipCrypto: method !== 'AES-256' }))
+    const zip = await zipOf(files, { password, zipCrypto: method !== 'AES-256' })
+    if (phone.nearlyFull) {
+      // iOS reports success, and the directory at the file's end can be whole though some bytes before it are not.
+      const directory = zip.indexOf('PK\x01\x02')
+      zip.fill(IOS ? 0 : refuse('ERR_ZIP', 'write failed: ENOSPC'), directory - 50, directory - 30)
+    }
+    writeFileSync(target, zip)
     report(1)
   },
   listContents: async path =>

@@ -6,9 +6,11 @@ import { fillEveryField, PHOTOS } from '../../../../test/support/everyField'
 import { createTestDevice } from '../../../../test/support/testDevice'
 import {
   backupState,
+  isIncomplete,
   passphraseRules,
   pickBackup,
   readBackup,
+  readContents,
   restoreBackup,
   watchForUnbackedRecords,
   writeBackup,
@@ -25,7 +27,7 @@ async function backUp(services, alter = entries => entries) {
 }
 
 const read = async (archive, { records }, passphrase = PASSPHRASE) =>
-  readBackup(await pickBackup(archive), passphrase, records.kinds)
+  readBackup(await pickBackup(archive), passphrase, records)
 const replacing = (from, to) => entries =>
   entries.map(entry => ('text' in entry ? { ...entry, text: entry.text.replace(from, to) } : entry))
 
@@ -38,15 +40,26 @@ test('a backup of 11 medications with the fourth damaged is refused, and the 2 o
   await enterMedication(second, 'mine2', {})
   const before = new Map(second.device.values)
 
-  const archive = await backUp(first, replacing('"name":"drug4","doseAmount":10', '"name":"drug4","doseAmount":"x"'))
+  const archive = await backUp(first, replacing('"name":"drug4"', '"name":4'))
 
   await expect(read(archive, second)).rejects.toThrow('This backup is damaged. Some of its medications cannot be read.')
   expect(second.device.values).toEqual(before)
 })
 
 test.each([
-  ['a newer record version', replacing('"version":1', '"version":2'), 'newer Fernway'],
+  ['a newer record version', replacing('"version":1', '"version":99'), 'newer Fernway'],
   ['an unknown kind', replacing('"kind":"visits"', '"kind":"scans"'), 'newer Fernway'],
+  ['an entry listed 1,000 times', replacing(/\{"entry":"2".*?\},/, page => page.repeat(1000)), 'more than once'],
+  [
+    'a page of five million empty records',
+    replacing('"records":[{"id":"plan"', `"records":[${'{},'.repeat(5e6)}{"id":"plan"`),
+    'unpacks to far more',
+  ],
+  [
+    'a page of half a million',
+    replacing('"records":[{"id":"plan"', `"records":[${'{},'.repeat(5e5)}{"id":"plan"`),
+    'other than records',
+  ],
   ['a missing entry', entries => entries.slice(0, -1), 'Part of it is missing'],
   ['a photo path that leaves the folder', replacing('photos/a.jpg', '../a.jpg'), 'damaged'],
   ['an entry whose symptom is absent', replacing('"symptomTypeId":"type"', '"symptomTypeId":"other"'), 'do not fit'],
@@ -106,6 +119,37 @@ test('a passphrase opens the file however its accents and trailing space were ty
   expect(await read(archive, services, `${PASSPHRASE.normalize('NFD')} `)).toHaveProperty('madeAt')
   expect(await read(archive, services, PASSPHRASE.toUpperCase())).toBe('wrong-passphrase')
   expect([...services.device.values.values()].join()).not.toContain('mill')
+})
+
+const PLAIN = `Sam's "old" mill -- 'twas`
+const CURLED = 'Sam’s “old” mill — ‘twas'
+
+test.each([
+  [PLAIN, CURLED],
+  [CURLED, PLAIN],
+])('a file locked with %s opens with %s, in this format and in format 1, which folded nothing', async (made, typed) => {
+  const services = await start()
+  const { archive } = services.device
+  const save = jest.spyOn(archive, 'save')
+  await writeBackup(services, made, () => {})
+  expect(await read(archive, services, typed)).toHaveProperty('madeAt')
+
+  await archive.save({ ...save.mock.calls[0][0], passphrase: made })
+  expect(await read(archive, services, typed)).toHaveProperty('madeAt')
+})
+
+test('a backup is incomplete while damaged records lie aside or a photo is missing, and the file says so', async () => {
+  const first = await start()
+  await fillEveryField(first)
+  expect(isIncomplete(await readContents(first))).toBe(false)
+  first.device.photoFiles.delete(PHOTOS[0])
+  expect(await readContents(first)).toMatchObject({ unsound: [], missingPhotos: 1 })
+
+  first.device.values.set('medications', '{"cut sh')
+  await enterMedication(await start(first.device), 'new', {})
+  const restarted = await start(first.device)
+  expect((await readContents(restarted)).unsound).toContain(medications.label)
+  expect(await read(await backUp(restarted), restarted)).toMatchObject({ incomplete: true })
 })
 
 test.each([

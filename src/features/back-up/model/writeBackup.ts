@@ -1,50 +1,28 @@
-import { medications } from '@/entities/medication'
-import { dayOf, explained, isoOf } from '@/shared/lib'
-import { encodePages, type RecordKind, type Records, type Services, type Stored } from '@/shared/records'
+import { failureOf } from '@/shared/device'
+import { t } from '@/shared/i18n'
+import { dayOf, isoOf } from '@/shared/lib'
+import { encodePages, type Services } from '@/shared/records'
 import { backupState } from './backupState'
+import { isIncomplete, readContents } from './contents'
 import { BACKUP_FORMAT, MANIFEST_ENTRY, type Manifest } from './format'
 import { cleanPassphrase } from './passphrase'
 
-export interface Holding {
-  kind: RecordKind
-  records: Stored[]
-}
-
-/** The holdings without log records whose parent is not among them. */
-export function withoutOrphans(holdings: readonly Holding[]): Holding[] {
-  return holdings.map(({ kind, records }) => {
-    const parents = holdings.find(other => other.kind.key === kind.parentKey)
-    const parentIds = new Set(parents?.records.map(({ id }) => id))
-    return { kind, records: parents ? records.filter(record => parentIds.has(kind.parentOf?.(record) ?? '')) : records }
-  })
-}
-
-/** Every sound personal record, by kind. */
-export async function readPersonal(records: Records): Promise<Holding[]> {
-  const kinds = records.kinds.filter(({ scope }) => scope === 'personal')
-  return withoutOrphans(await Promise.all(kinds.map(async kind => ({ kind, records: await records.read(kind) }))))
-}
-
-export async function writeBackup(
-  { records, device }: Services,
-  passphrase: string,
-  onProgress: (share: number) => void,
-) {
+export async function writeBackup(services: Services, passphrase: string, onProgress: (share: number) => void) {
+  const { records, device } = services
   const madeAt = isoOf(device.clock.now())
+  const contents = await readContents(services)
   let lastEntry = Number(MANIFEST_ENTRY)
 
-  const pages = (await readPersonal(records)).flatMap(({ kind, records: held }) =>
-    encodePages(kind.version, held).map(text => ({ name: String(++lastEntry), text, kind: kind.key })),
+  const pages = contents.sets.flatMap(set =>
+    encodePages(set.kind.version, set.records).map(text => ({ name: String(++lastEntry), text, kind: set.kind.key })),
   )
-  const inUse = new Set(records.all(medications).flatMap(({ photoUris }) => photoUris))
-  const photos = (await device.photos.list())
-    .filter(path => inUse.has(path))
-    .map(photoPath => ({ name: String(++lastEntry), photoPath }))
+  const photos = contents.photoPaths.map(photoPath => ({ name: String(++lastEntry), photoPath }))
 
   const manifest: Manifest = {
     app: 'fernway',
     format: BACKUP_FORMAT,
     madeAt,
+    incomplete: isIncomplete(contents),
     pages: pages.map(({ name, kind }) => ({ entry: name, kind })),
     photos: photos.map(({ name, photoPath }) => ({ entry: name, path: photoPath })),
   }
@@ -57,7 +35,7 @@ export async function writeBackup(
       onProgress,
     })
     .catch((cause: unknown) => {
-      throw explained(cause, 'The backup was not saved. The phone’s storage may be full.')
+      throw failureOf(t('backup.notSaved'), cause)
     })
 
   if (outcome === 'saved') {

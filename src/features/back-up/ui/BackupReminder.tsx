@@ -1,4 +1,5 @@
 import { useToday } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { dayOf, daysBetween } from '@/shared/lib'
 import { useRecords, useSingle } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
@@ -17,11 +18,11 @@ export function BackupReminder() {
   return unbackedSince && daysBetween(dayOf(unbackedSince), today) >= DAYS_BEFORE_REMINDER ? (
     <NoticeLine
       tone='brand'
-      text={`Your ${lastSavedAt ? 'newer records' : 'records'} exist only on this phone.`}
-      action='Back up'
+      text={t(lastSavedAt ? 'backup.newerOnlyHere' : 'backup.onlyHere')}
+      action={t('backup.backUp')}
       onPress={() => router.navigate('Backup')}
     >
-      <IconButton icon='x' label='Dismiss' color='quiet' onPress={handleDismiss} />
+      <IconButton icon='x' label={t('backup.dismiss')} color='quiet' onPress={handleDismiss} />
     </NoticeLine>
   ) : null
 }

@@ -1,4 +1,5 @@
 import { useState } from 'react'
+import { t } from '@/shared/i18n'
 import { SwitchRow, TextField, type FieldProps } from '@/shared/ui'
 
 export function PassphraseFields({ fields }: { fields: readonly FieldProps<string>[] }) {
@@ -8,7 +9,7 @@ export function PassphraseFields({ fields }: { fields: readonly FieldProps<strin
       {fields.map(field => (
         <TextField key={field.label} secureTextEntry={!shown} autoCapitalize='none' autoCorrect={false} {...field} />
       ))}
-      <SwitchRow label='Show passphrase' value={shown} onChange={setShown} />
+      <SwitchRow label={t('backup.showPassphrase')} value={shown} onChange={setShown} />
     </>
   )
 }

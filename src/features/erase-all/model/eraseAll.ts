@@ -1,42 +1,78 @@
-import { calendarLinks, removeEventsOf } from '@/entities/calendar-event'
-import { releasePhotos, sweepPhotos } from '@/entities/medication'
+import { appLock } from '@/entities/app-lock'
+import { calendarLinks, withdrawReminders, type CalendarLink } from '@/entities/calendar-event'
 import { settings } from '@/entities/settings'
+import { failureOf } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
-import type { Change, Services } from '@/shared/records'
+import type { Change, RecordKind, Services } from '@/shared/records'
+
+type OnProgress = (share: number) => void
+
+const KEPT: RecordKind[] = [settings, appLock]
+
+const succeeds = (work: Promise<unknown>) =>
+  work.then(
+    () => true,
+    () => false,
+  )
+
+function wipe({ records }: Services) {
+  // In reverse, so that records go before those they point to.
+  const kinds = records.kinds.filter(kind => kind.scope !== 'cache' && !KEPT.includes(kind)).reverse()
+  return records.change(change => kinds.forEach(kind => change.clear(kind)))
+}
+
+function keepRemains(change: Change, leftovers: CalendarLink[]) {
+  const { id, disclaimerAccepted, language, guidesLastRefreshed } = change.single(settings)
+  if (change.get(settings, id)) {
+    change.put(settings, { id, disclaimerAccepted, language, guidesLastRefreshed })
+  }
+  leftovers.forEach(link => change.put(calendarLinks, link))
+}
+
+/** Each step only removes, since full storage takes no new value. What is to be kept is written last. */
+async function erase(services: Services, onProgress: OnProgress): Promise<boolean> {
+  const { records, device } = services
+  await records.open()
+  const { damage } = records.status.getState()
+  const eventsUnknown =
+    damage.some(({ key, cause }) => key === calendarLinks.key || cause === 'missing') ||
+    (await device.storage.hasFlag('events-remain'))
+  await records.acceptLoss()
+
+  const leftovers = await withdrawReminders(services)
+  const eventsGone = !eventsUnknown && leftovers.length === 0
+  await succeeds(device.storage.setFlag('events-remain', !eventsGone))
+  onProgress(0.4)
+
+  await wipe(services)
+  await records.flush()
+  onProgress(0.8)
+  await Promise.all((await device.photos.list()).map(path => device.photos.remove(path)))
+  await Promise.all([device.photos.clearTemporary(), device.documents.clearTemporary()])
+
+  const leftoversKept = await succeeds(records.change(change => keepRemains(change, leftovers)))
+  await succeeds(device.storage.setFlag('events-remain', leftoversKept ? eventsUnknown : !eventsGone))
+  return eventsGone
+}
 
 /** Removes the app's events, then wipes the rest regardless. Says whether every event went. */
-export async function eraseAll(services: Services): Promise<boolean> {
-  const { records, device } = services
-  await records.acceptLoss()
-  const links = records.all(calendarLinks)
-  await (links.length > 0 && device.calendar.requestAccess().catch(() => undefined))
-  const leftovers = await removeEventsOf(device, links)
-  const photos = await device.photos.list()
-
-  const wipe = (change: Change) => {
-    change.erases = true
-    // In reverse, so that records go before those they point to.
-    const kinds = records.kinds.filter(kind => kind.scope !== 'cache' && kind !== settings).reverse()
-    kinds.forEach(kind => change.clear(kind))
-  }
-
-  try {
-    await records
-      .change(change => {
-        const { id, disclaimerAccepted, guidesLastRefreshed } = change.single(settings)
-        wipe(change)
-        change.clear(settings)
-        change.put(settings, { id, disclaimerAccepted, guidesLastRefreshed })
-        leftovers.forEach(link => change.put(calendarLinks, link))
-        releasePhotos(change, photos)
+export async function eraseAll(services: Services, onProgress: OnProgress = () => undefined): Promise<boolean> {
+  const { storage } = services.device
+  await succeeds(storage.setFlag('erasing', true))
+  return (
+    erase(services, onProgress)
+      // After a failure too, or the next start would delete what the user has entered since.
+      .finally(() => storage.setFlag('erasing', false))
+      .catch((cause: unknown) => {
+        throw failureOf(t('erase.failed'), cause instanceof ExplainedError ? cause.cause : cause)
       })
-      // Full storage takes no new value, but can still give up the old ones.
-      .catch(() => records.change(wipe))
-    await records.flush()
-    await Promise.all(photos.map(path => device.photos.remove(path)))
-    await Promise.all([sweepPhotos(services), device.photos.clearTemporary(), device.documents.clearTemporary()])
-  } catch (cause) {
-    throw new ExplainedError('Not everything could be deleted. Please try again.', { cause })
+  )
+}
+
+/** Finishes a Delete all that the app was ended in the middle of. */
+export async function finishErasing(services: Services) {
+  if (await services.device.storage.hasFlag('erasing')) {
+    await eraseAll(services)
   }
-  return leftovers.length === 0
 }

@@ -1,1 +1,25 @@
-export const lock = {} as const
+export const lock = {
+  title: 'App lock',
+  on: 'On',
+  off: 'Off',
+  heroTitle: 'For your eyes only',
+  heroMessage: 'Fernway opens with your phone’s own face, fingerprint or passcode. There is nothing new to remember.',
+  switch: 'Lock Fernway',
+  switchHint: 'It locks when it starts, and after a minute away. Your team’s numbers can still be called.',
+  cardSwitch: 'Show emergency card while locked',
+  cardSwitchHint: 'Anyone who holds your phone can then read it, with your diagnosis and medications.',
+  limits:
+    'Anyone who knows your phone’s passcode can open Fernway. The lock does not hide reminders or calendar events.',
+  noScreenLock: 'This phone has no screen lock',
+  noScreenLockMessage: 'Fernway cannot lock until you set a passcode in the phone’s settings.',
+  needsScreenLock: 'Set a passcode in the phone’s settings first.',
+  notChanged: 'The phone did not confirm that it is you, so nothing was changed.',
+  promptOn: 'Turn on the app lock',
+  promptOff: 'Turn off the app lock',
+  promptUnlock: 'Unlock Fernway',
+  lockedTitle: 'Fernway is locked',
+  lockedMessage: 'Use your face, fingerprint or passcode.',
+  unlock: 'Unlock',
+  stillLocked: 'Still locked',
+  stillLockedMessage: 'The phone did not confirm that it is you. Try again, or use your passcode.',
+} as const

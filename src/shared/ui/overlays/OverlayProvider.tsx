@@ -1,14 +1,43 @@
 import { useEffect, useState, type ReactNode } from 'react'
-import { Modal, Platform, StyleSheet } from 'react-native'
+import { Modal, Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { useStore } from 'zustand'
+import { usePalette } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
 import { createLastTap, LastTapContext } from '../taps/lastTap'
 import { TapShield } from '../taps/TapShield'
-import { createLayers, LayerContext, useLayers, type Layer } from './layers'
+import { createLayers, LayerContext, type Layer } from './layers'
 import { createToasts, ToastContext, useToast, useToastLife } from './toasts'
 
-/** Each modal holds the next, since iOS presents only one from any one parent. */
-function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
+interface OverlaysProps {
+  /** Shown in place of the screen and of every sheet and dialog, all of which stay as they are beneath it. */
+  cover?: ReactNode
+  children: ReactNode
+}
+
+/**
+ * The screen or one modal, with the modals above it: each holds the next, since iOS presents only one from any one
+ * parent. A cover is drawn inside the topmost, since iOS could not present it while the camera or a share sheet is up.
+ */
+function Surface({ cover, children, above: [next, ...further] }: OverlaysProps & { above: Layer[] }) {
+  const { page } = usePalette()
+  return (
+    <>
+      <View collapsable={false} aria-hidden={Boolean(cover)} style={[styles.fill, Boolean(cover) && styles.covered]}>
+        {children}
+      </View>
+      {cover ? (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor: page }]}>
+          {!next && <Overlays>{cover}</Overlays>}
+        </View>
+      ) : null}
+      <TapShield />
+      {next && <LayerModal key={next.id} layer={next} above={further} cover={cover} />}
+    </>
+  )
+}
+
+function LayerModal({ layer, above, cover }: { layer: Layer; above: Layer[]; cover: ReactNode }) {
   const { label, content, visible, close, onGone } = layer
 
   useEffect(() => {
@@ -20,47 +49,55 @@ function LayerModal({ layer, above }: { layer: Layer; above: Layer[] }) {
 
   return (
     <Modal
-      aria-label={label}
+      aria-label={cover ? t('lock.lockedTitle') : label}
       aria-hidden={above.length > 0}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       visible={visible}
-      onRequestClose={close}
+      onRequestClose={() => !cover && close()}
       onDismiss={onGone}
     >
-      <GestureHandlerRootView style={styles.fill}>{content}</GestureHandlerRootView>
-      <TapShield />
-      <Layers layers={above} />
+      <Surface cover={cover} above={above}>
+        <GestureHandlerRootView style={styles.fill}>{content}</GestureHandlerRootView>
+      </Surface>
     </Modal>
   )
 }
 
-function Layers({ layers: [layer, ...above] }: { layers: Layer[] }) {
-  return layer ? <LayerModal key={layer.id} layer={layer} above={above} /> : null
-}
-
-function Overlays() {
+function ToastLife() {
   useToastLife(useToast())
-  return <Layers layers={useStore(useLayers().store, state => state.layers)} />
+  return null
 }
 
-export function OverlayProvider({ children }: { children: ReactNode }) {
+function Overlays({ cover, children }: OverlaysProps) {
   const [toasts] = useState(createToasts)
   const [layers] = useState(createLayers)
-  const [lastTap] = useState(createLastTap)
+  const above = useStore(layers.store, state => state.layers)
   return (
     <ToastContext value={toasts}>
       <LayerContext value={layers}>
-        <LastTapContext value={lastTap}>
+        <Surface cover={cover} above={above}>
           {children}
-          <TapShield />
-          <Overlays />
-        </LastTapContext>
+        </Surface>
+        {!cover && <ToastLife />}
       </LayerContext>
     </ToastContext>
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+export function OverlayProvider(props: OverlaysProps) {
+  const [lastTap] = useState(createLastTap)
+  return (
+    <LastTapContext value={lastTap}>
+      <Overlays {...props} />
+    </LastTapContext>
+  )
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // `display: none` would lose scroll positions. `visibility` keeps a keyboard's focus out, where it is known.
+  covered: { opacity: 0, pointerEvents: 'none', visibility: 'hidden' } as ViewStyle,
+})

@@ -1,0 +1,1 @@
+export { appLock, useLockIsOn } from './model/appLock'

@@ -1,0 +1,2 @@
+export { allowCardWhileLocked, turnLock } from './model/lockChoices'
+export { createLockState, LockStateContext, useLockState } from './model/lockState'

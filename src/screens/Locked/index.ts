@@ -1,0 +1,2 @@
+export { LockCover } from './LockCover'
+export { LockedScreen } from './LockedScreen'
