@@ -5,7 +5,7 @@ const shared = {
   setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
   testEnvironment: '<rootDir>/test/environment.js',
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nanoid|standard-navigation))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|@gorhom|nanoid|stemmer|standard-navigation))',
   ],
 }
 

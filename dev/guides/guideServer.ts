@@ -27,6 +27,7 @@ export async function startGuideServer(respond: Responder, port = 0) {
   const server = createServer((request, response) => {
     // The preview is served from another port.
     response.setHeader('Access-Control-Allow-Origin', '*')
+    response.setHeader('Access-Control-Expose-Headers', 'Retry-After')
     response.setHeader('Cache-Control', 'no-store')
     respond(/^\/guides\/([^/?]+)$/.exec(request.url ?? '')?.[1] ?? '', response)
   })

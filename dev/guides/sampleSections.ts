@@ -33,6 +33,9 @@ export const GENERAL_SECTIONS: Sections = {
   side_effects: `
     <h2>Before treatment begins</h2>
     <p>Ask your team which side effects to expect, which ones need a call at once, and what number to use at night.</p>
+    <h2>What people often notice</h2>
+    <p>Nausea, tiredness, mouth sores and hair loss are among the side effects that people ask about most.
+    Not everyone has them, and your team can often help.</p>
     <h2>Keeping track</h2>
     <p>A short note each day helps your team to see a pattern. Write down:</p>
     <ul><li>what you felt, and when it began</li><li>how strong it was</li><li>what helped</li></ul>`,

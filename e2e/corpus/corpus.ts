@@ -1,11 +1,13 @@
 import { readFileSync } from 'node:fs'
-import { join } from 'node:path'
+import { join, resolve } from 'node:path'
 
 export const FOLDER = process.env.GUIDE_CORPUS
 
 if (!FOLDER) {
   throw new Error('Set GUIDE_CORPUS to a folder that holds guides/index and a file for each guide.')
 }
+
+export const SPANISH_FOLDER = `${resolve(FOLDER)}-es`
 
 export const readReply = name => JSON.parse(readFileSync(join(FOLDER, 'guides', name), 'utf8'))
 

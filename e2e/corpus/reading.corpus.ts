@@ -1,5 +1,5 @@
 import { fromFolder } from '../../dev/guides/guideServer'
-import { readableHtml } from '../../src/screens/GuideDetail/html/readableHtml'
+import { readableHtml } from '../../src/entities/guide/html/readableHtml'
 import { expect, SECTION_NAMES, test } from '../support/guides'
 import { FOLDER, INDEX, readReply } from './corpus'
 

@@ -22,8 +22,20 @@ for (const [typed, wanted, ...below] of [
   })
 }
 
-test('"diabetes" finds nothing', () => {
-  expect(titlesFor('diabetes')).toEqual([])
+for (const [typed, first] of [
+  ['breast canser', /^Breast Cancer$/],
+  ['lung caner', /Lung Cancer$/],
+  ['limfoma', /Lymphoma$/],
+  ['tounge cancer', /^Lip and Oral Cavity Cancer$/],
+  ['throte cancer', /^Oropharyngeal Cancer$/],
+]) {
+  test(`"${typed}" finds its guide first`, () => {
+    expect(titlesFor(typed)[0]).toMatch(first)
+  })
+}
+
+test('another illness or a symptom finds no cancer type', () => {
+  expect(['diabetes', 'mouth sores', 'bone pain', 'hair loss', 'neutropenia', 'ache'].flatMap(titlesFor)).toEqual([])
 })
 
 test('every title finds its own guide first', () => {

@@ -13,7 +13,8 @@ export function layoutFaults() {
     const holder = walker.currentNode.parentElement
     const chain = ancestors(holder)
     // A card's preview of a long note ends in an ellipsis on purpose.
-    if (shown(holder) && !chain.some(scrollsSideways) && getComputedStyle(holder).webkitLineClamp === 'none') {
+    const { webkitLineClamp, textOverflow } = getComputedStyle(holder)
+    if (shown(holder) && !chain.some(scrollsSideways) && webkitLineClamp === 'none' && textOverflow !== 'ellipsis') {
       const range = new Range()
       range.selectNode(walker.currentNode)
       const text = range.getBoundingClientRect()

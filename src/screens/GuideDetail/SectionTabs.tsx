@@ -1,8 +1,9 @@
 import { useRef } from 'react'
 import { ScrollView, View } from 'react-native'
-import { SECTION_KEYS, SECTION_NAMES, type SectionKey } from '@/entities/guide'
+import { SECTION_KEYS, sectionName, type SectionKey } from '@/entities/guide'
 import { SIZE, SPACE, themedStyles } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { Text, Touchable } from '@/shared/ui'
 
 /** The least width, at the standard text size, that holds all five names on two lines. */
@@ -27,12 +28,12 @@ export function SectionTabs({ current, onChange }: SectionTabsProps) {
   return (
     <View style={styles.bar}>
       <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
-        <View role='tablist' aria-label='Sections' style={styles.strip}>
+        <View role='tablist' aria-label={t('guides.sections')} style={styles.strip}>
           {SECTION_KEYS.map(key => (
             <Touchable
               key={key}
               role='tab'
-              aria-label={SECTION_NAMES[key]}
+              aria-label={sectionName(key)}
               aria-selected={key === current}
               onLayout={({ nativeEvent: { layout } }) => {
                 middles.current.set(key, layout.x + layout.width / 2)
@@ -45,7 +46,7 @@ export function SectionTabs({ current, onChange }: SectionTabsProps) {
               style={[styles.tab, !twoLines && styles.spaced, key === current && styles.open]}
             >
               <Text variant='label' color={key === current ? 'brand' : 'quiet'} centered>
-                {twoLines ? SECTION_NAMES[key].replace(/ (?=\w+$)/, '\n') : SECTION_NAMES[key]}
+                {twoLines ? sectionName(key).replace(/ (?=\w+$)/, '\n') : sectionName(key)}
               </Text>
             </Touchable>
           ))}
@@ -58,7 +59,13 @@ export function SectionTabs({ current, onChange }: SectionTabsProps) {
 const useStyles = themedStyles(palette => ({
   bar: { borderBottomWidth: 1, borderColor: palette.rule },
   strip: { flexDirection: 'row', flexGrow: 1 },
-  tab: { flexGrow: 1, paddingVertical: SPACE.xs, borderBottomWidth: 3, borderColor: 'transparent' },
+  tab: {
+    flexGrow: 1,
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: 2,
+    borderBottomWidth: 3,
+    borderColor: 'transparent',
+  },
   spaced: { paddingHorizontal: SPACE.sm + SPACE.xs },
   open: { borderColor: palette.brand, backgroundColor: palette.brandTint },
 }))

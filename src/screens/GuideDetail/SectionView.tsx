@@ -1,53 +1,62 @@
 import { useMemo } from 'react'
-import { SECTION_NAMES, useGuideText, type GuideSummary, type SectionKey } from '@/entities/guide'
+import { readableHtml, sectionName, standingOf, useGuideText, type Guide, type SectionKey } from '@/entities/guide'
 import { settings } from '@/entities/settings'
 import { GuideTextPending } from '@/features/refresh-guides'
 import { usePalette } from '@/shared/appearance'
 import { useDevice } from '@/shared/device'
+import { inLanguage, t, useLanguage } from '@/shared/i18n'
 import { useSingle } from '@/shared/records'
 import { EmptyState, Loading, Page, useOpenLink } from '@/shared/ui'
-import { readableHtml } from './html/readableHtml'
 import { sectionPage } from './html/sectionPage'
 
 interface SectionViewProps {
-  guide: GuideSummary
+  guide: Guide
   sectionKey: SectionKey
+  passageId?: string
   withTitle: boolean
 }
 
-export function SectionView({ guide, sectionKey, withTitle }: SectionViewProps) {
+function NothingToRead({ title, message }: { title: string; message: string }) {
+  return (
+    <Page>
+      <EmptyState icon='book-open' title={title} message={message} />
+    </Page>
+  )
+}
+
+export function SectionView({ guide, sectionKey, passageId, withTitle }: SectionViewProps) {
   const { HtmlView } = useDevice()
   const { readerScale: scale = 1 } = useSingle(settings)
   const { openWebPage } = useOpenLink()
   const palette = usePalette()
-  const text = useGuideText(guide.id)
-  const section = typeof text === 'string' ? undefined : text.sections.find(({ key }) => key === sectionKey)
-  const { html = '', reviewedAt } = section ?? {}
-  const body = useMemo(() => readableHtml(html, guide.webUrl), [html, guide.webUrl])
-  const sectionName = SECTION_NAMES[sectionKey]
+  const appLanguage = useLanguage()
+  const text = useGuideText(guide)
+  const { html = '', reviewedAt } =
+    (typeof text === 'object' && text.sections.find(({ key }) => key === sectionKey)) || {}
+  const body = useMemo(
+    () => inLanguage(appLanguage, () => readableHtml(html, guide.webUrl, passageId)),
+    [html, guide.webUrl, passageId, appLanguage],
+  )
+  const section = sectionName(sectionKey)
+  const standing = standingOf(guide)
 
   if (text === 'reading') {
-    return <Loading label='Opening the guide' />
+    return <Loading label={t('guides.opening')} />
+  }
+  if (text === 'absent' && standing) {
+    const way = standing === 'tooLarge' && guide.webUrl ? 'guides.readOnWebsite' : 'guides.askInstead'
+    return <NothingToRead title={t(`guides.absent.${standing}`)} message={t(way)} />
   }
   if (text === 'absent') {
-    return <GuideTextPending guideId={guide.id} />
+    return <GuideTextPending guide={guide} />
   }
   if (!body) {
-    return (
-      <Page>
-        <EmptyState
-          icon='book-open'
-          title={`This guide has no “${sectionName}” section`}
-          message='Try another section, or save a question for your care team.'
-        />
-      </Page>
-    )
+    return <NothingToRead title={t('guides.noSection', { section })} message={t('guides.tryAnotherSection')} />
   }
-  const guideTitle = withTitle ? guide.title : undefined
   return (
     <HtmlView
-      html={sectionPage({ body, sectionName, guideTitle, reviewedAt, palette, scale })}
-      label={`${guide.title}: ${sectionName}`}
+      html={sectionPage({ body, section, guide, withTitle, reviewedAt, palette, scale })}
+      label={t('guides.pageName', { guide: guide.title, section })}
       backgroundColor={palette.page}
       onOpenLink={openWebPage}
     />

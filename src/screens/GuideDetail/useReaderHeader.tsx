@@ -1,9 +1,10 @@
 import { useLayoutEffect } from 'react'
+import { TextSizeButton } from '@/features/read-guide'
 import { SIZE, SPACE, TYPE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { IconButton, type Action } from '@/shared/ui'
-import { TextSizeButton } from './TextSizeButton'
 
 const BUTTONS_WIDTH = 3 * SIZE.touch + SPACE.lg
 const LETTER_WIDTH = 0.58 * TYPE.heading.fontSize
@@ -24,13 +25,13 @@ export function useReaderHeader({ title, pinned, onTogglePin }: ReaderHeader) {
 
   useLayoutEffect(() => {
     router.setOptions({
-      title: showsTitle ? title : 'Guide',
+      title: showsTitle ? title : t('guides.guide'),
       headerRight: () => (
         <>
           <TextSizeButton />
           <IconButton
             icon={pinned ? 'star-filled' : 'star'}
-            label={pinned ? 'Remove from My guides' : 'Pin to My guides'}
+            label={t(pinned ? 'guides.unpin' : 'guides.pin')}
             onPress={onTogglePin}
           />
         </>

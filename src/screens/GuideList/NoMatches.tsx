@@ -1,3 +1,4 @@
+import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
 import { Button, Card, Note, Text } from '@/shared/ui'
 
@@ -7,11 +8,11 @@ export function NoMatches({ query, onClear }: { query: string; onClear(): void }
   return (
     <Card>
       <Text role='heading' variant='heading'>
-        No guide matches “{query}”
+        {t('guides.noMatch', { query })}
       </Text>
-      <Note variant='body'>Try the part of the body, or the name on a letter or report from your care team.</Note>
-      <Button label='See all guides' onPress={onClear} />
-      <Button label='Write a question' look='outlined' onPress={() => router.navigate('QuestionEdit', {})} />
+      <Note variant='body'>{t('guides.noMatchHint')}</Note>
+      <Button label={t('guides.seeAll')} onPress={onClear} />
+      <Button label={t('guides.writeQuestion')} look='outlined' onPress={() => router.navigate('QuestionEdit', {})} />
     </Card>
   )
 }

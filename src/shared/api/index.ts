@@ -1,1 +1,1 @@
-export { createGuideClient } from './guideClient'
+export { createGuideClient, OversizeError, RefusalError } from './guideClient'

@@ -1,3 +1,5 @@
+type Section = 'overview' | 'treatment' | 'side_effects' | 'cost' | 'living'
+
 export interface GuideRoutes {
-  GuideDetail: { guideId: string }
+  GuideDetail: { guideId: string; passage?: { section: Section; id: string } }
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { stored, tidy } from '@/shared/lib'
-import { SECTION_KEYS, sectionSchema, summarySchema, webAddress, type GuideText } from './guide'
+import { MOST_GUIDES, SECTION_KEYS, sectionSchema, summarySchema, webAddress, type GuideText } from './guide'
 
 /** A list without the items that fail their schema. */
 const soundItemsOf = <T>(schema: z.ZodType<T>) =>
@@ -29,8 +29,8 @@ const guideReply = z.object({ id: z.string().optional(), reviewedAt, sections: s
 export type Listing = z.infer<typeof listingSchema>
 
 /** The sound entries of an index. Any other reply has none. */
-export function readIndexReply(reply: unknown): Listing[] {
-  return indexReply.parse(reply)
+export function readIndexReply(reply: unknown): Listing[] | 'tooLarge' {
+  return Array.isArray(reply) && reply.length > MOST_GUIDES ? 'tooLarge' : indexReply.parse(reply)
 }
 
 /** The sound sections of the guide that was asked for. Any other reply has none. */

@@ -27,6 +27,8 @@ test.each([
   ['an extra letter', 'prostrate cancer', 'Prostate cancer'],
   ['a missing letter', 'stomch', 'Stomach cancer'],
   ['swapped letters', 'lvier cancer', 'Liver cancer'],
+  ['a slip in "cancer"', 'breast canser', 'Breast cancer'],
+  ['spelling by ear', 'hodgkin limfoma', 'Hodgkin lymphoma'],
   ['words run together', 'coloncancer', 'Colon cancer'],
   ['words about the person', 'my dad has advanced bladder cancer', 'Bladder cancer'],
   ['words beside an abbreviation', 'relapsed DLBCL', 'Diffuse large B-cell lymphoma'],
@@ -66,6 +68,36 @@ test('names the synonym only when the title did not match', () => {
 
 test.each(['', '  ', '?!', 'diabetes', 'asthma', 'zzzz cancer', '癌'])('finds nothing for "%s"', query => {
   expect(search(query)).toEqual([])
+})
+
+test.each([
+  ['limfoma', 'lymphoma'],
+  ['lung caner', 'lung cancer'],
+  ['tounge cancer', 'tongue cancer'],
+  ['throte cancer', 'throat cancer'],
+])('"%s" finds what "%s" does', (typed, meant) => {
+  expect(titles(typed).length).toBeGreaterThan(0)
+  expect(titles(typed).slice(0, 3)).toEqual(titles(meant).slice(0, 3))
+})
+
+test('an everyday name finds a guide without being shown as the publisher’s', () => {
+  const guides = [{ id: 'oral', title: 'Lip and Oral Cavity Cancer', synonyms: [] }, ...SAMPLE_INDEX.slice(0, 9)]
+  expect(searchGuides(guides, 'tongue')).toMatchObject([{ id: 'oral', synonym: undefined }])
+})
+
+test.each([
+  'mouth sores',
+  'bone pain',
+  'hair loss',
+  'cancer hair loss',
+  'bone cancer pain',
+  'skin changes',
+  'stomach ache',
+  'brain fog',
+  'liver enzymes',
+  'sleepy all day',
+])('"%s" offers no cancer type', query => {
+  expect(titles(query)).toEqual([])
 })
 
 test('any text gives each guide at most once', () => {

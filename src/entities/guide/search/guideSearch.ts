@@ -1,19 +1,21 @@
 import { groupBy, sortBy } from '@/shared/lib'
-import type { GuideSummary } from '../model/guide'
-import { Vocabulary, type Meanings } from './vocabulary'
+import type { Guide } from '../model/guide'
+import { DIAGNOSIS_WORDS, EVERYDAY_NAMES, PLAIN_WORDS, SYMPTOM_WORDS } from './nameVocabulary'
+import { DISTANCE, NameWords, type Meanings } from './nameWords'
 import { wordsOf } from './words'
 
-export interface GuideMatch extends GuideSummary {
+export interface GuideMatch extends Guide {
   /** The other name that matched, when the title did not. */
   synonym?: string
   /** Found only by mending or leaving out a typed word, so it may be about something else. */
   approximate: boolean
 }
 
-/** A title or a synonym. */
+/** A title, a synonym, or an everyday name of ours. */
 interface Name {
-  guide: GuideSummary
-  text: string
+  guide: Guide
+  /** Only the publisher's names are shown. */
+  text?: string
   words: string[]
 }
 
@@ -21,13 +23,16 @@ interface Name {
 interface Term {
   word: string
   distances: Map<Name, number>
-  guides: Set<GuideSummary>
+  guides: Set<Guide>
 }
 
 const COST = { wholeSynonym: 0.1, partOfSynonym: 1.5, absentWord: 8, absentCommonWord: 2, titleLetter: 0.0001 }
 /** A word that more of the guides share, such as "cancer", picks none of them out. */
 const COMMON_SHARE = 0.25
 const SHORTEST_CLUE = 4
+const SYMPTOMS = new Set(wordsOf(SYMPTOM_WORDS))
+const PLAIN = new Set(wordsOf(PLAIN_WORDS))
+const DIAGNOSES = new Set(wordsOf(DIAGNOSIS_WORDS))
 
 const isTitle = (name: Name) => name.text === name.guide.title
 const namesOf = (terms: Term[]) => [...new Set(terms.flatMap(({ distances }) => [...distances.keys()]))]
@@ -45,23 +50,29 @@ function costOf(name: Name, terms: Term[], needed: Term[]): number {
   return misfit + (isTitle(name) ? 0 : asSynonym) + name.guide.title.length * COST.titleLetter
 }
 
-/** A fair-sized word of the title, or a whole one-word name such as an abbreviation. */
-function isClue({ word, distances }: Term, name: Name): boolean {
-  const inTitle = isTitle(name) && word.length >= SHORTEST_CLUE && distances.has(name)
-  return inTitle || (name.words.length === 1 && distances.get(name) === 0)
+/** A whole one-word name such as an abbreviation or, in a diagnosis, a fair-sized word of the title. */
+function isClue({ word, distances }: Term, name: Name, inDiagnosis: boolean): boolean {
+  const distance = distances.get(name)
+  const isWholeWord = distance === DISTANCE.same || distance === DISTANCE.stem
+  const inTitle = inDiagnosis && isTitle(name) && word.length >= SHORTEST_CLUE && isWholeWord
+  return inTitle || (name.words.length === 1 && distance === DISTANCE.same && (inDiagnosis || !PLAIN.has(word)))
+}
+
+function namesOfGuide(guide: Guide): Name[] {
+  const published = [guide.title, ...guide.synonyms].map(text => ({ guide, text, words: wordsOf(text) }))
+  const everyday = Object.entries(EVERYDAY_NAMES).filter(([word]) => published[0]?.words.includes(word))
+  return [...published, ...everyday.flatMap(([, texts]) => texts.map(text => ({ guide, words: wordsOf(text) })))]
 }
 
 class GuideSearch {
   private readonly uses: Map<string, { name: Name }[]>
-  private readonly vocabulary: Vocabulary
+  private readonly vocabulary: NameWords
 
-  constructor(private readonly guides: readonly GuideSummary[]) {
-    const names = guides.flatMap(guide =>
-      [guide.title, ...guide.synonyms].map(text => ({ guide, text, words: wordsOf(text) })),
-    )
+  constructor(private readonly guides: readonly Guide[]) {
+    const names = guides.flatMap(namesOfGuide)
     const uses = names.flatMap(name => name.words.map(word => ({ word, name })))
     this.uses = groupBy(uses, ({ word }) => word)
-    this.vocabulary = new Vocabulary([...this.uses.keys()])
+    this.vocabulary = new NameWords([...this.uses.keys()])
   }
 
   find(words: string[]): GuideMatch[] {
@@ -71,6 +82,10 @@ class GuideSearch {
     if (found.length > 0) {
       return this.rank(found, typed, false)
     }
+    // Someone with bone pain must not be offered bone cancer as a guess.
+    if (words.some(word => SYMPTOMS.has(word))) {
+      return []
+    }
     const parts = words.flatMap(word => vocabulary.partsOf(word))
     const mended = parts.map(word => this.termOf(word, vocabulary.correctionsOf(word)))
     const corrected = this.holdingAll(mended)
@@ -79,7 +94,9 @@ class GuideSearch {
 
   private termOf(word: string, meanings: Meanings): Term {
     const term: Term = { word, distances: new Map(), guides: new Set() }
-    for (const [known, distance] of meanings) {
+    // "Ache" is inside "trachea".
+    const farthest = SYMPTOMS.has(word) ? DISTANCE.start : Infinity
+    for (const [known, distance] of [...meanings].filter(([, each]) => each <= farthest)) {
       for (const { name } of this.uses.get(known) ?? []) {
         term.distances.set(name, Math.min(distance, term.distances.get(name) ?? distance))
         term.guides.add(name.guide)
@@ -101,7 +118,9 @@ class GuideSearch {
 
   private holdingAny(terms: Term[]): Name[] {
     const needed = this.neededOf(terms)
-    return namesOf(needed).filter(name => needed.some(term => isClue(term, name)))
+    const inDiagnosis =
+      needed.length < terms.length || terms.some(({ word }) => DIAGNOSES.has(word) || /...oma$/.test(word))
+    return namesOf(needed).filter(name => needed.some(term => isClue(term, name, inDiagnosis)))
   }
 
   private rank(names: Name[], terms: Term[], approximate: boolean): GuideMatch[] {
@@ -116,10 +135,10 @@ class GuideSearch {
   }
 }
 
-const searches = new WeakMap<readonly GuideSummary[], GuideSearch>()
+const searches = new WeakMap<readonly Guide[], GuideSearch>()
 
 /** A list of guides is indexed at the first word typed, not at start-up. */
-export function searchGuides(guides: readonly GuideSummary[], query: string): GuideMatch[] {
+export function searchGuides(guides: readonly Guide[], query: string): GuideMatch[] {
   const words = wordsOf(query)
   if (words.length === 0) {
     return []

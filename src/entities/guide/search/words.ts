@@ -1,6 +1,7 @@
 import { fold } from '@/shared/lib'
+import { JOINING_WORDS } from './nameVocabulary'
 
-const JOINING_WORDS = new Set(['a', 'an', 'and', 'in', 'of', 'on', 'or', 'the', 'with'])
+const JOINING = new Set(JOINING_WORDS.split(' '))
 
 /** One form for British and American spellings, and for singular and plural. It need not be a real word. */
 function plainSpelling(word: string): string {
@@ -17,7 +18,7 @@ export function wordsOf(text: string): string[] {
     .replace(/\b([a-z])\./g, '$1')
     .split(/[^a-z0-9]+/)
     .filter(Boolean)
-  const telling = words.filter(word => !JOINING_WORDS.has(word))
+  const telling = words.filter(word => !JOINING.has(word))
   // On its own, "an" is the start of "anal".
   return [...new Set((telling.length > 0 ? telling : words).map(plainSpelling))]
 }

@@ -1,85 +1,49 @@
-import { createStore } from 'zustand'
-import { guideIndex, outdatedGuides, putIndex, readGuideText, readIndexReply } from '@/entities/guide'
+import { guideIndex, guideLanguages } from '@/entities/guide'
 import { settings } from '@/entities/settings'
-import type { Device } from '@/shared/device'
-import { DAY, isoOf } from '@/shared/lib'
+import { currentLanguage, type Language } from '@/shared/i18n'
 import type { Records } from '@/shared/records'
-import { TextQueue } from './textQueue'
+import { LanguageDownloads } from './languageDownloads'
+import { ServiceLine, type GuideDevice } from './serviceLine'
 
-type IndexStatus = 'untried' | 'fetching' | 'current' | 'unreachable' | 'storageFull'
-
-/** Keeps the guide cache current. Nothing here rejects: a failure leaves the cache as it was. */
+/** Keeps the guides of the languages in use current. Spanish ones are fetched only while the app is in Spanish. */
 export class GuideDownloads {
-  readonly indexStatus = createStore<IndexStatus>(() => 'untried')
-  readonly texts: TextQueue
-  private indexRequest: Promise<void> | undefined
-  private wantsEverything = false
+  readonly languages: Record<Language, LanguageDownloads>
 
   constructor(
     private readonly records: Records,
-    private readonly device: Pick<Device, 'guides' | 'network' | 'clock'>,
+    private readonly device: GuideDevice,
   ) {
-    this.texts = new TextQueue(records, device)
+    const downloadsOf = (language: Language) => new LanguageDownloads(new ServiceLine(records, device, language))
+    this.languages = { en: downloadsOf('en'), es: downloadsOf('es') }
   }
 
-  /** Runs the daily refresh if it is due, and resumes any download that was cut short. */
+  inUse(): LanguageDownloads[] {
+    return guideLanguages(currentLanguage())
+      .filter(language => (language === 'es' ? this.device.guidesEs : this.device.guides))
+      .map(language => this.languages[language])
+  }
+
   async catchUp() {
-    const { guidesLastRefreshed = isoOf(0) } = this.records.single(settings)
-    // A time far ahead means that the clock was wrong, and must not put refreshes off until then.
-    const age = Math.abs(this.device.clock.now() - Date.parse(guidesLastRefreshed))
-    if (age > DAY || this.records.all(guideIndex).length === 0) {
-      await this.refreshIndex()
-    }
-    await this.downloadOutdated()
+    await Promise.all(this.inUse().map(each => each.catchUp()))
+    await this.noteIfComplete()
   }
 
-  /** Fetches every guide again. True when all of them arrived. */
+  /** Fetches every guide again. True when all that are still published arrived. */
   async refreshAll(): Promise<boolean> {
-    this.wantsEverything = true
-    await this.refreshIndex()
-    await this.downloadOutdated()
-    return this.indexStatus.getState() === 'current' && outdatedGuides(this.records).length === 0
+    await Promise.all(this.inUse().map(each => each.refreshAll()))
+    const guides = this.inUse().flatMap(({ line }) => this.records.all(guideIndex[line.language]))
+    const isComplete = await this.noteIfComplete()
+    return isComplete && !guides.some(({ tooLarge }) => tooLarge)
   }
 
-  /** Fetches one guide ahead of those that wait. True when it can then be read. */
-  async fetchFirst(id: string): Promise<boolean> {
-    this.texts.addFirst(id)
-    await this.texts.finished(id)
-    return (await readGuideText(this.records, id)) !== undefined
-  }
-
-  private downloadOutdated() {
-    this.texts.add(outdatedGuides(this.records).map(({ id }) => id))
-    return this.texts.finished()
-  }
-
-  private refreshIndex() {
-    this.indexRequest ??= this.fetchIndex().then(status => {
-      this.indexRequest = undefined
-      this.wantsEverything = false
-      this.indexStatus.setState(status)
-    })
-    return this.indexRequest
-  }
-
-  private async fetchIndex(): Promise<IndexStatus> {
-    const { guides, network, clock } = this.device
-    if (!guides || !network.isOnline()) {
-      return 'unreachable'
+  /** "Last updated" moves only when a refresh has finished, so that a failed one never reads as a success. */
+  private async noteIfComplete(): Promise<boolean> {
+    const times = this.inUse().map(each => each.completeSince())
+    const guidesLastRefreshed = times.includes(undefined) ? undefined : times.sort()[0]
+    if (guidesLastRefreshed && guidesLastRefreshed !== this.records.single(settings).guidesLastRefreshed) {
+      // The next catch-up notes it again.
+      await this.records.change(change => change.patchSingle(settings, { guidesLastRefreshed })).catch(() => undefined)
     }
-    this.indexStatus.setState('fetching')
-    const listings = readIndexReply(await guides.fetchIndex().catch(() => undefined))
-    if (listings.length === 0) {
-      return 'unreachable'
-    }
-    try {
-      await this.records.change(change => {
-        putIndex(change, listings, { now: clock.now(), everything: this.wantsEverything })
-        change.patchSingle(settings, { guidesLastRefreshed: isoOf(clock.now()) })
-      })
-      return 'current'
-    } catch {
-      return 'storageFull'
-    }
+    return guidesLastRefreshed !== undefined
   }
 }

@@ -1,28 +1,28 @@
-import { useDevice } from '@/shared/device'
+import type { ReactNode } from 'react'
+import { t } from '@/shared/i18n'
 import { EmptyState, Loading, Page } from '@/shared/ui'
 import { useDownloadStatus, useGuideDownloads } from '../model/hooks'
-import { RetryPage } from './RetryPage'
+import { RetryState } from './RetryState'
 
 /** Stands in for the list of guides until it has arrived once. */
-export function GuideIndexPending() {
+export function GuideIndexPending({ header }: { header?: ReactNode }) {
   const downloads = useGuideDownloads()
-  const { index } = useDownloadStatus()
-  const { guides: service } = useDevice()
+  const { listing, listSetback } = useDownloadStatus()
 
-  if (!service) {
+  if (downloads.inUse().length === 0) {
     return (
       <Page>
-        <EmptyState
-          icon='book-open'
-          title='This copy of Fernway has no guides'
-          message='It was built without a guide service. Your questions, medications, symptoms and doctors work as usual.'
-        />
+        {header}
+        <EmptyState icon='book-open' title={t('guides.noServiceTitle')} message={t('guides.noService')} />
       </Page>
     )
   }
-  return index === 'untried' || index === 'fetching' ? (
-    <Loading label='Getting the guides' />
+  return listing || !listSetback ? (
+    <Loading label={t('guides.gettingList')} />
   ) : (
-    <RetryPage title='Guides need a connection the first time' onRetry={() => downloads.catchUp()} />
+    <Page>
+      {header}
+      <RetryState title={t('guides.needConnection')} setback={listSetback} onRetry={() => downloads.catchUp()} />
+    </Page>
   )
 }

@@ -11,7 +11,7 @@ const headingSize = (type: { fontSize: number }) => `max(1em, min(${em(type)}, $
 
 /** A table's right edge is shaded until its last column has been scrolled into sight. */
 export function readerStyle(palette: Palette, scale: number): string {
-  const { page, field, text, quiet, brand, brandTint, outline, rule } = palette
+  const { page, field, text, quiet, brand, brandTint, warning, warningTint, outline, rule } = palette
   const { xs, sm, md, lg, xxl } = SPACE
   const card = `border: 1px solid ${rule}; border-radius: ${CORNER.card}px;`
   const target = `display: flex; align-items: center; min-height: ${SIZE.touch}px;`
@@ -33,6 +33,11 @@ h2 + h3, h3 + h4 { margin-top: 0.8em }
 header { margin-bottom: ${md}px }
 header p { margin: ${xs}px 0; font-size: ${em(TYPE.small)}; line-height: 1.4; color: ${quiet} }
 header .guide { font-weight: 500; color: ${brand} }
+header .notice {
+  margin-top: ${md}px; padding: ${sm + xs}px ${md}px; border: 2px solid ${warning}; border-radius: ${CORNER.card}px;
+  font-size: 1em; background: ${warningTint}; color: ${text};
+}
+.found { display: block; border-radius: 2px; background: ${brandTint}; box-shadow: 0 0 0 ${xs + 2}px ${brandTint} }
 p, ul, ol, dl, pre, figure, blockquote, .table { margin: 0 0 1em }
 ul, ol { padding-left: 1.3em }
 ol { padding-left: 1.7em }

@@ -1,7 +1,5 @@
 import fc from 'fast-check'
-import { LIGHT } from '@/shared/appearance'
 import { readableHtml } from './readableHtml'
-import { sectionPage } from './sectionPage'
 
 const readable = html => readableHtml(html, 'https://example.org/types/colon')
 
@@ -41,7 +39,7 @@ test.each([
 
 test('a remote picture leaves its description', () => {
   expect(readable('<img src="https://example.org/a.png" alt="A <b> & B">')).toBe(
-    '<span class="picture"><b>Picture not shown</b> A &lt;b&gt; & B</span>',
+    '<span class="picture"><b lang="en">Picture not shown</b> A &lt;b&gt; & B</span>',
   )
 })
 
@@ -62,10 +60,17 @@ test('only a long text has On this page, which leaves out repeated subheadings',
   expect(links(partsOf('Long. '.repeat(200)))).toEqual(['part-1 One', 'part-3 Two', 'part-5 Three'])
 })
 
-test('a title stays text', () => {
-  const page = sectionPage({ body: '', sectionName: 'Overview', guideTitle: '<img> &lt;', palette: LIGHT, scale: 1 })
-  expect(page).toContain('&lt;img&gt; &amp;lt;')
-})
+test.each(['<h3>', '<h3>Part</h3>', '<h2>', '<style>', '<b>', '<p id=a id=b '])(
+  'reads a section that is 300,000 characters of %s',
+  piece => {
+    const body = readable(`<p>First</p>${piece.repeat(300_000 / piece.length)}<p>Last</p>`)
+    expect([body.includes('<p>First</p>'), body.includes('<p>Last</p>'), body.includes('<nav')]).toEqual([
+      true,
+      true,
+      false,
+    ])
+  },
+)
 
 test('no mix of broken markup yields a tag or an attribute that can run or load anything', () => {
   const pieces = `< > " ' = / <!-- --> <script> </script> <style> <svg <iframe <img <a <h2 </h2> <table> <p> </a> x

@@ -1,14 +1,7 @@
 import { filterXSS, friendlyAttrValue, type IWhiteList } from 'xss'
+import { currentLanguage, t } from '@/shared/i18n'
 import { escapeHtml } from '@/shared/lib'
-
-const names = (list: string) => list.split(' ')
-
-export const HEADING_TAGS = names('h1 h2 h3 h4 h5 h6')
-export const INLINE_TAGS = names('a b strong i em u s del ins sub sup small code q')
-export const BLOCK_TAGS = [
-  ...HEADING_TAGS,
-  ...names('p div hr ul ol li dl dt dd blockquote pre figure figcaption table caption thead tbody tfoot tr th td'),
-]
+import { BLOCK_TAGS, FOUND_TAG, INLINE_TAGS, SET_APART } from './tagVocabulary'
 
 const ALLOWED: IWhiteList = {
   ...Object.fromEntries([...BLOCK_TAGS, ...INLINE_TAGS, 'span', 'br'].map(tag => [tag, []])),
@@ -19,17 +12,10 @@ const ALLOWED: IWhiteList = {
   td: ['colspan', 'rowspan'],
 }
 
-/** Removed tags whose text must not run into its neighbours'. */
-const SET_APART = {
-  onItsOwnLine: names(
-    'address article aside center details fieldset footer form header iframe legend main nav noscript section summary',
-  ),
-  bySpaces: names('button input label option select textarea'),
-}
-
-const CODE_WITH_ITS_TEXT = /<(script|style|template|head)(?=[\s>])[\s\S]*?<\/\1\s*>/gi
 /** The library would take "< 50 and >" for a tag, and remove it. */
 const LESS_THAN_SIGN = /<(?![a-z/!?])/gi
+/** The library reads a whole tag again at each space in it, so a tag with hundreds loses its attributes. */
+const CROWDED_TAG = /<(\w+)(?=\s)(?:[^\s<>]*\s){300}[^<>]*>?/g
 const PLACE_NAME = /\s(?:id|name)\s*=\s*["']?([^\s"'>]+)/gi
 const EMBEDDED_PICTURE = /^data:image\/(png|jpeg|gif|webp);base64,[\w+/=]+$/
 /** Keeps the publisher's ids apart from the page's own. */
@@ -49,6 +35,9 @@ function webAddressOf(link: string, base: string | undefined): string | undefine
 }
 
 function inPlaceOf(tag: string, isClosing: boolean | undefined): string {
+  if (tag === FOUND_TAG) {
+    return isClosing ? '</span>' : '<span class="found">'
+  }
   if (SET_APART.onItsOwnLine.includes(tag)) {
     return isClosing ? '</div>' : '<div>'
   }
@@ -61,7 +50,8 @@ function pictureOrItsDescription(tag: string): string {
   if (source) {
     return `<img${source} alt="${description}">`
   }
-  return description && `<span class="picture"><b>Picture not shown</b> ${description}</span>`
+  const note = `<b lang="${currentLanguage()}">${t('guides.pictureNotShown')}</b>`
+  return description && `<span class="picture">${note} ${description}</span>`
 }
 
 /** HTML that can neither run nor load anything. Each link leads to a web page or to a place in the same text. */
@@ -73,7 +63,7 @@ export function sanitize(html: string, webUrl: string | undefined): string {
     return address ? attribute('href', address) : ''
   }
 
-  return filterXSS(html.replace(CODE_WITH_ITS_TEXT, '').replace(LESS_THAN_SIGN, '&lt;'), {
+  return filterXSS(html.replace(CROWDED_TAG, '<$1>').replace(LESS_THAN_SIGN, '&lt;'), {
     allowList: ALLOWED,
     css: false,
     onIgnoreTag: (tag, _, { isClosing }) => inPlaceOf(tag, isClosing),

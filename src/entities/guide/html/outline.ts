@@ -1,4 +1,5 @@
-import { tidy } from '@/shared/lib'
+import { currentLanguage, t } from '@/shared/i18n'
+import { groupBy, tidy } from '@/shared/lib'
 
 interface Heading {
   anchor: string
@@ -10,12 +11,14 @@ interface Heading {
   position: number
 }
 
-const HEADING = /<h([1-6])([^>]*)>([\s\S]*?)<\/h[1-6]>/g
+/** It gives up at the next heading, so that unclosed ones do not each read to the end. */
+const HEADING = /<h([1-6])([^>]*)>((?:(?!<h[1-6])[\s\S])*?)<\/h[1-6]>/g
 /** About four phone screens of text. */
 const LONG_TEXT = 3000
 const FEWEST_LINKS = 3
 const MOST_LINKS = 15
-const WAY_BACK = '<a class="way-back" href="#top">Back to top</a>'
+/** A longer list is no quicker to read than the text. */
+const TOO_MANY_LINKS = 100
 
 const textOf = (html: string) => html.replace(/<[^>]*>/g, '')
 
@@ -33,28 +36,32 @@ function headingsOf(html: string): Heading[] {
 
 /** Two levels where that is a short list, and otherwise one. A heading that repeats, such as "Key points", is no guide. */
 function worthListing(headings: Heading[]): Heading[] {
-  const repeats = (heading: Heading) => headings.some(other => other !== heading && other.text === heading.text)
+  const byText = groupBy(headings, ({ text }) => text)
+  const repeats = ({ text }: Heading) => byText.get(text)?.length !== 1
   const both = headings.filter(each => each.text && (each.depth === 0 || (each.depth === 1 && !repeats(each))))
   const main = both.filter(({ depth }) => depth === 0)
   const listed = both.length > MOST_LINKS && main.length >= FEWEST_LINKS ? main : both
-  return listed.length >= FEWEST_LINKS ? listed : []
+  return listed.length >= FEWEST_LINKS && listed.length < TOO_MANY_LINKS ? listed : []
 }
 
 function contentsOf(listed: Heading[]): string {
   const links = listed.map(
     ({ anchor, text, depth }) => `<li><a class="depth-${depth}" href="#${anchor}">${text}</a></li>`,
   )
-  return `<nav aria-label="On this page"><details><summary>On this page</summary><ul>${links.join('')}</ul></details></nav>`
+  const title = t('guides.onThisPage')
+  return `<nav aria-label="${title}"><details><summary lang="${currentLanguage()}">${title}</summary><ul>${links.join('')}</ul></details></nav>`
 }
 
 /** Renumbers the headings of sanitised HTML from h2 with no gaps, and gives a long text links to them and back. */
 export function withOutline(html: string): string {
   const headings = headingsOf(html)
   const listed = textOf(html).length > LONG_TEXT ? worthListing(headings) : []
+  const wayBack = `<a class="way-back" href="#top" lang="${currentLanguage()}">${t('guides.backToTop')}</a>`
   let lastWayBack = 0
+  let next = 0
 
   const body = html.replace(HEADING, (...[, , attributes, content]: string[]) => {
-    const heading = headings.shift()
+    const heading = headings[next++]
     if (!heading?.text) {
       return content ?? ''
     }
@@ -62,7 +69,7 @@ export function withOutline(html: string): string {
     lastWayBack = offersWayBack ? heading.position : lastWayBack
     const tag = `h${Math.min(6, heading.depth + 2)}`
     const title = `<${tag} id="${heading.anchor}" tabindex="-1"><span${attributes}>${content}</span></${tag}>`
-    return offersWayBack ? WAY_BACK + title : title
+    return offersWayBack ? wayBack + title : title
   })
-  return listed.length > 0 ? contentsOf(listed) + body + WAY_BACK : body
+  return listed.length > 0 ? contentsOf(listed) + body + wayBack : body
 }

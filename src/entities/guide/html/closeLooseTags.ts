@@ -1,4 +1,4 @@
-import { BLOCK_TAGS, HEADING_TAGS, INLINE_TAGS } from './sanitize'
+import { BLOCK_TAGS, HEADING_TAGS, INLINE_TAGS } from './tagVocabulary'
 
 const TAG = /<(\/?)(\w+)[^>]*>/g
 const BLOCKS = new Set(BLOCK_TAGS)
@@ -25,10 +25,12 @@ export function closeLooseTags(html: string): string {
   if (loose.size === 0) {
     return html
   }
-  let owed = ''
+  const endTags: string[] = []
   return html.replace(/<\/?(\w+)[^>]*>/g, (tag, name: string, offset: number) => {
-    const paid = BLOCKS.has(name) ? owed : ''
-    owed = (loose.has(offset) ? `</${name}>` : '') + owed.slice(paid.length)
-    return paid + tag
+    const endedHere = BLOCKS.has(name) ? endTags.splice(0).reverse().join('') : ''
+    if (loose.has(offset)) {
+      endTags.push(`</${name}>`)
+    }
+    return endedHere + tag
   })
 }

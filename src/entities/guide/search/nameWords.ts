@@ -1,14 +1,12 @@
-import Fuse from 'fuse.js/basic'
-import { numbersFrom } from '@/shared/lib'
+import { Speller } from './speller'
 
 /** Known words that a typed word may mean, each with its distance from what was typed. */
 export type Meanings = Map<string, number>
 
-const DISTANCE = { same: 0, start: 1, stem: 2, inside: 4, typo: 4 }
+export const DISTANCE = { same: 0, start: 1, stem: 2, inside: 4 }
 const SHORTEST_PART = 3
 const SHORTEST_STEM = 4
 const LONGEST_ENDING = 3
-const FUSE_OPTIONS = { threshold: 0.3, distance: 10, includeScore: true }
 
 /** "ovary" and "ovarian", or "pancreas" and "pancreatic". */
 function sharesStem(typed: string, known: string, longestEnding: number): boolean {
@@ -28,12 +26,10 @@ function distanceBetween(typed: string, known: string): number | undefined {
   return halfwayThroughPair || sharesStem(typed, known, LONGEST_ENDING) ? DISTANCE.stem : undefined
 }
 
-function withNeighboursSwapped(word: string): string[] {
-  return numbersFrom(1, word.length - 1).map(at => word.slice(0, at - 1) + word[at] + word[at - 1] + word.slice(at + 1))
-}
-
 /** Every word of every title and synonym, once. */
-export class Vocabulary {
+export class NameWords {
+  private speller: Speller | undefined
+
   constructor(private readonly words: readonly string[]) {}
 
   meaningsOf(typed: string): Meanings {
@@ -61,16 +57,19 @@ export class Vocabulary {
     if (meanings.size > 0 || typed.length < SHORTEST_STEM) {
       return meanings
     }
-    // Fuse finds a short word almost anywhere inside a long one, so it sees only words of about the same length.
-    const alike = this.words.filter(word => Math.abs(word.length - typed.length) <= 2)
-    for (const { item, score = 0 } of new Fuse(alike, FUSE_OPTIONS).search(typed)) {
-      meanings.set(item, DISTANCE.typo + score * typed.length)
+    const stemmed = this.words.filter(word => sharesStem(typed, word, Infinity))
+    // A correction costs nothing, or a name that lacks the word would rank above one that has it.
+    return new Map([
+      ...stemmed.map(word => [word, DISTANCE.stem] as const),
+      ...this.spellingsOf(typed).map(word => [word, DISTANCE.same] as const),
+    ])
+  }
+
+  private spellingsOf(typed: string): string[] {
+    if (!this.speller) {
+      this.speller = new Speller()
+      this.words.forEach(word => this.speller?.add(word))
     }
-    // It counts a swap as two errors, which is too many for a short word.
-    const swaps = withNeighboursSwapped(typed)
-    for (const known of this.words.filter(word => swaps.includes(word) || sharesStem(typed, word, Infinity))) {
-      meanings.set(known, DISTANCE.typo)
-    }
-    return meanings
+    return this.speller.correctionsOf(typed)
   }
 }

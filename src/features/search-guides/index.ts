@@ -1,0 +1,1 @@
+export { usePassageIndexing, usePassageSearch } from './model/hooks'
