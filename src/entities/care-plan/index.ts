@@ -1,4 +1,4 @@
-export { carePlan, describeDiagnosis, feverThresholdOf, PLAN_LIMITS, planFacts, type CarePlan } from './model/carePlan'
+export { carePlan, feverThresholdOf, PLAN_LIMITS, type CarePlan } from './model/carePlan'
 export {
   describeRepeat,
   FOLLOW_UP_UNITS,
@@ -8,5 +8,6 @@ export {
   ticked,
   type FollowUp,
 } from './model/followUp'
-export { planTextFields } from './model/planForm'
+export { numberRows, numbersOf, type NamedNumber } from './model/numbers'
+export { describeAllergies, describeDiagnosis, identityFacts, planFacts } from './model/words'
 export { describeTreatment, inDateOrder, TREATMENT_TYPES, treatments, type Treatment } from './model/treatment'

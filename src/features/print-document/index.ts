@@ -1,2 +1,3 @@
-export { factsOf, type DocumentItem, type PrintedDocument } from './model/document'
+export { usePrint } from './model/usePrint'
 export { DocumentPage } from './ui/DocumentPage'
+export { PeriodFields } from './ui/PeriodFields'

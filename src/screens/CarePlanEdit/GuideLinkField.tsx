@@ -1,4 +1,5 @@
 import { useGuideSearch, useGuideTitle } from '@/entities/guide'
+import { t } from '@/shared/i18n'
 import { Chip, FieldFrame, Row } from '@/shared/ui'
 
 const OFFERED = 3
@@ -17,7 +18,7 @@ export function GuideLinkField({ diagnosis, value, onChange }: GuideLinkFieldPro
   const offered = value && title ? [{ id: value, title }] : matches
 
   return offered.length > 0 ? (
-    <FieldFrame hint={title ? 'Linked to this guide. Tap it to unlink.' : 'Tap a guide to link it to your plan.'}>
+    <FieldFrame hint={t(title ? 'team.guideLinked' : 'team.guideOffer')}>
       <Row wrap>
         {offered.map(guide => (
           <Chip

@@ -1,7 +1,10 @@
 export interface TeamRoutes {
   CallTeam: undefined
   TeamEdit: undefined
+  EmergencyCard: undefined
+  EmergencyCardEdit: undefined
   CarePlanEdit: undefined
-  VisitSheet: { doctorId: string }
+  VisitSheet: { doctorId?: string } | undefined
   TreatmentSummary: undefined
+  DoseChart: undefined
 }

@@ -7,6 +7,9 @@ export const TEAM_FIELDS = {
       ...Object.fromEntries(
         [
           'patientName',
+          'spokenLanguage',
+          'implants',
+          'contactName',
           'diagnosis',
           'stage',
           'biomarkers',
@@ -19,6 +22,8 @@ export const TEAM_FIELDS = {
         ].map(field => [field, `Private ${field}`]),
       ),
       guideId: 'colon',
+      birthDate: day,
+      contactPhone: '555 0103',
       diagnosedOn: day,
       dayPhone: '555 0101',
       afterHoursPhone: '555 0102',

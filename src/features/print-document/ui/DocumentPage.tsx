@@ -1,63 +1,64 @@
-import type { ReactNode } from 'react'
-import { LineChart } from '@/shared/chart'
-import { useDevice } from '@/shared/device'
-import { usualPaper } from '@/shared/i18n'
-import { dayOf } from '@/shared/lib'
-import { Button, Card, Detail, EmptyState, ListPage, Loading, Note, Text, useDialogs } from '@/shared/ui'
-import { linesOf, type DocumentItem, type PrintedDocument } from '../model/document'
-import { documentHtml } from '../model/documentHtml'
+import { useState, type ReactNode } from 'react'
+import { currentLanguage, inLanguage, t } from '@/shared/i18n'
+import {
+  isEmpty,
+  languageOptions,
+  type DocumentItem,
+  type DocumentSection,
+  type PrintedDocument,
+} from '@/shared/printing'
+import { Button, EmptyState, ListPage, Loading, Note, PickerField, type ListGroup } from '@/shared/ui'
+import { usePrint } from '../model/usePrint'
+import { ItemCard } from './ItemCard'
 
-function ItemCard({ item }: { item: DocumentItem }) {
-  return (
-    <Card testID='document-item'>
-      <Detail icon='star-filled' color='brand'>
-        {item.starred ? 'Matters most' : undefined}
-      </Detail>
-      <Text variant='strong'>{item.title}</Text>
-      {linesOf(item).map((line, index) => (
-        <Text key={index}>{line}</Text>
-      ))}
-      {item.chart && <LineChart data={item.chart} label={`${item.title} chart`} height={130} />}
-    </Card>
-  )
+interface DocumentPageProps {
+  /** Absent while the records are being read. */
+  build: (() => PrintedDocument) | undefined
+  children?: ReactNode
 }
 
-/** A document on the phone, with the way to print it. `document` is absent while its records are being read. */
-export function DocumentPage({ document, children }: { document: PrintedDocument | undefined; children?: ReactNode }) {
-  const { documents, clock } = useDevice()
-  const { ask } = useDialogs()
-
-  const handlePrint = async (printed: PrintedDocument) => {
-    const method = await ask(
-      { title: 'This copy will be outside the app', message: 'Anyone who gets the paper or the file can read it.' },
-      [
-        { value: 'print', label: 'Print' },
-        { value: 'sharePdf', label: 'Save as PDF' },
-      ],
-    )
-    const fileName = `${printed.title} ${dayOf(clock.now())}`
-    await (method && documents[method]({ html: documentHtml(printed), fileName, paper: usualPaper() }))
-  }
-
-  const groups = (document?.sections ?? []).map(({ heading, items }) => ({
+function groupOf(section: DocumentSection): ListGroup<{ id: string; section: DocumentSection; item?: DocumentItem }> {
+  const { heading, layout, items } = section
+  return {
     title: heading,
-    items: items.map((item, index) => ({ ...item, id: String(index) })),
-  }))
-  const printable = document && groups.some(({ items }) => items.length > 0)
-  const nothing = <EmptyState icon='file-text' title='Nothing to show yet' message='This fills in from what you log.' />
+    items:
+      layout === 'facts'
+        ? items.slice(0, 1).map(() => ({ id: layout, section }))
+        : items.map((item, index) => ({ id: `${layout}${index}`, section, item })),
+  }
+}
+
+/** A document on the phone, in either language, with the way to print it. */
+export function DocumentPage({ build, children }: DocumentPageProps) {
+  const print = usePrint()
+  const [language, setLanguage] = useState(currentLanguage)
+  const document = build && inLanguage(language, build)
+  const printable = document && !isEmpty(document)
+  const nothing = <EmptyState icon='file-text' title={t('printouts.nothingYet')} message={t('printouts.fillsIn')} />
 
   return (
     <ListPage
       header={
         <>
           {children}
-          <Note variant='body'>{document?.subtitle}</Note>
-          {printable && <Button icon='printer' label='Print or save as PDF' onPress={() => handlePrint(document)} />}
+          {printable && (
+            <>
+              <PickerField
+                options={languageOptions()}
+                label={t('printouts.language')}
+                value={language}
+                onChange={setLanguage}
+              />
+              <Button icon='printer' label={t('printouts.printOrSave')} onPress={() => print(build, language)} />
+              <Note variant='body'>{document.subtitle}</Note>
+            </>
+          )}
         </>
       }
-      groups={groups}
-      renderItem={item => <ItemCard item={item} />}
-      empty={document ? nothing : <Loading label='Reading your log' />}
+      groups={document?.sections.map(groupOf) ?? []}
+      firstRows={5}
+      renderItem={({ item, section }) => <ItemCard item={item} section={section} />}
+      empty={document ? nothing : <Loading label={t('printouts.reading')} />}
       footer={printable ? <Note>{document.footnote}</Note> : undefined}
     />
   )

@@ -1,3 +1,32 @@
 import type { Translation } from '../catalogue'
 
-export const doseChart: Translation<'doseChart'> = {}
+export const doseChart: Translation<'doseChart'> = {
+  title: 'Tabla de dosis',
+  purpose: 'Una hoja para quien le releve, con una casilla para marcar cada dosis.',
+  days: 'Días',
+  'period.weekend': 'Este fin de semana',
+  'period.threeDays': 'Hoy y los próximos 2 días',
+  'period.week': 'Hoy y los próximos 6 días',
+  notPast: 'La tabla no puede empezar en el pasado, así que empieza hoy.',
+  tooLong: 'La tabla abarca {{days}} días como máximo, así que termina antes.',
+  doses: 'Dosis',
+  dosesNote: 'Marque la casilla tras cada dosis. Una raya indica que ese día no hay dosis.',
+  noSetTime: 'Sin hora fija',
+  doseOf: 'Dosis {{number}} de {{of}}',
+  taken: 'Tomada: {{time}}',
+  skipped: 'Omitida',
+  atClinic: 'En la clínica',
+  extra: 'Dosis extra ya anotadas',
+  asNeeded: 'Solo si hace falta',
+  asNeededNote: 'Apunte la hora y la cantidad de cada dosis. Los límites son los anotados en Fernway.',
+  perWeek: 'Sin día fijo',
+  perWeekNote: 'Apunte la hora de cada dosis.',
+  noLimits: 'No se anotaron sus límites. Vea la etiqueta.',
+  noDose: 'Sin dosis en estos días',
+  nextDose: 'Próxima dosis: {{day}}',
+  appointments: 'Citas',
+  footnote:
+    'Hecha en Fernway el {{when}}, con lo anotado por el paciente o quien lo cuida. No muestra dosis ni cambios posteriores.',
+  noneFrom: 'Ninguna a partir del {{day}}',
+  asAbove: 'igual que arriba',
+}

@@ -1,0 +1,11 @@
+export { glanceFacts } from './model/keyFacts'
+export { medicationGroups } from './model/medicationGroups'
+export { useRecentLogs, type ReportRow } from './model/useRecentLogs'
+
+export { useTeamNumbers } from './model/useTeamNumbers'
+export { useTreatmentSources } from './model/useTreatmentSources'
+export { CallButton, TeamCallButtons } from './ui/CallButton'
+export { EmergencyCard } from './ui/EmergencyCard'
+export { FeverBanner } from './ui/FeverBanner'
+export { KeyFacts } from './ui/KeyFacts'
+export { WhenToCall } from './ui/WhenToCall'

@@ -1,0 +1,2 @@
+export { useChartDays } from './model/useChartDays'
+export { useDoseChart } from './model/useDoseChart'

@@ -1,0 +1,2 @@
+export { usePlanForm } from './model/planForm'
+export { PlanFields } from './ui/PlanFields'

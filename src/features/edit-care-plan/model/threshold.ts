@@ -1,0 +1,32 @@
+import type { CarePlan } from '@/entities/care-plan'
+import { convert, formatReading } from '@/entities/measurement'
+import { t } from '@/shared/i18n'
+import { fold, readNumber, splitUnit } from '@/shared/lib'
+
+type Threshold = NonNullable<CarePlan['feverThreshold']>
+
+export const THRESHOLD_UNITS = ['°C', '°F'] as const
+
+const UNIT_WORDS = { '°C': /^(c|celsius|centigrad(e|os))$/, '°F': /^(f|fahrenheit)$/ }
+
+/** A unit typed after the number stands above the chosen one. Nothing for a word that is neither unit. */
+export function unitOfThreshold(typed: string, chosen: Threshold['unit']): Threshold['unit'] | undefined {
+  const word = fold(splitUnit(typed).unit.replace(/[˚º]/g, '')).replace(/°|deg(rees?)?|grados?|[\s.]/g, '')
+  return word ? THRESHOLD_UNITS.find(unit => UNIT_WORDS[unit].test(word)) : chosen
+}
+
+export function readThreshold(typed: string, chosen: Threshold['unit']): { value?: Threshold; problem?: string } {
+  if (!typed.trim()) {
+    return {}
+  }
+  const unit = unitOfThreshold(typed, chosen)
+  const read = readNumber(splitUnit(typed).number)
+  if (!unit || 'problem' in read) {
+    return { problem: 'problem' in read ? read.problem : t('team.thresholdUnit') }
+  }
+  const least = convert({ value: 37, unit: '°C' }, unit)
+  const most = convert({ value: 39.5, unit: '°C' }, unit)
+  return read.value >= least.value && read.value <= most.value
+    ? { value: { value: read.value, unit } }
+    : { problem: t('team.thresholdRange', { least: formatReading(least), most: formatReading(most) }) }
+}

@@ -1,0 +1,2 @@
+export { usePeriod } from './model/usePeriod'
+export { useVisitSheet } from './model/useVisitSheet'

@@ -1,0 +1,65 @@
+import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { LineChart } from '@/shared/chart'
+import { t } from '@/shared/i18n'
+import { linesOf, type DocumentItem, type DocumentSection } from '@/shared/printing'
+import { Card, Detail, Fact, Note, Row, Stack, Text } from '@/shared/ui'
+
+function Cells({ item, section }: { item: DocumentItem; section: DocumentSection }) {
+  const styles = useStyles()
+  return (
+    <Row wrap gap='xs' style={styles.cells}>
+      {item.cells?.map(
+        (cell, index) =>
+          cell && (
+            <Stack key={index} gap='xs' accessible style={styles.cell}>
+              <Text variant='label'>{section.columns?.[index]}</Text>
+              <Note color='text'>{typeof cell === 'object' && cell.text}</Note>
+            </Stack>
+          ),
+      )}
+    </Row>
+  )
+}
+
+/** One item of a printout, as the phone shows it. Without an item, the whole section's facts. */
+export function ItemCard({ item, section }: { item?: DocumentItem; section: DocumentSection }) {
+  if (!item) {
+    return (
+      <Card accent testID='document-facts'>
+        {section.items.map((fact, index) => (
+          <Fact key={index} label={fact.title}>
+            {linesOf(fact).join('\n')}
+          </Fact>
+        ))}
+      </Card>
+    )
+  }
+  return (
+    <Card testID='document-item'>
+      <Detail icon='star-filled' color='brand'>
+        {item.starred ? t('printouts.mattersMost') : undefined}
+      </Detail>
+      <Note variant='label' color='brand'>
+        {item.group}
+      </Note>
+      <Text variant='strong'>{item.title}</Text>
+      {linesOf(item).map((line, index) => (
+        <Text key={index}>{line}</Text>
+      ))}
+      {item.cells && <Cells item={item} section={section} />}
+      {item.chart && <LineChart data={item.chart} label={item.title} height={130} />}
+    </Card>
+  )
+}
+
+const useStyles = themedStyles(palette => ({
+  cells: { alignItems: 'stretch' },
+  cell: {
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.brandTint,
+  },
+}))

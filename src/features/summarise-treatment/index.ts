@@ -1,0 +1,2 @@
+export { useTreatmentHistory } from './model/history'
+export { useTreatmentSummary } from './model/treatmentSummary'

@@ -1,0 +1,5 @@
+export { describeDated, factsOf, isEmpty, linesOf, rowsSection } from './document'
+export type { DocumentItem, DocumentSection, GridCell, PrintedDocument } from './document'
+export { documentHtml } from './documentHtml'
+export { languageOptions } from './languages'
+export { useCopyNotice } from './useCopyNotice'
