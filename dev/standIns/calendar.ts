@@ -1,5 +1,5 @@
 import type { CalendarPort, EventDraft, PhoneCalendar } from '@/shared/device'
-import { isoOf } from '@/shared/lib'
+import { DAY, isoOf } from '@/shared/lib'
 import { occurrencesOf } from './occurrences'
 import type { Shelf } from './shelf'
 import type { Switches } from './switches'
@@ -16,6 +16,16 @@ export interface StandInEvent extends EventDraft {
   calendarId: string
 }
 
+/** No series of the app's waits longer than this between two occurrences. */
+const LONGEST_STEP = 366 * DAY
+
+function occursBetween(event: EventDraft, from: number, to: number): boolean {
+  const start = Date.parse(event.startsAt)
+  return start >= from
+    ? start <= to
+    : occurrencesOf(event, Math.min(to, from + LONGEST_STEP)).some(instant => instant >= from)
+}
+
 export function createCalendar(shelf: Shelf<string>, switches: Switches) {
   const position = () => switches.getState().calendar
   const allowed = () => position() !== 'denied'
@@ -26,6 +36,14 @@ export function createCalendar(shelf: Shelf<string>, switches: Switches) {
     const ids = (await shelf.keys()).filter(key => key !== LAST_ID_KEY).sort((a, b) => Number(a) - Number(b))
     const texts = await Promise.all(ids.map(id => shelf.get(id)))
     return texts.flatMap(text => (text ? [JSON.parse(text) as StandInEvent] : []))
+  }
+
+  async function store(event: Omit<StandInEvent, 'id'>): Promise<string> {
+    // Small whole numbers, as on Android, where another phone's id can name someone else's event.
+    const id = String(Number((await shelf.get(LAST_ID_KEY)) ?? 0) + 1)
+    await shelf.set(LAST_ID_KEY, id)
+    await shelf.set(id, JSON.stringify({ ...event, id }))
+    return id
   }
 
   function withAccess<T>(action: () => T | Promise<T>): Promise<T> {
@@ -45,11 +63,7 @@ export function createCalendar(shelf: Shelf<string>, switches: Switches) {
         if (position() === 'failing' && ++writesWhileFailing % 2 === 0) {
           throw new Error('The calendar refused the event')
         }
-        // Small whole numbers, as on Android, where another phone's id can name someone else's event.
-        const id = String(Number((await shelf.get(LAST_ID_KEY)) ?? 0) + 1)
-        await shelf.set(LAST_ID_KEY, id)
-        await shelf.set(id, JSON.stringify({ ...draft, id, calendarId }))
-        return id
+        return await store({ ...draft, calendarId })
       }),
     async find(id) {
       const text = await shelf.get(id)
@@ -59,7 +73,7 @@ export function createCalendar(shelf: Shelf<string>, switches: Switches) {
     search: (from, to) =>
       withAccess(async () =>
         (await events())
-          .filter(event => occurrencesOf(event, Date.parse(to)).some(instant => instant >= Date.parse(from)))
+          .filter(event => occursBetween(event, Date.parse(from), Date.parse(to)))
           .map(({ id, notes }) => ({ id, notes })),
       ),
     remove: id =>
@@ -70,6 +84,13 @@ export function createCalendar(shelf: Shelf<string>, switches: Switches) {
 
   return {
     ...port,
+    /** Gives every event a new id, as a full sync or a move to another phone does. */
+    async renumber() {
+      for (const event of await events()) {
+        await store(event)
+        await shelf.delete(event.id)
+      }
+    },
     /** What a calendar app would show, up to an instant. */
     agenda: async (until: number) =>
       (await events()).map(event => ({ ...event, occurrences: occurrencesOf(event, until).map(isoOf) })),

@@ -1,15 +1,46 @@
-import { useEffect, type ReactNode } from 'react'
-import { reconcileCalendar } from '@/features/calendar-link'
-import { useForeground } from '@/shared/device'
+import { useEffect, useEffectEvent, type ReactNode } from 'react'
+import { inDialogTurn, useCalendarOffers, useLocalTimeOffer } from '@/features/calendar-link'
 import type { Services } from '@/shared/records'
+import { useToast } from '@/shared/ui'
+import { useLayers } from '@/shared/ui/overlays/layers'
+import { reconcile } from '../reminders/reconcile'
+import { watchForReasons } from '../reminders/watchForReasons'
 
 /** Made before anything is drawn, since a notification's action may start the app without a screen. */
 export function createReminders(services: Services) {
   return function Reminders({ children }: { children: ReactNode }) {
+    const { store: overlays } = useLayers()
+    const toast = useToast()
+    const offers = [useLocalTimeOffer(), useCalendarOffers()]
+
+    const makeOffers = useEffectEvent(() =>
+      inDialogTurn(services.records, async () => {
+        for (const offer of offers) {
+          await offer().catch(toast.fail)
+        }
+      }),
+    )
+
     useEffect(() => {
-      reconcileCalendar(services)
-    }, [])
-    useForeground(() => reconcileCalendar(services))
+      let offersDue = false
+      // An offer waits until the sheet or dialog in front has been answered.
+      const offerWhenClear = () => {
+        if (offersDue && overlays.getState().layers.length === 0) {
+          offersDue = false
+          makeOffers()
+        }
+      }
+      const stops = [
+        overlays.subscribe(() => offersDue && setTimeout(offerWhenClear)),
+        watchForReasons(services, async afterAbsence => {
+          await reconcile(services, afterAbsence)
+          offersDue = true
+          offerWhenClear()
+        }),
+      ]
+      return () => stops.forEach(stop => stop())
+    }, [overlays])
+
     return children
   }
 }

@@ -1,3 +1,4 @@
-import { calendarLinks } from '@/entities/calendar-event'
+import { calendarLinks, calendarWishes } from '@/entities/calendar-event'
+import { reminderSettings } from '@/entities/reminder'
 
-export const REMINDER_KINDS = [calendarLinks]
+export const REMINDER_KINDS = [calendarWishes, calendarLinks, reminderSettings]

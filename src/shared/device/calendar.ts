@@ -17,8 +17,10 @@ export interface Repeat {
 export interface EventDraft {
   title: string
   notes: string
-  /** The first occurrence. A series keeps this local time of day. */
+  /** The first occurrence. A series keeps this time of day. */
   startsAt: string
+  /** Whose clock a series follows. Without it, the phone's. */
+  timeZone?: string
   minutes: number
   alarmMinutesBefore?: number
   repeat?: Repeat

@@ -1,16 +1,34 @@
 import type { CalendarPort, Device } from '@/shared/device'
-import { DAY, isoOf } from '@/shared/lib'
-import type { CalendarLink } from './calendarLink'
+import { createQueue, DAY, groupBy, isoOf } from '@/shared/lib'
+import { mayHaveEvents, type CalendarLink } from './calendarLink'
 
-/** iOS searches at most four years at once. */
-const SEARCH_REACH = 700 * DAY
+const SEARCH_BACK = 700 * DAY
+/** A follow-up may be due in ten years. */
+const SEARCH_AHEAD = 3700 * DAY
+
+/** A leftover link with this id stands for records that could not be read when they were deleted. */
+export const UNREAD_RECORDS = 'unread-records'
+
+/** A check of the calendar must not run in the middle of a write. */
+export const inCalendarTurn = createQueue()
 
 export function markOf(recordId: string): string {
   return `[fernway:${recordId}]`
 }
 
+/** The ids of the marked events between two instants, by the id of their record. */
+export async function searchMarks(calendar: CalendarPort, from: number, to: number): Promise<Map<string, string[]>> {
+  const found = await calendar.search(isoOf(from), isoOf(to))
+  const byRecord = groupBy(found, ({ notes }) => /\[fernway:([\w:.-]{1,100})\]/.exec(notes)?.[1])
+  return new Map([...byRecord].flatMap(([id, events]) => (id ? [[id, events.map(event => event.id)]] : [])))
+}
+
+export function searchEverywhere({ calendar, clock }: Device) {
+  return searchMarks(calendar, clock.now() - SEARCH_BACK, clock.now() + SEARCH_AHEAD)
+}
+
 /** The link's ids that still name its events. An id alone is never trusted: it may now be someone else's event. */
-export async function stillThere(calendar: CalendarPort, link: CalendarLink): Promise<string[]> {
+async function stillThere(calendar: CalendarPort, link: CalendarLink): Promise<string[]> {
   const ids = []
   for (const id of link.eventIds) {
     const found = await calendar.find(id)
@@ -24,15 +42,16 @@ export async function stillThere(calendar: CalendarPort, link: CalendarLink): Pr
   return ids
 }
 
-/** Each link's events, by record id. Where the stored ids may be incomplete, events are also found by their mark. */
-export async function findOwnEvents({ calendar, clock }: Device, links: readonly CalendarLink[]) {
-  const now = clock.now()
-  const unsure = links.some(({ basis }) => !basis)
-  const nearby = unsure ? await calendar.search(isoOf(now - SEARCH_REACH), isoOf(now + SEARCH_REACH)) : []
+/** Each link's events, by record id. The long search by mark is made only when the stored ids leave a doubt. */
+export async function findOwnEvents(device: Device, links: readonly CalendarLink[]) {
+  let marked: Map<string, string[]> | undefined
   const found = new Map<string, string[]>()
   for (const link of links) {
-    const marked = nearby.filter(({ notes }) => notes.includes(markOf(link.id))).map(({ id }) => id)
-    found.set(link.id, [...new Set([...(await stillThere(calendar, link)), ...marked])])
+    const known = await stillThere(device.calendar, link)
+    if (!link.written || !link.events || known.length < link.eventIds.length) {
+      marked ??= await searchEverywhere(device)
+    }
+    found.set(link.id, [...new Set([...known, ...(marked?.get(link.id) ?? [])])])
   }
   return found
 }
@@ -50,11 +69,23 @@ export async function removeEach(calendar: CalendarPort, eventIds: readonly stri
 export async function removeEventsOf(device: Device, links: readonly CalendarLink[]): Promise<CalendarLink[]> {
   const found = await findOwnEvents(device, links).catch(() => undefined)
   const leftovers = []
-  for (const { id, eventIds } of links) {
-    const stuck = found && (await removeEach(device.calendar, found.get(id) ?? []))
-    if (stuck?.length !== 0) {
-      leftovers.push({ id, eventIds: stuck ?? eventIds })
+  for (const link of links) {
+    const stuck = found && (await removeEach(device.calendar, found.get(link.id) ?? []))
+    if (stuck ? stuck.length > 0 : mayHaveEvents(link)) {
+      leftovers.push({ id: link.id, eventIds: stuck ?? link.eventIds })
     }
   }
   return leftovers
+}
+
+/** Puts, in place of the link for unread records, a bare one for each mark that is not `spared`. */
+export async function withUnreadSpelledOut(
+  device: Device,
+  links: readonly CalendarLink[],
+  spared: readonly CalendarLink[],
+): Promise<readonly CalendarLink[]> {
+  const others = links.filter(({ id }) => id !== UNREAD_RECORDS)
+  const marked = others.length < links.length ? await searchEverywhere(device).catch(() => undefined) : undefined
+  const unclaimed = [...(marked ?? [])].filter(([id]) => !spared.some(link => link.id === id))
+  return marked ? [...others, ...unclaimed.map(([id, eventIds]) => ({ id, eventIds }))] : links
 }

@@ -1,22 +1,31 @@
 import type { FormControls } from '@/shared/forms'
+import { t } from '@/shared/i18n'
+import { useRecords } from '@/shared/records'
 import { Button, Detail, Stack } from '@/shared/ui'
+import { inDialogTurn } from './inDialogTurn'
 import { useCalendarWrites } from './useCalendarWrites'
 import { useLinkState } from './useLinkState'
 
 interface CalendarButtonProps {
   id: string
+  /** Left out on a page whose record is already saved. */
   form?: FormControls<unknown>
   /** Runs once the sheet has closed, since it may have added times to the record. */
   onDone?(): void
+  /** Awaited before the phone's settings open, where a change of permission may end the app. */
+  beforeLeaving?(): unknown
 }
 
-/** Add to calendar on a form: validate, get permission, save the record, write the events. */
-export function CalendarButton({ id, form, onDone }: CalendarButtonProps) {
+/** Add to calendar: validate, get permission, save the record, write the events. */
+export function CalendarButton({ id, form, onDone, beforeLeaving }: CalendarButtonProps) {
+  const records = useRecords()
   const { gainAccess, add, remove } = useCalendarWrites()
   const state = useLinkState(id)
+  const inCalendar = state === 'current' || state === 'outdated'
 
   const handleAdd = async () => {
-    const calendars = !form || (await form.check()) ? await gainAccess() : []
+    const valid = !form || (await form.check())
+    const calendars = valid ? await gainAccess({ stillRings: inCalendar, beforeLeaving }) : []
     if (calendars.length > 0 && (!form || (await form.store()))) {
       await add([id], calendars).finally(onDone)
     }
@@ -24,18 +33,23 @@ export function CalendarButton({ id, form, onDone }: CalendarButtonProps) {
 
   return (
     <Stack gap='sm'>
-      <Button label='Add to calendar' icon='calendar' look='outlined' onPress={handleAdd} />
+      <Button
+        label={t('calendar.add')}
+        icon='calendar'
+        look='outlined'
+        onPress={() => inDialogTurn(records, handleAdd)}
+      />
       {state === 'current' && (
         <Detail icon='check-circle' color='brand'>
-          In your calendar. Adding it again updates it.
+          {t('calendar.inCalendarHint')}
         </Detail>
       )}
       {state === 'outdated' && (
         <Detail icon='alert-circle' color='warning'>
-          The calendar is out of date. Add it again to update it.
+          {t('calendar.outOfDateHint')}
         </Detail>
       )}
-      {state !== 'none' && <Button label='Remove from calendar' look='plain' onPress={() => remove([id])} />}
+      {inCalendar && <Button label={t('calendar.remove')} look='plain' onPress={() => remove([id])} />}
     </Stack>
   )
 }

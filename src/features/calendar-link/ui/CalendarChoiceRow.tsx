@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react'
 import { settings } from '@/entities/settings'
 import { useDevice, type PhoneCalendar } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { useRecords, useSingle } from '@/shared/records'
 import { ListRow, useDialogs } from '@/shared/ui'
@@ -24,13 +25,13 @@ export function CalendarChoiceRow() {
 
   const handlePress = async () => {
     const options = calendarOptions(await gainAccess())
-    const picked = options.length > 0 && (await choose('Calendar for new events', options, { value: calendarId ?? '' }))
+    const picked = options.length > 0 && (await choose(t('calendar.forNewEvents'), options, { value: calendarId ?? '' }))
     if (picked && picked.value !== calendarId) {
       // Details were allowed for the other calendar's audience, not this one's.
       await records.change(change => change.patchSingle(settings, { calendarId: picked.value, calendarDetails: false }))
     }
   }
 
-  const detail = chosen ? joinParts([chosen.title, chosen.account]) : 'Choose where new reminders go'
-  return <ListRow icon='calendar' label='Calendar' detail={detail} onPress={handlePress} />
+  const detail = chosen ? joinParts([chosen.title, chosen.account]) : t('calendar.chooseWhere')
+  return <ListRow icon='calendar' label={t('calendar.title')} detail={detail} onPress={handlePress} />
 }

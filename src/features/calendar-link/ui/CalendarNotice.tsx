@@ -1,24 +1,36 @@
+import { calendarLinks } from '@/entities/calendar-event'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
+import { useRecord, useRecords } from '@/shared/records'
 import { Button, Detail, Row } from '@/shared/ui'
+import { inDialogTurn } from './inDialogTurn'
 import { useCalendarWrites } from './useCalendarWrites'
 import { useLinkState } from './useLinkState'
 
-function OutOfDate({ id }: { id: string }) {
+function LinkNotice({ id }: { id: string }) {
   const styles = useStyles()
+  const records = useRecords()
   const { update } = useCalendarWrites()
-  return (
+  const state = useLinkState(id)
+  const waiting = state === 'waiting'
+  return waiting || state === 'outdated' ? (
     <Row wrap gap='xs' style={styles.strip}>
       <Detail icon='alert-circle' color='warning'>
-        The calendar is out of date
+        {t(waiting ? 'calendar.notYetAdded' : 'calendar.outOfDate')}
       </Detail>
-      <Button look='plain' label='Update' aria-label='Update calendar' onPress={() => update([id])} />
+      <Button
+        look='plain'
+        label={t(waiting ? 'common.add' : 'calendar.updateBriefly')}
+        aria-label={t(waiting ? 'calendar.add' : 'calendar.update')}
+        onPress={() => inDialogTurn(records, () => update([id]))}
+      />
     </Row>
-  )
+  ) : null
 }
 
-/** The foot of a record's card, while its events no longer match it. */
+/** The foot of a record's card, while the calendar does not match it. */
 export function CalendarNotice({ id }: { id: string }) {
-  return useLinkState(id) === 'outdated' ? <OutOfDate id={id} /> : null
+  return useRecord(calendarLinks, id) ? <LinkNotice id={id} /> : null
 }
 
 const useStyles = themedStyles(palette => ({

@@ -1,28 +1,25 @@
-import { calendarLinks } from '@/entities/calendar-event'
-import { useTimeZone, useToday } from '@/shared/device'
-import { useAll, useServices } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { useRecords } from '@/shared/records'
 import { Banner, Button } from '@/shared/ui'
-import { linkState } from '../model/linkState'
-import { subjectOf } from '../model/subjects'
-import { useCalendarWrites } from './useCalendarWrites'
+import { placeOfZone } from '@/shared/zones'
+import { journeyOf } from '../model/travel'
+import { inDialogTurn } from './inDialogTurn'
+import { useLocalTimeOffer } from './useLocalTimeOffer'
+import { useCalendarFact } from './useLinkState'
 
+/** On show for as long as doses ring by another clock than the phone's. */
 export function TimeZoneBanner() {
-  const services = useServices()
-  const { update } = useCalendarWrites()
-  const today = useToday()
-  const timeZone = useTimeZone()
-  const ids = useAll(calendarLinks).flatMap(link => {
-    const subject = link.written && link.written.timeZone !== timeZone ? subjectOf(services, link.id) : undefined
-    return subject?.scheduled && linkState(link, subject, today) === 'outdated' ? link.id : []
-  })
+  const records = useRecords()
+  const offerLocalTime = useLocalTimeOffer()
+  const home = useCalendarFact(services => journeyOf(services)?.home)
 
-  return ids.length > 0 ? (
-    <Banner
-      icon='globe'
-      title='Your time zone has changed'
-      message='Your calendar reminders still ring by the old clock.'
-    >
-      <Button label='Move reminders to local time' onPress={() => update(ids)} />
+  return home ? (
+    <Banner icon='globe' title={t('calendar.homeTime')} message={t('calendar.onHomeTime', { place: placeOfZone(home) })}>
+      <Button
+        look='outlined'
+        label={t('calendar.chooseClock')}
+        onPress={() => inDialogTurn(records, () => offerLocalTime({ again: true }))}
+      />
     </Banner>
   ) : null
 }

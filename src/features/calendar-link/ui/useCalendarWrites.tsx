@@ -1,12 +1,16 @@
 import { calendarLinks } from '@/entities/calendar-event'
-import { isStopped, putMedication, untimedLines } from '@/entities/medication'
+import { putMedication } from '@/entities/medication'
 import { settings } from '@/entities/settings'
 import type { PhoneCalendar } from '@/shared/device'
-import { dayOf } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { addDays, dayOf, instantAt, isoOf } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useDialogs, useToast } from '@/shared/ui'
-import { unlink, writeEvents, type Placement } from '../model/events'
-import { startOf, subjectOf, type Subject } from '../model/subjects'
+import { itemOf, MORNING, type CalendarItem } from '../model/items'
+import { stillRings } from '../model/linkState'
+import { placementToKeep } from '../model/offers'
+import { startOf } from '../model/wantedEvents'
+import { removeEvents, writeEvents } from '../model/writeEvents'
 import { CalendarSheet, type SheetAnswer } from './CalendarSheet'
 import { useCalendarAccess } from './useCalendarAccess'
 
@@ -17,74 +21,66 @@ export function useCalendarWrites() {
   const toast = useToast()
   const gainAccess = useCalendarAccess()
 
-  const today = () => dayOf(device.clock.now())
-  const subjectsOf = (ids: readonly string[]) => ids.flatMap(id => subjectOf(services, id) ?? [])
-  const writtenOf = ({ id }: Subject) => records.get(calendarLinks, id)?.written
-
-  function suggest(subject: Subject, calendars: PhoneCalendar[]): Placement {
+  function suggest(item: CalendarItem, calendars: PhoneCalendar[]): SheetAnswer {
+    const now = device.clock.now()
     const { calendarId, calendarDetails = false } = records.single(settings)
-    const written = writtenOf(subject)
+    const written = records.get(calendarLinks, item.id)?.written
     const listed = calendars.map(({ id }) => id)
+    const kept = startOf(services, item)
     return {
       calendarId: [written?.calendarId, calendarId, ...listed].find(id => id && listed.includes(id)) ?? '',
       details: written?.details ?? calendarDetails,
-      startsAt: startOf(subject, written, today()),
+      startsAt: kept && (item.ownTime || kept > isoOf(now)) ? kept : isoOf(instantAt(addDays(dayOf(now), 1), MORNING)),
     }
   }
 
   /** Shows what will be written and where, then writes it. */
   async function add(ids: readonly string[], calendars: PhoneCalendar[]) {
-    const [first, ...others] = subjectsOf(ids)
+    const items = calendars.length > 0 ? ids.flatMap(id => itemOf(services, id) ?? []) : []
+    const [first] = items
     const answer =
       first &&
-      (await present<SheetAnswer>('Add to calendar', close => (
-        <CalendarSheet
-          subjects={[first, ...others]}
-          calendars={calendars}
-          suggested={suggest(first, calendars)}
-          onClose={close}
-        />
+      (await present<SheetAnswer>(t('calendar.add'), close => (
+        <CalendarSheet items={items} calendars={calendars} suggested={suggest(first, calendars)} onClose={close} />
       )))
-    if (!first || !answer) {
+    if (!answer) {
       return
     }
-    const { schedule, ...placement } = answer
+    const { timed, ...placement } = answer
     await records.change(change => {
       change.patchSingle(settings, { calendarId: placement.calendarId, calendarDetails: placement.details })
-      return schedule && putMedication(services, change, schedule)
+      return timed && putMedication(services, change, timed)
     })
-    for (const subject of subjectsOf(ids)) {
-      const { startsAt } = others.length > 0 ? suggest(subject, calendars) : placement
-      await writeEvents(services, subject, { ...placement, startsAt })
+    for (const item of items) {
+      const { startsAt } = items.length > 1 ? suggest(item, calendars) : placement
+      await writeEvents(services, item.id, { ...placement, startsAt })
     }
-    toast.show('Added to your calendar')
+    toast.show(t('calendar.added'))
   }
 
   /** Writes the events again as they were last chosen, asking only for what is missing. */
-  async function update(ids: readonly string[], movedTo?: string) {
-    const calendars = await gainAccess()
-    for (const subject of calendars.length > 0 ? subjectsOf(ids) : []) {
-      const { scheduled } = subject
-      const placement = suggest(subject, calendars)
-      const needsTimes = scheduled && untimedLines(scheduled, today()).length > 0 && !isStopped(scheduled, today())
-      if (needsTimes || placement.calendarId !== writtenOf(subject)?.calendarId) {
-        await add([subject.id], calendars)
+  async function update(ids: readonly string[]) {
+    const links = ids.flatMap(id => records.get(calendarLinks, id) ?? [])
+    const calendars = await gainAccess({ stillRings: links.some(link => stillRings(link, device.clock.now())) })
+    for (const { id } of calendars.length > 0 ? links.filter(({ written }) => written) : []) {
+      const placement = placementToKeep(services, id)
+      if (placement && calendars.some(calendar => calendar.id === placement.calendarId)) {
+        await writeEvents(services, id, placement)
+        toast.show(t('calendar.updated'))
       } else {
-        await writeEvents(services, subject, { ...placement, startsAt: movedTo ?? placement.startsAt })
-        toast.show('Calendar updated')
+        await add([id], calendars)
       }
     }
+    const newHere = links.flatMap(({ id, written }) => (written ? [] : id))
+    await add(newHere, calendars)
   }
 
   async function remove(ids: readonly string[]) {
     await device.calendar.requestAccess()
-    if (await unlink(services, ids)) {
-      toast.show('Removed from your calendar')
+    if (await removeEvents(services, ids)) {
+      toast.show(t('calendar.removed'))
     } else {
-      await tell(
-        'Still in your calendar',
-        'Fernway could not change the calendar, and will try again each time it opens. Check its calendar permission, or delete the event in your calendar app.',
-      )
+      await tell(t('calendar.notRemovedTitle'), t('calendar.notRemovedMessage'))
     }
   }
 

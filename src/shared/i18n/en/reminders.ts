@@ -1,1 +1,3 @@
-export const reminders = {} as const
+export const reminders = {
+  settingsRecords: 'reminder settings',
+} as const

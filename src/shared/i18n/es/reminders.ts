@@ -1,3 +1,5 @@
 import type { Translation } from '../catalogue'
 
-export const reminders: Translation<'reminders'> = {}
+export const reminders: Translation<'reminders'> = {
+  settingsRecords: 'ajustes de recordatorios',
+}

@@ -1,0 +1,2 @@
+export { isUnreadable, watchKinds } from './model/sources'
+export { doseZoneOf, reminderSettings, saveReminderSettings, type ReminderSettings } from './model/settings'

@@ -1,0 +1,47 @@
+import type { EventOutline } from '@/entities/calendar-event'
+import { dayNumberOf } from '@/shared/lib'
+import { daysOf, firstDays, runsFrom, singleDay, within, type Run } from '@/shared/recurrence'
+import { wallClockIn } from '@/shared/zones'
+
+function runsOf(first: number, repeat: EventOutline['repeat']): Run[] {
+  if (!repeat) {
+    return [singleDay(first)]
+  }
+  const { unit, every, weekdays, count } = repeat
+  const endless = runsFrom(
+    first,
+    weekdays ? { kind: 'weekdays', weekdays } : { kind: 'interval', every: unit === 'week' ? 7 * every : every },
+  )
+  const last = count ? firstDays(endless, count).at(-1) : undefined
+  return within(endless, { from: first, until: (last ?? Infinity) + 1 })
+}
+
+/** Each event's days that are still to come. */
+function stillToCome(events: readonly EventOutline[], zone: string, now: number) {
+  const present = wallClockIn(zone, now)
+  return events.map(({ startsAt, repeat, titleHash }) => {
+    const { day, time } = wallClockIn(zone, Date.parse(startsAt))
+    const from = dayNumberOf(present.day) + Number(time <= present.time)
+    return { name: `${time} ${titleHash}`, runs: within(runsOf(dayNumberOf(day), repeat), { from, until: Infinity }) }
+  })
+}
+
+export function ringsAgain(events: readonly EventOutline[], zone: string, now: number): boolean {
+  return stillToCome(events, zone, now).some(({ runs }) => runs.length > 0)
+}
+
+/** True when two sets of events ring at the same times from now on, however they are cut into series. */
+export function ringAlike(sets: [EventOutline[], EventOutline[]], zone: string, now: number): boolean {
+  const coming = sets.map(events => stillToCome(events, zone, now))
+  // Past the last end, and two steps into every endless series, nothing new can happen.
+  const until = coming
+    .flatMap(events => events.flatMap(({ runs }) => runs))
+    .reduce((latest, { first, step, last }) => Math.max(latest, (last === Infinity ? first : last) + 2 * step + 1), 0)
+  const [one, other] = coming.map(events =>
+    events
+      .flatMap(({ name, runs }) => daysOf(within(runs, { from: -Infinity, until })).map(day => `${day} ${name}`))
+      .sort()
+      .join(),
+  )
+  return one === other
+}

@@ -1,0 +1,1 @@
+export { instantIn, offsetIn, placeOfZone, wallClockIn } from './zones'
