@@ -1,7 +1,9 @@
 import type { RecordKind, Records } from '@/shared/records'
 
 export function watchKinds(records: Records, kinds: readonly RecordKind[], onWrite: () => void) {
-  const stops = kinds.map(kind => records.storeOf(kind).subscribe(onWrite))
+  const stops = kinds.map(kind =>
+    records.storeOf(kind).subscribe((now, before) => now.writes > before.writes && onWrite()),
+  )
   return () => stops.forEach(stop => stop())
 }
 

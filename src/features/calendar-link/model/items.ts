@@ -20,7 +20,7 @@ import {
   type Plan,
 } from '@/entities/medication'
 import { questions, type Question } from '@/entities/question'
-import { describeSeverity, symptomEntries, symptomTypes, type SymptomEntry } from '@/entities/symptom'
+import { describeSeverity, symptomEntries, symptomName, symptomTypes, type SymptomEntry } from '@/entities/symptom'
 import type { EventDraft } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { dayNumberOf, dayOf, groupBy, instantAt, isoOf, joinParts, tidy } from '@/shared/lib'
@@ -141,7 +141,8 @@ function questionItem({ id, text, status, doctorId }: Question, records: Records
 }
 
 function entryItem(entry: SymptomEntry, records: Records): CalendarItem {
-  const name = records.get(symptomTypes, entry.symptomTypeId)?.name ?? t('calendar.entry')
+  const type = records.get(symptomTypes, entry.symptomTypeId)
+  const name = type ? symptomName(type) : t('calendar.entry')
   return {
     id: entry.id,
     kindKey: symptomEntries.key,

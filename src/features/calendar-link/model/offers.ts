@@ -50,7 +50,9 @@ export function createOffers(services: Services) {
       unsettled.forEach(link => unstored.set(link, offerHash(services, link)))
       if (unsettled.length > 0) {
         await records
-          .change(change => unsettled.map(link => change.patch(calendarLinks, link.id, { declined: unstored.get(link) })))
+          .change(change =>
+            unsettled.map(link => change.patch(calendarLinks, link.id, { declined: unstored.get(link) })),
+          )
           .catch(() => undefined)
       }
     },

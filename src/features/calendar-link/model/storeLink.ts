@@ -4,7 +4,8 @@ import { ITEM_KINDS } from './items'
 
 function keepWishInStep(change: Change, id: string, link: CalendarLink | undefined) {
   const before = change.get(calendarWishes, id)
-  const wish = link && calendarWishes.schema.parse({ id, chosen: link.written?.startsAt ? link.written : before?.chosen })
+  const wish =
+    link && calendarWishes.schema.parse({ id, chosen: link.written?.startsAt ? link.written : before?.chosen })
   if (wish && JSON.stringify(wish) !== JSON.stringify(before)) {
     change.put(calendarWishes, wish)
   } else if (before && !wish) {

@@ -34,7 +34,10 @@ export async function noteDoseZone(services: Services) {
   const next = away
     ? { doseZone: home, keptIn: before.keptIn }
     : { doseZone: plans.length > 0 ? here : undefined, keptIn: undefined }
-  if ((next.doseZone !== before.doseZone || next.keptIn !== before.keptIn) && !isUnreadable(records, CALENDAR_SOURCES)) {
+  if (
+    (next.doseZone !== before.doseZone || next.keptIn !== before.keptIn) &&
+    !isUnreadable(records, CALENDAR_SOURCES)
+  ) {
     await saveReminderSettings(records, next)
   }
 }

@@ -25,7 +25,8 @@ export function CalendarChoiceRow() {
 
   const handlePress = async () => {
     const options = calendarOptions(await gainAccess())
-    const picked = options.length > 0 && (await choose(t('calendar.forNewEvents'), options, { value: calendarId ?? '' }))
+    const picked =
+      options.length > 0 && (await choose(t('calendar.forNewEvents'), options, { value: calendarId ?? '' }))
     if (picked && picked.value !== calendarId) {
       // Details were allowed for the other calendar's audience, not this one's.
       await records.change(change => change.patchSingle(settings, { calendarId: picked.value, calendarDetails: false }))

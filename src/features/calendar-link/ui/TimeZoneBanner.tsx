@@ -14,7 +14,11 @@ export function TimeZoneBanner() {
   const home = useCalendarFact(services => journeyOf(services)?.home)
 
   return home ? (
-    <Banner icon='globe' title={t('calendar.homeTime')} message={t('calendar.onHomeTime', { place: placeOfZone(home) })}>
+    <Banner
+      icon='globe'
+      title={t('calendar.homeTime')}
+      message={t('calendar.onHomeTime', { place: placeOfZone(home) })}
+    >
       <Button
         look='outlined'
         label={t('calendar.chooseClock')}

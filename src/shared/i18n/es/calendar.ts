@@ -52,25 +52,31 @@ export const calendar: Translation<'calendar'> = {
   removeTitle: '¿Quitarlo también de su calendario?',
   removeMessage: 'Eliminó algo que está en su calendario. Si no lo quita, sus eventos y recordatorios siguen allí.',
   addAgainTitle: '¿Añadir otra vez sus recordatorios?',
-  addAgainMessage_one: '{{count}} elemento tenía recordatorios en el calendario. Se quitan las copias anteriores para que nada suene dos veces.',
-  addAgainMessage_other: '{{count}} elementos tenían recordatorios en el calendario. Se quitan las copias anteriores para que nada suene dos veces.',
+  addAgainMessage_one:
+    '{{count}} elemento tenía recordatorios en el calendario. Se quitan las copias anteriores para que nada suene dos veces.',
+  addAgainMessage_other:
+    '{{count}} elementos tenían recordatorios en el calendario. Se quitan las copias anteriores para que nada suene dos veces.',
   addReminders: 'Añadir recordatorios',
   accessOff: 'No hay acceso al calendario',
-  accessOffNothingAdded: 'No se añadió nada a su calendario. Para permitirlo, dé a Fernway permiso de calendario en los ajustes del teléfono.',
-  accessOffStillRings: 'Sigue sonando como antes, porque Fernway no pudo cambiar su calendario. Dé a Fernway permiso de calendario en los ajustes del teléfono, o cámbielo en su app de calendario.',
+  accessOffNothingAdded:
+    'No se añadió nada a su calendario. Para permitirlo, dé a Fernway permiso de calendario en los ajustes del teléfono.',
+  accessOffStillRings:
+    'Sigue sonando como antes, porque Fernway no pudo cambiar su calendario. Dé a Fernway permiso de calendario en los ajustes del teléfono, o cámbielo en su app de calendario.',
   noCalendarTitle: 'No hay ningún calendario',
   noCalendarMessage: 'Cree un calendario en la app de calendario del teléfono y vuelva a intentarlo.',
   tooMany: 'Este horario necesita {{needed}} eventos de calendario. Fernway añade {{most}} como máximo.',
   notChanged: 'No se pudo cambiar el calendario. Vuelva a intentarlo.',
   oldOnesRemain: 'Quedan recordatorios antiguos en el calendario. Actualícelo otra vez.',
   notRemovedTitle: 'Sigue en su calendario',
-  notRemovedMessage: 'Sigue sonando. Fernway no pudo cambiar el calendario y lo intentará cada vez que se abra. Revise su permiso de calendario, o elimine el evento en su app de calendario.',
+  notRemovedMessage:
+    'Sigue sonando. Fernway no pudo cambiar el calendario y lo intentará cada vez que se abra. Revise su permiso de calendario, o elimine el evento en su app de calendario.',
   leftoverTitle: 'Quedan eventos en su calendario',
   leftoverMessage: 'Fernway no pudo quitarlos. Revise su permiso de calendario en los ajustes del teléfono.',
   deletedMessage: 'Son de algo que usted eliminó, y suenan hasta que se quiten.',
   removedMyself: 'Ya los quité yo',
   forgetTitle: '¿Dejar de buscar estos eventos?',
-  forgetMessage: 'Los que sigan en su calendario seguirán sonando. Para encontrarlos, busque «Fernway» en su app de calendario.',
+  forgetMessage:
+    'Los que sigan en su calendario seguirán sonando. Para encontrarlos, busque «Fernway» en su app de calendario.',
   forget: 'Dejar de buscar',
   zoneChanged: 'Su zona horaria cambió',
   homeTime: 'Los recordatorios siguen la hora de casa',
