@@ -28,7 +28,7 @@ const schema = z.object({
   eventIds: z.array(z.string()),
   /** How the events were made. Absent until this phone has made them. */
   written: written.optional(),
-  /** What the calendar holds. Absent while that is not known, and then events are looked for by their mark. */
+  /** What the calendar was given. Absent while that is not known, and then events are looked for by their mark. */
   events: z.array(eventOutline).optional(),
   /** Names the offer that the user last put off, so that it is not made twice. */
   declined: z.int().optional(),

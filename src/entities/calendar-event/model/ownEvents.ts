@@ -48,7 +48,7 @@ export async function findOwnEvents(device: Device, links: readonly CalendarLink
   const found = new Map<string, string[]>()
   for (const link of links) {
     const known = await stillThere(device.calendar, link)
-    if (!link.written || !link.events || known.length < link.eventIds.length) {
+    if (!link.written || known.length !== link.events?.length || known.length < link.eventIds.length) {
       marked ??= await searchEverywhere(device)
     }
     found.set(link.id, [...new Set([...known, ...(marked?.get(link.id) ?? [])])])

@@ -53,7 +53,8 @@ function asFound(link: CalendarLink, eventIds: string[]): CalendarLink | undefin
   if (eventIds.length === link.events?.length || !link.events) {
     return { ...link, eventIds }
   }
-  return eventIds.length > 0 ? { ...link, eventIds, events: undefined, declined: undefined } : undefined
+  const events = mayHaveEvents(link) ? link.events : undefined
+  return eventIds.length > 0 ? { ...link, eventIds, events, declined: undefined } : undefined
 }
 
 async function findAgain(services: Services) {

@@ -47,7 +47,7 @@ function compare(services: Services, item: CalendarItem, link: CalendarLink): Li
   const { timeZone } = written
   const wanted = wantedEvents(item, written, now).map(outlineOf)
   const lacksTimes = item.plan !== undefined && untimedLines(item.plan, dayOf(now)).length > 0
-  if (!link.events) {
+  if (link.events?.length !== link.eventIds.length) {
     return 'outdated'
   }
   if (link.events.length === 0) {

@@ -1,3 +1,6 @@
 export const reminders = {
   settingsRecords: 'reminder settings',
+  title: 'Reminders',
+  'action.taken': 'Taken',
+  'action.snooze': 'Snooze',
 } as const
