@@ -74,6 +74,28 @@ test('names come first, shared text once, link labels last, and a pinned guide b
   await expect(app.card('guide-passage')).toHaveText([/Colon cancer · Side effects/, /Colon cancer · Overview/, /Bone/])
 })
 
+test('a symptom offers no cancer type, and can be logged or asked about', async ({ app }) => {
+  await app.fill('Search guides', 'hair loss')
+  await app.see('No guide matches “hair loss”')
+  await app.fill('Search guides', 'bone pain')
+  await expect(app.card('guide-passage')).toHaveText([/Breast cancer · Side effects/])
+  await expect(app.card('guide')).toHaveCount(0)
+
+  await app.fill('Search guides', 'mouth sores')
+  await app.see('No guide matches “mouth sores”')
+  await app.tap('Log this')
+  await expect(app.field('Symptom')).toHaveValue('Mouth sores')
+  await app.tap('Back')
+  await app.tap('Ask about this')
+  expect(await app.stored('symptomTypes')).toEqual([])
+  await app.fill('Question', 'What can I rinse with?')
+  await app.tap('Save')
+  await expect(app.button('Log this')).toBeVisible()
+  const [symptom] = await app.stored('symptomTypes')
+  expect(symptom.name).toBe('Mouth sores')
+  expect(await app.stored('questions')).toMatchObject([{ linkedSymptomTypeIds: [symptom.id] }])
+})
+
 test('the list shows at least eight guides at a time, and jumps to a letter', async ({ app, page, service }) => {
   const titles = [...'ABM'].flatMap(letter => [...'abcdefghijklmnopqrst'].map(second => `${letter}${second} cancer`))
   service.respond = fromGuides({

@@ -1,1 +1,3 @@
 export { usePassageIndexing, usePassageSearch } from './model/hooks'
+export { useSearchedSymptom } from './model/useSearchedSymptom'
+export { SymptomOffer } from './ui/SymptomOffer'

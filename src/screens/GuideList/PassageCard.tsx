@@ -7,7 +7,8 @@ import { Icon, Note, RecordCard, Row, Text } from '@/shared/ui'
 import { useOpenGuide } from './useOpenGuide'
 
 export const PassageCard = memo(function PassageCard({ match }: { match: PassageMatch }) {
-  const { guide, section, heading, text, otherGuides, isOwn } = match
+  const { guide, section, heading, text, isOwn } = match
+  const otherGuides = match.countOtherGuides()
   const styles = useStyles()
   const openGuide = useOpenGuide()
 

@@ -1,7 +1,7 @@
 import { memo, useMemo, useState, type ReactElement } from 'react'
 import { useGuideSearch } from '@/entities/guide'
 import { useOwnGuides } from '@/features/read-guide'
-import { usePassageSearch } from '@/features/search-guides'
+import { SymptomOffer, usePassageSearch, useSearchedSymptom } from '@/features/search-guides'
 import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { Button, Detail, ListPage, Progress, useAnnouncement } from '@/shared/ui'
@@ -21,7 +21,8 @@ export const SearchResults = memo(function SearchResults({ query, onClear }: Sea
   const own = useOwnGuides()
   const ownIds = useMemo(() => new Set(own.map(({ id }) => id)), [own])
   const { passages, share, unreadable } = usePassageSearch(query, ownIds)
-  const names = useGuideSearch(query)
+  const symptom = useSearchedSymptom(query)
+  const names = useGuideSearch(query).filter(({ approximate }) => !(symptom && approximate))
   const [unfoldedQuery, setUnfoldedQuery] = useState<string>()
 
   const isFolded = unfoldedQuery !== query && names.length > FIRST_NAMES + 1
@@ -58,6 +59,7 @@ export const SearchResults = memo(function SearchResults({ query, onClear }: Sea
           items: passages.map(match => ({ id: match.text, row: <PassageCard match={match} /> })),
         },
       ]}
+      header={symptom && <SymptomOffer symptom={symptom} />}
       renderItem={({ row }) => row}
       empty={share < 1 ? undefined : <NoMatches query={query} onClear={() => onClear('')} />}
       footer={

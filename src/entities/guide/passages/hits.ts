@@ -21,7 +21,7 @@ export interface Hit {
 const ENOUGH_PASSAGES = 150
 /** A word in more than this many, such as "cancer", picks none of them out. */
 const TOO_MANY_PASSAGES = 4000
-const LEAST_FIT = 0.4
+const LEAST_FIT = 0.3
 const RELEVANCE_BOOST = 0.25
 /** Text that guides share is general, so it is likelier to apply. */
 const SHARED_BOOST = 1.1

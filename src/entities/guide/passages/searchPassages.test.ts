@@ -14,7 +14,8 @@ const ENGLISH = {
   },
   colon: {
     side_effects: SHARED,
-    treatment: `<h2>Stage IV</h2><p>The gallbladder may be removed.</p>
+    treatment: `<h2>Stage IV</h2><p>The gallbladder may be removed. Ask the office if that is true for you.</p>
+      <h2>Counts</h2><p>Platelets may be low. The white blood cell count may be high.</p>
       <h2>Afterwards</h2><p>Loss of appetite is common, and some have nausea or find that their hair is dry.</p>`,
   },
 }
@@ -62,7 +63,7 @@ test.each([
 test('shared text appears once, signs of another cancer come late, and a link label last', () => {
   const found = search('nausea')
   expect(places(found)).toEqual(['breast/side_effects', 'colon/treatment', 'brain/overview', 'label/side_effects'])
-  expect(found[0]).toMatchObject({ heading: 'Eating', otherGuides: 1 })
+  expect([found[0].heading, found[0].countOtherGuides()]).toEqual(['Eating', 1])
 })
 
 test('the user’s own guides come first and are named for shared text, but never with a bare label', () => {
@@ -78,7 +79,8 @@ test('a cancer named in the query picks its guide', () => {
 test('a withdrawn guide gives no passage, and text that it shared is still found', () => {
   const breast = { absence: 'withdrawn' }
   expect(search('lumpectomy', { breast })).toEqual([])
-  expect(places(search('nausea', { breast }))[0]).toBe('colon/side_effects')
+  const [shared] = search('nausea', { breast })
+  expect([shared.guide.id, shared.countOtherGuides()]).toEqual(['colon', 0])
 })
 
 test('Spanish passages come first, and take the place of that guide’s English ones', () => {
@@ -89,12 +91,15 @@ test('Spanish passages come first, and take the place of that guide’s English 
   expect(search('lumpectomy', inSpanish)).toEqual([])
 })
 
-test.each(['', 'the and of', 'diabetes', 'zzzz cancer', 'constructor', '癌'])('finds nothing for "%s"', query => {
-  expect(search(query)).toEqual([])
-})
+test.each(['', 'the and of', 'diabetes', 'hospice', 'thrush', 'neutropenia', 'zzzz cancer', 'constructor', '癌'])(
+  'finds nothing for "%s"',
+  query => {
+    expect(search(query)).toEqual([])
+  },
+)
 
 test('a snippet starts with the sentence, and shows where it was cut', () => {
-  const snippet = text => marked({ text, isWanted: word => word === 'fever' })
+  const snippet = text => marked({ text, weightOf: word => Number(word === 'fever') })
   const words = 'and more words '.repeat(20)
   expect(snippet(`First ${words}end. It does not cause fever. Then ${words}end.`)).toBe('It does not cause [fever].')
   expect(snippet(`First ${words}fever ${words}end.`)).toMatch(/^…\w.{60,80}\[fever\].{90,130}\w…$/)

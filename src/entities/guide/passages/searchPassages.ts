@@ -1,4 +1,5 @@
 import type { Guide, SectionKey } from '../model/guide'
+import { namesDiagnosis, wordsOf } from '../search/words'
 import { findHits, type Hit } from './hits'
 import type { PassageIndex } from './passageIndex'
 import { topicsOf, type Topic } from './topics'
@@ -10,10 +11,10 @@ export interface PassageMatch {
   heading?: string
   text: string
   /** How many more guides have the same text. */
-  otherGuides: number
+  countOtherGuides(): number
   isOwn: boolean
-  /** True of a word, as it is written, that the query asked for. */
-  isWanted(word: string): boolean
+  /** How much the query asks for a word, as it is written. Most words have 0. */
+  weightOf(word: string): number
 }
 
 export interface PassageScope {
@@ -30,13 +31,15 @@ const WEAK = 0.5
 /** Of stems, on each side of the word found. Guides often share a sentence but for the cancer's name. */
 const SAME_WORDS_SPAN = 45
 
-function wantedWordsOf(topics: Topic[], { stems }: PassageIndex, line: string) {
-  const telling = topics.some(({ isAsking }) => !isAsking) ? topics.filter(({ isAsking }) => !isAsking) : topics
-  const isWanted = (stem: string) =>
-    telling.some(({ wordings }) =>
+/** The words of an everyday wording count only in a passage that has the whole of it. */
+function wordWeights(topics: Topic[], { stems }: PassageIndex, line: string) {
+  return (word: string) => {
+    const [stem = ''] = stems.ofText(word)
+    const topic = topics.find(({ wordings }) =>
       wordings.some(each => each.stems.includes(stem) && (each.isTyped || line.includes(each.line))),
     )
-  return (word: string) => stems.ofText(word).some(isWanted)
+    return topic && (!topic.isAsking || topics.every(({ isAsking }) => isAsking)) ? topic.weight : 0
+  }
 }
 
 /** Close passages come first: real text before link labels, and within each the user's own guides first. */
@@ -61,6 +64,8 @@ function* inOrder(hits: Hit[], isOwn: (hit: Hit) => boolean): Generator<Hit> {
 
 function searchIndex(query: string, index: PassageIndex, { indexes, guidesById, ownIds }: PassageScope) {
   const topics = topicsOf(query, index, indexes)
+  // "Bone pain" must not favour the guide to bone cancer.
+  const titles = namesDiagnosis(wordsOf(query)) ? index.titleLines(guidesById) : new Map<string, string>()
 
   /** Nothing for a guide that is withdrawn, has a new id, or is shown in another language. */
   function guideAt({ guideId }: Place): Guide | undefined {
@@ -83,20 +88,20 @@ function searchIndex(query: string, index: PassageIndex, { indexes, guidesById, 
 
   const matches: PassageMatch[] = []
   const seen = new Set<string | Place>()
-  for (const hit of inOrder(
-    findHits(index, topics, index.titleLines(guidesById)),
-    each => ownPlaceOf(each) !== undefined,
-  )) {
+  for (const hit of inOrder(findHits(index, topics, titles), each => ownPlaceOf(each) !== undefined)) {
     const { passage, copies, at } = hit
     const place = ownPlaceOf(hit) ?? placeOf(hit, guideAt)
     const guide = place && guideAt(place)
     const words = passage.stems.slice(Math.max(0, at - SAME_WORDS_SPAN), at + SAME_WORDS_SPAN)
     if (guide && !seen.has(words) && !(place.heading && seen.has(place))) {
       seen.add(words).add(place)
-      const otherGuides = copies.reduce((sum, copy) => sum + copy.passage.places.length, -1)
+      const countOtherGuides = () =>
+        copies.flatMap(({ passage: { places }, volume }) =>
+          places.filter(each => guideAt(volume.places[each] as Place)),
+        ).length - 1
       const { section, heading } = place
-      const isWanted = wantedWordsOf(topics, index, passage.stems)
-      matches.push({ guide, section, heading, text: passage.text, otherGuides, isOwn: isOwn(place), isWanted })
+      const weightOf = wordWeights(topics, index, passage.stems)
+      matches.push({ guide, section, heading, text: passage.text, countOtherGuides, isOwn: isOwn(place), weightOf })
     }
     if (matches.length === MOST_PASSAGES) {
       break

@@ -15,9 +15,9 @@ export const FILLER_WORDS = {
 
 /** Typed around what is really being asked. They only affect the order. */
 export const ASKING_WORDS = {
-  en: `all always bad best cancer cause cure dad deal feel find get getting go going good got happen help husband
-    information keep know like long lot make mean mom mum near need normal often option patient people person problem
-    remedy take thing time tip trouble use want way wife`,
+  en: `all always bad best cancer cause cure dad deal ease feel find get getting go going good got happen help husband
+    information keep know like long lot make manage mean mom mum near need normal often option patient people person problem
+    relieve remedy take thing time tip trouble use want way wife`,
   es: `ayuda ayudar cancer causa consejo esposa esposo hacer informacion mejor necesito normal paciente persona problema
     quiero remedio saber siento significa tiempo`,
 }

@@ -14,19 +14,24 @@ const LONGEST_LEAD = 150
 const SHORT_LEAD = 70
 const MOST_FINDS = 50
 
-/** Where the stretch with the most different wanted words begins. */
-function richestOffset({ text, isWanted }: Pick<PassageMatch, 'text' | 'isWanted'>): number {
-  const finds = [...text.matchAll(WORD)].filter(([word]) => isWanted(word)).slice(0, MOST_FINDS)
+type Source = Pick<PassageMatch, 'text' | 'weightOf'>
+
+/** Where the stretch that holds the most of the query begins. */
+function richestOffset({ text, weightOf }: Source): number {
+  const finds = [...text.matchAll(WORD)]
+    .map(({ 0: word, index }) => ({ word: word.toLowerCase(), index, weight: weightOf(word) }))
+    .filter(({ weight }) => weight > 0)
+    .slice(0, MOST_FINDS)
   const richness = finds.map(({ index: from }) => {
     const near = finds.filter(({ index }) => index >= from && index < from + SHORT_LEAD)
-    return new Set(near.map(([word]) => word.toLowerCase())).size
+    return [...new Map(near.map(({ word, weight }) => [word, weight])).values()].reduce((sum, weight) => sum + weight)
   })
   return finds[richness.indexOf(Math.max(...richness))]?.index ?? 0
 }
 
 /** A few lines of a passage around the words found, from the start of their sentence where that is near. */
-export function snippetOf(match: Pick<PassageMatch, 'text' | 'isWanted'>): SnippetPart[] {
-  const { text, isWanted } = match
+export function snippetOf(match: Source): SnippetPart[] {
+  const { text, weightOf } = match
   const found = richestOffset(match)
   const breaks = [...text.matchAll(SENTENCE_END)].map(({ index }) => index + 2)
   const sentence = breaks.filter(offset => offset <= found).at(-1) ?? 0
@@ -40,7 +45,7 @@ export function snippetOf(match: Pick<PassageMatch, 'text' | 'isWanted'>): Snipp
 
   const parts: SnippetPart[] = []
   for (const [position, piece] of shown.split(WORD).entries()) {
-    const wanted = position % 2 === 1 && isWanted(piece)
+    const wanted = position % 2 === 1 && weightOf(piece) > 0
     const last = parts.at(-1)
     if (last?.wanted === wanted) {
       last.text += piece

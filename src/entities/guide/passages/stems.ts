@@ -6,8 +6,11 @@ const STAGES = new Map(Object.entries({ i: '1', ii: '2', iii: '3', iv: '4' }))
 const STAGE_WORDS = ['stage', 'stages', 'grade', 'estadio', 'etapa']
 const LONGEST_WORD = 40
 
-/** The library would make one word of "mucositis" and "mucosal". */
-const englishStem = (word: string) => (word.endsWith('itis') ? word : stemmer(word))
+/** The library would make one word of "mucositis" and "mucosal", and spell "ray" with an i. */
+function englishStem(word: string): string {
+  const stem = word.endsWith('itis') ? word : stemmer(word)
+  return /[aeou]i$/.test(stem) ? word.slice(0, stem.length) : stem
+}
 
 /** Takes off only number and gender, which is most of what differs between a question and a guide. */
 function spanishStem(word: string): string {

@@ -15,7 +15,7 @@ export interface Place {
 
 export interface IndexedPassage {
   text: string
-  /** A `stemLine` of the text. */
+  /** A `stemLine` of the text, with a full stop between sentences so that no phrase spans two. */
   stems: string
   isLabel: boolean
   /** Positions in the volume's places: one for each guide that has this text. */
@@ -38,6 +38,7 @@ export interface Volume extends Omit<Contents, 'counts'> {
   index: MiniSearch
 }
 
+const SENTENCE_END = /[.?!·] /
 const OPTIONS: Options = { fields: ['stems'], tokenize: line => line.split(' '), processTerm: stem => stem }
 
 /** Pauses after each passage, where the caller may let other work run. */
@@ -55,11 +56,17 @@ export function* buildVolume(texts: readonly GuideText[], stemmer: Stems): Gener
   }
 
   function add(passage: Passage, headingStems: string[]): IndexedPassage {
-    const stems = stemsOf(passage.text)
-    const indexed = [...headingStems, ...stems]
+    const sentences = passage.text.split(SENTENCE_END).map(stemsOf)
+    const stems = sentences.map(sentence => sentence.join(' '))
+    const indexed = [...headingStems, ...sentences.flat()]
     new Set(indexed).forEach(stem => counts.set(stem, (counts.get(stem) ?? 0) + 1))
     index.add({ id: byText.size, stems: indexed.join(' ') })
-    const added = { text: passage.text, stems: stemLine(stems), isLabel: isLinkLabel(passage), places: [] }
+    const added = {
+      text: passage.text,
+      stems: stemLine([stems.join(' . ')]),
+      isLabel: isLinkLabel(passage),
+      places: [],
+    }
     byText.set(passage.text, added)
     return added
   }

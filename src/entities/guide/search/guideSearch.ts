@@ -1,8 +1,8 @@
 import { groupBy, sortBy } from '@/shared/lib'
 import type { Guide } from '../model/guide'
-import { DIAGNOSIS_WORDS, EVERYDAY_NAMES, PLAIN_WORDS, SYMPTOM_WORDS } from './nameVocabulary'
+import { EVERYDAY_NAMES, PLAIN_WORDS, SYMPTOM_WORDS } from './nameVocabulary'
 import { DISTANCE, NameWords, type Meanings } from './nameWords'
-import { wordsOf } from './words'
+import { namesDiagnosis, wordsOf } from './words'
 
 export interface GuideMatch extends Guide {
   /** The other name that matched, when the title did not. */
@@ -32,7 +32,6 @@ const COMMON_SHARE = 0.25
 const SHORTEST_CLUE = 4
 const SYMPTOMS = new Set(wordsOf(SYMPTOM_WORDS))
 const PLAIN = new Set(wordsOf(PLAIN_WORDS))
-const DIAGNOSES = new Set(wordsOf(DIAGNOSIS_WORDS))
 
 const isTitle = (name: Name) => name.text === name.guide.title
 const namesOf = (terms: Term[]) => [...new Set(terms.flatMap(({ distances }) => [...distances.keys()]))]
@@ -118,8 +117,7 @@ class GuideSearch {
 
   private holdingAny(terms: Term[]): Name[] {
     const needed = this.neededOf(terms)
-    const inDiagnosis =
-      needed.length < terms.length || terms.some(({ word }) => DIAGNOSES.has(word) || /...oma$/.test(word))
+    const inDiagnosis = needed.length < terms.length || namesDiagnosis(terms.map(({ word }) => word))
     return namesOf(needed).filter(name => needed.some(term => isClue(term, name, inDiagnosis)))
   }
 

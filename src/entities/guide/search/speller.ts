@@ -2,19 +2,21 @@ import SearchableMap from 'minisearch/SearchableMap'
 import { numbersFrom } from '@/shared/lib'
 
 const SHORTEST_CORRECTED = 4
-/** The length from which a word may have one wrong letter, and two. */
+/** From how many sounds a word may have one wrong, and two. With less care, "hospice" becomes "office". */
 const ONE_SLIP = 5
-const TWO_SLIPS = 7
+const TWO_SLIPS = 8
 
 const SOUNDS: Record<string, string> = {
-  ...{ ph: 'f', ck: 'k', ce: 'se', ci: 'si', cy: 'si', c: 'k', q: 'k', z: 's', y: 'i', h: '' },
+  ...{ ph: 'f', ck: 'k', ce: 'se', ci: 'si', cy: 'si', c: 'k', q: 'k', x: 'ks', sh: 'x', z: 's', y: 'i', h: '' },
   ...{ ae: 'e', oe: 'e', oa: 'o', ou: 'o', eu: 'u', oo: 'u', gue: 'g' },
 }
 const SPELLINGS = new RegExp(Object.keys(SOUNDS).join('|'), 'g')
 
 /** One form for spellings that sound alike, such as "limfoma" and "lymphoma". */
 function soundOf(word: string): string {
-  return word.replace(SPELLINGS, letters => SOUNDS[letters] ?? letters).replace(/(.)\1+|e$/g, '$1')
+  return word
+    .replace(SPELLINGS, (letters, at) => (letters === 'h' && at === 0 ? letters : (SOUNDS[letters] ?? letters)))
+    .replace(/(.)\1+|e$/g, '$1')
 }
 
 function withNeighboursSwapped(word: string): string[] {
@@ -57,7 +59,7 @@ export class Speller {
     }
     let found = [...(alike?.get(sound) ?? []), ...withNeighboursSwapped(typed).filter(word => this.words.has(word))]
     for (const [index, shortest] of [ONE_SLIP, TWO_SLIPS].entries()) {
-      if (alike && found.length === 0 && typed.length >= shortest) {
+      if (alike && found.length === 0 && sound.length >= shortest) {
         found = [...alike.fuzzyGet(sound, index + 1).values()].flatMap(([words]) => words)
       }
     }

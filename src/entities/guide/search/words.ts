@@ -1,5 +1,5 @@
 import { fold } from '@/shared/lib'
-import { JOINING_WORDS } from './nameVocabulary'
+import { DIAGNOSIS_WORDS, JOINING_WORDS } from './nameVocabulary'
 
 const JOINING = new Set(JOINING_WORDS.split(' '))
 
@@ -22,3 +22,8 @@ export function wordsOf(text: string): string[] {
   // On its own, "an" is the start of "anal".
   return [...new Set((telling.length > 0 ? telling : words).map(plainSpelling))]
 }
+
+const DIAGNOSES = new Set(wordsOf(DIAGNOSIS_WORDS))
+
+/** Tells "lung cancer" from "lung function". */
+export const namesDiagnosis = (words: string[]) => words.some(word => DIAGNOSES.has(word) || /...oma$/.test(word))

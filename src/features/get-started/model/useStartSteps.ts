@@ -49,7 +49,7 @@ export function useStartSteps(): StartStep[] {
       icon: 'calendar',
       hue: 'blue',
       done: useHasAny(appointments),
-      open: () => router.navigate('DoctorEdit', {}),
+      open: () => router.navigate('AppointmentEdit', {}),
     },
     {
       label: t('start.questions'),

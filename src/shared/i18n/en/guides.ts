@@ -102,4 +102,5 @@ export const guides = {
   noServiceTitle: 'This copy of Fernway has no guides',
   noService: 'It was built without a guide service. Your questions, medications, symptoms and doctors work as usual.',
   noServiceLine: 'This copy of Fernway has no guide service',
+  logThis: 'Log this',
 } as const

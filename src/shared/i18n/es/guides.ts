@@ -107,4 +107,5 @@ export const guides: Translation<'guides'> = {
   noServiceTitle: 'Esta copia de Fernway no tiene guías',
   noService: 'Se creó sin un servicio de guías. Sus preguntas, medicinas, síntomas y médicos funcionan como siempre.',
   noServiceLine: 'Esta copia de Fernway no tiene servicio de guías',
+  logThis: 'Anotar',
 }
