@@ -18,7 +18,9 @@ interface OpenRecordsProps {
 export function OpenRecords({ records, opening, children }: OpenRecordsProps) {
   const { system } = useDevice()
   const [stage, setStage] = useState<'launching' | 'slow' | 'open'>('launching')
-  const migrated = useStore(records.status, status => (stage === 'slow' ? status.migrated : undefined))
+  const migrated = useStore(records.status, status =>
+    stage === 'slow' ? status.migrated && Number(status.migrated.toFixed(2)) : undefined,
+  )
 
   useEffect(() => {
     const timer = setTimeout(() => setStage('slow'), SLOW_START_MS)

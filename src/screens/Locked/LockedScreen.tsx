@@ -16,13 +16,22 @@ function useBackButton(onBack: () => void) {
   }, [onBack])
 }
 
+/** A hidden field may have the focus, or take it as its form opens. */
+function useNoKeyboard() {
+  useEffect(() => {
+    Keyboard.dismiss()
+    const subscription = Keyboard.addListener('keyboardDidShow', Keyboard.dismiss)
+    return () => subscription.remove()
+  }, [])
+}
+
 /** The system's prompt waits for a tap, so that it never stands between someone unwell and their team's number. */
 export function LockedScreen() {
   useLanguage()
   const { confirmOwner } = useLockState()
   const [refused, setRefused] = useState(false)
 
-  useEffect(() => Keyboard.dismiss(), [])
+  useNoKeyboard()
   useBackButton(() => undefined)
 
   const handleUnlock = async () => {

@@ -7,8 +7,10 @@ import { isAsideKey, Journal, originalKeyOf, type Writes } from './journal'
 import { kindKeyOf, type RecordKind, type Stored } from './kinds'
 import type { Migration } from './migration'
 import { Migrator } from './migrator'
-import { partKeyOfPage } from './pages'
+import { byPageOrder, partKeyOfPage } from './pages'
 import type { DamageCause } from './part'
+
+const SHARE_OF_PLANNING = 0.7
 
 export interface Damage {
   key: string
@@ -55,7 +57,7 @@ export class Database {
   async open() {
     await Promise.all([...this.collections.values()].map(each => each.reread([...each.damage.keys()])))
     await this.readEagerKinds()
-    await this.migrator.save()
+    await this.migrator.save(share => this.past.onMigrating(SHARE_OF_PLANNING + share * (1 - SHARE_OF_PLANNING)))
     this.collections.forEach(collection => collection.announceWrite())
   }
 
@@ -79,7 +81,7 @@ export class Database {
     if (change.replacesAll) {
       asideKeys.forEach(key => writes.set(key, null))
     }
-    await this.journal.commit(writes, change.replacesAll)
+    await (change.replacesAll ? this.journal.force(writes) : this.journal.commit(writes))
     this.asideKeys = change.replacesAll ? [] : asideKeys
     this.journal.lostChange &&= !change.replacesAll && !change.setsAside
     if (migration) {
@@ -118,7 +120,9 @@ export class Database {
   private async migrate() {
     const isOutdated = (key: string) => [...(this.collections.get(key)?.damage.values() ?? [])].includes('outdated')
     // Without a plan, the old pages stay locked and are reported.
-    const plan = await this.migrator.prepare(isOutdated, this.past.onMigrating).catch(() => undefined)
+    const plan = await this.migrator
+      .prepare(isOutdated, share => this.past.onMigrating(share * SHARE_OF_PLANNING))
+      .catch(() => undefined)
     if (plan) {
       const collections = plan.kinds.map(({ key }) => this.collection(key))
       shareOutKeys(plan.keys, collections)
@@ -148,7 +152,7 @@ function shareOutKeys(keys: readonly string[], collections: Iterable<Collection>
   const keysByKind = groupBy(keys, kindKeyOf)
   for (const collection of collections) {
     const parts = groupBy(keysByKind.get(collection.kind.key) ?? [], partKeyOfPage)
-    parts.forEach(pages => pages.sort((a, b) => a.length - b.length || (a < b ? -1 : 1)))
+    parts.forEach(pages => pages.sort(byPageOrder))
     collection.reset(parts)
   }
 }

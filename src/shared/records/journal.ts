@@ -5,6 +5,9 @@ import { PAGE_CHARACTERS } from './pages'
 /** New values by key. `null` removes the key. */
 export type Writes = Map<string, string | null>
 
+/** From 0 to 1. */
+export type OnProgress = (share: number) => void
+
 const INTENT_KEY = 'intent'
 const PIECE_PREFIX = 'intent/'
 const ASIDE_PREFIX = 'damaged/'
@@ -46,12 +49,12 @@ export class Journal {
     return unwritten === undefined ? this.storage.read(key) : Promise.resolve(unwritten)
   }
 
-  /** With `force`, a change that only removes keys goes ahead even when storage takes no new value. */
-  async commit(writes: Writes, force: boolean): Promise<void> {
+  /** Like `commit`, but a change that only removes keys goes ahead even when storage takes no new value. */
+  async force(writes: Writes): Promise<void> {
     try {
-      await this.commitWhole(writes)
+      await this.commit(writes)
     } catch (error) {
-      if (!force || [...writes.values()].some(value => value !== null)) {
+      if ([...writes.values()].some(value => value !== null)) {
         throw error
       }
       await this.removeRegardless(writes)
@@ -66,7 +69,7 @@ export class Journal {
     await this.finish()
   }
 
-  private async commitWhole(writes: Writes): Promise<void> {
+  async commit(writes: Writes, onProgress?: OnProgress): Promise<void> {
     await this.finish()
     if (writes.size <= 1) {
       return this.apply(writes)
@@ -79,13 +82,13 @@ export class Journal {
       throw error
     }
     this.unfinished = writes
-    await this.finish().catch(() => undefined)
+    await this.finish(onProgress).catch(() => undefined)
   }
 
   /** Rejects while a saved change is still not in its own keys. */
-  async finish(): Promise<void> {
+  async finish(onProgress?: OnProgress): Promise<void> {
     if (this.unfinished) {
-      await this.apply(this.unfinished)
+      await this.apply(this.unfinished, onProgress)
       await this.storage.remove(INTENT_KEY)
       this.unfinished = undefined
     }
@@ -101,9 +104,11 @@ export class Journal {
     return [...keys]
   }
 
-  private async apply(writes: Writes) {
+  private async apply(writes: Writes, onProgress?: OnProgress) {
+    let done = 0
     for (const [key, value] of writes) {
       await (value === null ? this.storage.remove(key) : this.storage.write(key, value))
+      onProgress?.(++done / writes.size)
     }
   }
 

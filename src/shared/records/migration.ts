@@ -1,7 +1,7 @@
 import { groupBy } from '@/shared/lib'
-import { asideKeyOf, type Journal, type Writes } from './journal'
+import { asideKeyOf, type Journal, type OnProgress, type Writes } from './journal'
 import { kindKeyOf, partKeyOf, type RecordKind, type Stored } from './kinds'
-import { encodePages, pageKeyOf, parsePage } from './pages'
+import { byPageOrder, encodePages, pageKeyOf, parsePage } from './pages'
 
 /** Unchecked records by kind key. */
 export type RawRecords = Record<string, unknown[]>
@@ -26,7 +26,7 @@ export interface MigrationPlan {
 }
 
 const READS_AT_ONCE = 20
-const SHARE_OF_READING = 0.7
+const CHECKS_AT_ONCE = 2000
 
 export function runMigrations(migrations: readonly Migration[], old: RawRecords): RawRecords {
   const migrated: RawRecords = {}
@@ -48,28 +48,41 @@ function partKeyOfReject(kind: RecordKind, record: unknown): string {
   }
 }
 
-function pagesByPart(kind: RecordKind, records: unknown[]): [string, string[]][] {
-  const placed = records.map(record => {
+/** Long logs are checked in batches, between which the screen can draw. */
+async function sortIntoParts(kind: RecordKind, records: unknown[], onChecked: (count: number) => void) {
+  const parts = new Map<string, unknown[]>()
+  for (const [index, record] of records.entries()) {
     const { data } = kind.schema.safeParse(record)
-    return data ? { partKey: partKeyOf(kind, data), record: data } : { partKey: partKeyOfReject(kind, record), record }
-  })
-  return [...groupBy(placed, ({ partKey }) => partKey)].map(([partKey, part]) => [
-    partKey,
-    encodePages(
-      kind.version,
-      part.map(({ record }) => record),
-    ),
-  ])
+    const partKey = data ? partKeyOf(kind, data) : partKeyOfReject(kind, record)
+    const part = parts.get(partKey) ?? []
+    part.push(data ?? record)
+    parts.set(partKey, part)
+    if ((index + 1) % CHECKS_AT_ONCE === 0) {
+      onChecked(CHECKS_AT_ONCE)
+      await new Promise(resolve => setTimeout(resolve))
+    }
+  }
+  return parts
 }
 
-async function readTexts(journal: Journal, keys: string[], onProgress: (share: number) => void) {
+async function readTexts(journal: Journal, keys: string[], onProgress: OnProgress) {
   const texts: (string | null | undefined)[] = []
   while (texts.length < keys.length) {
     const batch = keys.slice(texts.length, texts.length + READS_AT_ONCE)
     texts.push(...(await Promise.all(batch.map(key => journal.read(key).catch(() => undefined)))))
-    onProgress((SHARE_OF_READING * texts.length) / keys.length)
+    onProgress(texts.length / keys.length)
   }
   return keys.map((key, index) => ({ key, text: texts[index], page: parsePage(texts[index] ?? '') }))
+}
+
+/** Pages that are already there, of this version or damaged, keep their keys. */
+function takePageKey(keys: Set<string>, partKey: string): string {
+  let index = 0
+  while (keys.has(pageKeyOf(partKey, index))) {
+    index++
+  }
+  keys.add(pageKeyOf(partKey, index))
+  return pageKeyOf(partKey, index)
 }
 
 /** Works out what the migrations would write, and writes nothing. */
@@ -77,12 +90,12 @@ export async function planMigration(
   journal: Journal,
   registered: readonly RecordKind[],
   migrations: readonly Migration[],
-  onProgress: (share: number) => void,
+  onProgress: OnProgress,
 ): Promise<MigrationPlan> {
   const reads = new Set(migrations.flatMap(migration => migration.reads))
   const keys = new Set(await journal.listKeys())
-  const sourceKeys = [...keys].filter(key => reads.has(kindKeyOf(key))).sort()
-  const sources = await readTexts(journal, sourceKeys, onProgress)
+  const sourceKeys = [...keys].filter(key => reads.has(kindKeyOf(key))).sort(byPageOrder)
+  const sources = await readTexts(journal, sourceKeys, share => onProgress(share / 2))
   const oldPages = groupBy(
     sources.filter(({ page }) => page?.version === 1),
     ({ key }) => kindKeyOf(key),
@@ -109,15 +122,16 @@ export async function planMigration(
   }
 
   const kinds = registered.filter(({ key }) => reads.has(key) || key in migrated)
-  for (const [partKey, pages] of kinds.flatMap(kind => pagesByPart(kind, migrated[kind.key] ?? []))) {
-    let index = 0
-    for (const text of pages) {
-      while (keys.has(pageKeyOf(partKey, index))) {
-        index++
-      }
-      keys.add(pageKeyOf(partKey, index))
-      writes.set(pageKeyOf(partKey, index), text)
-    }
+  const total = Object.values(migrated).reduce((sum, records) => sum + records.length, 0)
+  let checked = 0
+  for (const kind of kinds) {
+    const parts = await sortIntoParts(kind, migrated[kind.key] ?? [], count => {
+      checked += count
+      onProgress((1 + checked / total) / 2)
+    })
+    parts.forEach((records, partKey) =>
+      encodePages(kind.version, records).forEach(text => writes.set(takePageKey(keys, partKey), text)),
+    )
   }
   return { migrations, writes, keys: [...keys], kinds, gaps }
 }

@@ -1,7 +1,7 @@
 import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
 import type { Change } from './change'
-import type { Journal, Writes } from './journal'
+import type { Journal, OnProgress, Writes } from './journal'
 import { kindKeyOf, type RecordKind } from './kinds'
 import { planMigration, type Migration, type MigrationPlan } from './migration'
 import { parsePage } from './pages'
@@ -35,7 +35,7 @@ export class Migrator {
   }
 
   /** Gives a new plan when there is more to migrate than before. That is known without reading anything. */
-  async prepare(isOutdated: (kindKey: string) => boolean, onProgress: (share: number) => void) {
+  async prepare(isOutdated: (kindKey: string) => boolean, onProgress: OnProgress) {
     const planned = this.plan?.migrations ?? []
     const isOld = (kindKey: string) => isOutdated(kindKey) || this.retiredKeys.some(key => kindKeyOf(key) === kindKey)
     const due = this.migrations.filter(migration => planned.includes(migration) || migration.reads.some(isOld))
@@ -48,9 +48,9 @@ export class Migrator {
   }
 
   /** Saves a plan that has no gaps, if there is room. */
-  async save() {
+  async save(onProgress: OnProgress) {
     if (this.plan?.gaps.size === 0) {
-      await this.journal.commit(this.plan.writes, false).then(
+      await this.journal.commit(this.plan.writes, onProgress).then(
         () => this.forget(),
         () => undefined,
       )

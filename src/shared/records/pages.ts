@@ -15,6 +15,10 @@ export function partKeyOfPage(pageKey: string): string {
   return mark < 0 ? pageKey : pageKey.slice(0, mark)
 }
 
+export function byPageOrder(a: string, b: string): number {
+  return a.length - b.length || (a < b ? -1 : 1)
+}
+
 export function encodePages(version: number, records: readonly unknown[]): string[] {
   if (records.length === 0) {
     return []

@@ -2,11 +2,9 @@ import { carryRemindersOver } from '@/entities/calendar-event'
 import { failureOf } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { keepPhotos, loosePhotos, photosIn, releasePhotos, sweepPhotos } from '@/shared/photos'
-import type { Change, Services } from '@/shared/records'
+import type { Change, OnProgress, Services } from '@/shared/records'
 import { backupState } from './backupState'
 import type { Backup } from './readBackup'
-
-type OnProgress = (share: number) => void
 
 /** New photos are listed as loose until the records that need them are saved, so a cut-off restore leaves none. */
 async function copyPhotos({ records, device }: Services, { file, photos }: Backup, onProgress: OnProgress) {

@@ -4,9 +4,7 @@ import { settings } from '@/entities/settings'
 import { failureOf } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { ExplainedError } from '@/shared/lib'
-import type { Change, RecordKind, Services } from '@/shared/records'
-
-type OnProgress = (share: number) => void
+import type { Change, OnProgress, RecordKind, Services } from '@/shared/records'
 
 const KEPT: RecordKind[] = [settings, appLock]
 

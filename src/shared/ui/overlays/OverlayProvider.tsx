@@ -6,7 +6,7 @@ import { usePalette } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
 import { createLastTap, LastTapContext } from '../taps/lastTap'
 import { TapShield } from '../taps/TapShield'
-import { createLayers, LayerContext, type Layer } from './layers'
+import { CoveredContext, createLayers, LayerContext, type Layer } from './layers'
 import { createToasts, ToastContext, useToast, useToastLife } from './toasts'
 
 interface OverlaysProps {
@@ -24,7 +24,7 @@ function Surface({ cover, children, above: [next, ...further] }: OverlaysProps &
   return (
     <>
       <View collapsable={false} aria-hidden={Boolean(cover)} style={[styles.fill, Boolean(cover) && styles.covered]}>
-        {children}
+        <CoveredContext value={Boolean(cover)}>{children}</CoveredContext>
       </View>
       {cover ? (
         <View style={[StyleSheet.absoluteFill, { backgroundColor: page }]}>

@@ -48,3 +48,6 @@ export const LayerContext = createContext<ReturnType<typeof createLayers> | unde
 export function useLayers() {
   return useProvided(LayerContext)
 }
+
+/** True beneath a cover, from where nothing may be spoken. */
+export const CoveredContext = createContext(false)
