@@ -1,5 +1,6 @@
-import { followUps, treatments } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
+import { followUps } from '@/entities/follow-up'
+import { treatments } from '@/entities/treatment'
 import type { Seeding } from './seeding'
 
 // The numbers are from ranges kept for fiction.
@@ -10,7 +11,6 @@ export function addDoctors({ change, day, at, id }: Seeding) {
     name: 'Dr Okafor',
     specialty: 'Oncologist',
     phone: '020 7946 0101',
-    nextAppointmentAt: at(11, '10:30'),
     createdAt,
   })
   change.put(doctors, {
@@ -18,7 +18,6 @@ export function addDoctors({ change, day, at, id }: Seeding) {
     name: 'Dr Lindqvist',
     specialty: 'Surgeon',
     phone: '020 7946 0102',
-    nextAppointmentAt: at(39, '14:00'),
     createdAt,
   })
   change.put(doctors, { id: 'family-doctor', name: 'Dr Moreau', specialty: 'Family doctor', createdAt })
@@ -40,11 +39,10 @@ export function addDoctors({ change, day, at, id }: Seeding) {
   })
   change.put(followUps, {
     id: id(),
-    name: 'Blood test',
+    name: 'CEA blood test',
     doctorId: 'oncologist',
-    repeat: { every: 3, unit: 'week' },
-    nextDue: day(10),
-    lastDone: day(-11),
+    repeat: { every: 12, unit: 'week' },
+    lastDone: day(-64),
   })
   change.put(followUps, {
     id: id(),

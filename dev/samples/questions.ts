@@ -11,8 +11,10 @@ export function addQuestions({ change, day, at, id }: Seeding) {
       doctorId: 'oncologist',
       ...fields,
     })
-  const answer = (question: Question, text: string) =>
-    change.put(questions, withAnswer(question, text, Date.parse(at(LAST_VISIT, '11:00')))).id
+  const answer = (question: Question, text: string) => {
+    change.put(questions, withAnswer(question, text, Date.parse(at(LAST_VISIT, '11:00'))))
+    return { questionId: question.id, question: question.text, answer: text }
+  }
 
   ask(-7, 'Is there anything more I can try for the nausea in the first days?', {
     linkedSymptomTypeIds: ['nausea'],
@@ -33,7 +35,7 @@ export function addQuestions({ change, day, at, id }: Seeding) {
     day: day(LAST_VISIT),
     finished: true,
     notes: 'Cycle 3 goes ahead as planned. Bring the tablet boxes next time.',
-    questionIds: [
+    answers: [
       answer(
         ask(-16, 'My hands are red and sore. Should the dose change?', {
           linkedSymptomTypeIds: ['hands'],

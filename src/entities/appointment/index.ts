@@ -4,14 +4,17 @@ export {
   appointments,
   type Appointment,
   type Session,
+  type When,
 } from './model/appointment'
 export {
   APPOINTMENT_LOOKS,
   appointmentName,
   bookingOf,
   bookingsBetween,
+  hasBegun,
   hasPassed,
   keptSessions,
+  nearestBooking,
   nextBookings,
   nextBookingWith,
   nextDoctorBookings,
@@ -21,6 +24,17 @@ export {
 export { followCourse, placesIn } from './model/followCourse'
 export { followsAppointment } from './model/followers'
 export {
+  addSessions,
+  cancelSessions,
+  daysByRule,
+  lastSessionId,
+  moveSessions,
+  newVisitWith,
+  sessionsReached,
+  withSession,
+  type Reach,
+} from './model/sessions'
+export {
   describeDates,
   describeRule,
   describeSeriesProgress,
@@ -28,4 +42,6 @@ export {
   describeWhen,
   WORKING_DAYS,
 } from './model/words'
+export { useBooking } from './model/useBooking'
 export { BookingCard } from './ui/BookingCard'
+export { WhenField } from './ui/WhenField'

@@ -1,2 +1,3 @@
-export { DOCTOR_LIMITS, doctors, seenNext, upcomingAppointment, type Doctor } from './model/doctor'
+export { DOCTOR_LIMITS, doctors, type Doctor } from './model/doctor'
+export { CallRow } from './ui/CallRow'
 export { DoctorField } from './ui/DoctorField'

@@ -7,5 +7,6 @@ export {
   followUps,
   inDueOrder,
   isDoneForGood,
+  isDueSoon,
   type FollowUp,
 } from './model/followUp'

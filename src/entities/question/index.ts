@@ -1,4 +1,5 @@
 export {
+  answerDay,
   forVisitWith,
   inAskingOrder,
   isFlagged,

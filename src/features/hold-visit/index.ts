@@ -1,1 +1,3 @@
-export { finishVisit, questionsOfVisit, saveAnswer, saveVisitNotes } from './model/visitActions'
+export { bookingsAround, correctionRules, correctVisit, deleteVisit, finishRules, finishVisit } from './model/finishing'
+export { questionsOfVisit, saveAnswer, saveVisitNotes, type AskedQuestion } from './model/typing'
+export { visitsAhead, type VisitAhead } from './model/visitsAhead'

@@ -1,1 +1,1 @@
-export { doctorRules, doctorValues, saveDoctor } from './model/doctorForm'
+export { deleteDoctor, doctorRules, doctorValues, saveDoctor } from './model/doctorForm'

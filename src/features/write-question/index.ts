@@ -1,2 +1,7 @@
+export { deleteQuestion, starQuestion } from './model/actions'
+export { forNextAppointment } from './model/forNextAppointment'
 export { questionRules, questionValues, saveQuestion } from './model/questionForm'
-export { SUGGESTED_QUESTIONS } from './model/suggestions'
+export { searchQuestions } from './model/search'
+export { suggestedQuestions, TOPICS, type Topic } from './model/suggestions'
+export { AskAgain } from './ui/AskAgain'
+export { useAddQuestion } from './ui/useAddQuestion'

@@ -1,17 +1,12 @@
-import {
-  carePlan,
-  describeTreatment,
-  followUps,
-  inDateOrder,
-  inDueOrder,
-  planFacts,
-  treatments,
-} from '@/entities/care-plan'
+import { carePlan, planFacts } from '@/entities/care-plan'
+import { followUps, inDueOrder } from '@/entities/follow-up'
 import { useGuideTitle } from '@/entities/guide'
+import { t } from '@/shared/i18n'
 import { useAll, useSingle } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { Button, Chip, Fact, HeroCard, Note, Page, RecordCard, Section, Text } from '@/shared/ui'
+import { Button, Chip, Fact, HeroCard, Page, Section } from '@/shared/ui'
 import { FollowUpCard } from './FollowUpCard'
+import { Treatments } from './Treatments'
 
 export function CarePlanScreen({ navigation }: ScreenProps<'CarePlan'>) {
   const plan = useSingle(carePlan)
@@ -24,13 +19,13 @@ export function CarePlanScreen({ navigation }: ScreenProps<'CarePlan'>) {
       <HeroCard
         icon='clipboard'
         eyebrow={patientName}
-        title={diagnosis ?? 'Your diagnosis and goals'}
-        subtitle={diagnosis ? undefined : 'All optional, and in your own words.'}
+        title={diagnosis ?? t('carePlan.noDiagnosis')}
+        subtitle={diagnosis ? undefined : t('carePlan.allOptional')}
       >
         {guideId && guideTitle ? (
           <Chip
             icon='book-open'
-            label={`Guide: ${guideTitle}`}
+            label={t('carePlan.guide', { title: guideTitle })}
             onPress={() => navigation.navigate('GuideDetail', { guideId })}
           />
         ) : null}
@@ -42,39 +37,26 @@ export function CarePlanScreen({ navigation }: ScreenProps<'CarePlan'>) {
         <Button
           look='outlined'
           icon='edit-2'
-          label='Edit diagnosis and goals'
+          label={t('carePlan.editDiagnosis')}
           onPress={() => navigation.navigate('CarePlanEdit')}
         />
       </HeroCard>
 
-      <Section title='Treatments' aside='Drugs come from Medications'>
-        {inDateOrder(useAll(treatments)).map(treatment => (
-          <RecordCard key={treatment.id} onPress={() => navigation.navigate('TreatmentEdit', { id: treatment.id })}>
-            <Text variant='strong'>{treatment.name}</Text>
-            <Note>{describeTreatment(treatment)}</Note>
-          </RecordCard>
-        ))}
-        <Button
-          look='outlined'
-          icon='plus'
-          label='Add treatment'
-          onPress={() => navigation.navigate('TreatmentEdit', {})}
-        />
-      </Section>
+      <Treatments />
 
-      <Section title='Follow-up tests'>
+      <Section title={t('followUps.title')}>
         {inDueOrder(useAll(followUps)).map(followUp => (
           <FollowUpCard key={followUp.id} followUp={followUp} />
         ))}
         <Button
           look='outlined'
           icon='plus'
-          label='Add follow-up'
+          label={t('followUps.add')}
           onPress={() => navigation.navigate('FollowUpEdit', {})}
         />
       </Section>
 
-      <Button icon='file-text' label='Treatment summary' onPress={() => navigation.navigate('TreatmentSummary')} />
+      <Button icon='file-text' label={t('carePlan.summary')} onPress={() => navigation.navigate('TreatmentSummary')} />
     </Page>
   )
 }

@@ -1,59 +1,65 @@
+import { useState } from 'react'
 import { View } from 'react-native'
-import { doctors, type Doctor } from '@/entities/doctor'
-import { questions } from '@/entities/question'
-import { useCalendar } from '@/features/calendar-link'
-import { doctorRules, doctorValues, saveDoctor } from '@/features/manage-doctor'
+import { appointmentName, appointments, nextBookingWith, WhenField } from '@/entities/appointment'
+import { doctors } from '@/entities/doctor'
+import { deleteDoctor, doctorRules, doctorValues, saveDoctor } from '@/features/manage-doctor'
+import { useNextAppointment } from '@/features/plan-appointment'
+import { useToday } from '@/shared/device'
 import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
+import { t } from '@/shared/i18n'
 import { useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { AppointmentField, FormPage, ListRow, TextField } from '@/shared/ui'
+import { FormPage, ListRow, TextField } from '@/shared/ui'
 
 export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'>) {
   const services = useServices()
-  const { records, device } = services
-  const calendar = useCalendar()
-  const [id, doctor] = useEdited(doctors, route.params.id, ['New doctor', 'Edit doctor'])
+  const today = useToday()
+  const [id, doctor] = useEdited(doctors, route.params.id, [t('doctors.new'), t('doctors.edit')])
+  const [soonest] = useState(() => nextBookingWith(services.records.all(appointments), id, today))
+  const bookNext = useNextAppointment(id, soonest)
   const form = useForm({
-    initial: doctorValues(doctor),
-    rules: () => doctorRules,
-    save: clean => saveDoctor(services, id, clean),
+    initial: doctorValues(doctor, soonest),
+    rules: doctorRules,
+    async save({ next, ...fields }) {
+      const booked = await bookNext(next)
+      return booked && saveDoctor(services, id, { ...fields, booked })
+    },
   })
+  const occasion =
+    soonest && soonest.appointment.kind !== 'visit' && !form.dirty ? appointmentName(soonest.appointment) : undefined
 
-  const handleChanged = ({ nextAppointmentAt: next }: Doctor) => {
-    const open = records.all(questions).filter(({ doctorId, status }) => doctorId === id && status === 'open')
-    const moved = next && next !== doctor?.nextAppointmentAt && Date.parse(next) > device.clock.now()
-    return (
-      moved &&
-      calendar.offerMove(
-        open.map(question => question.id),
-        next,
-      )
-    )
+  // These can change the next appointment, so this form must not stay open beneath them.
+  const saveThenOpen = (screen: 'VisitSheet' | 'VisitMode' | 'AppointmentEdit') => async () => {
+    if (await form.store()) {
+      form.leave(() => navigation.replace(screen, { doctorId: id }))
+    }
   }
-
-  // A visit changes the appointment, so this form must not stay open beneath it.
-  const saveThenOpen = (screen: 'VisitSheet' | 'VisitMode') => async () =>
-    (await form.store()) && form.leave(() => navigation.replace(screen, { doctorId: id }))
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <TextField label='Name' autoCapitalize='words' autoCorrect={false} {...form.field('name')} />
-      <TextField label='Specialty' {...form.field('specialty')} />
-      <TextField label='Phone' inputMode='tel' {...form.field('phone')} />
-      <AppointmentField label='Next appointment' {...form.field('nextAppointmentAt')} />
-      <SaveButton form={form} done='Doctor saved' onChanged={handleChanged} />
+      <TextField label={t('common.name')} autoCapitalize='words' autoCorrect={false} {...form.field('name')} />
+      <TextField label={t('doctors.specialty')} {...form.field('specialty')} />
+      <TextField
+        label={t('doctors.phone')}
+        hint={t('team.phoneHint')}
+        keyboardType='numbers-and-punctuation'
+        {...form.field('phone')}
+      />
+      {!route.params.withoutNext && <WhenField label={t('doctors.next')} hint={occasion} {...form.field('next')} />}
+      <SaveButton form={form} done={t('doctors.saved')} />
       {doctor && (
         <>
           <View>
-            <ListRow icon='file-text' label='Visit sheet' onPress={saveThenOpen('VisitSheet')} />
-            <ListRow icon='edit-3' label='Start visit' onPress={saveThenOpen('VisitMode')} />
+            <ListRow icon='calendar' label={t('appointments.add')} onPress={saveThenOpen('AppointmentEdit')} />
+            <ListRow icon='printer' label={t('visits.sheet')} onPress={saveThenOpen('VisitSheet')} />
+            <ListRow icon='edit-3' label={t('visits.start')} onPress={saveThenOpen('VisitMode')} />
           </View>
           <DeleteButton
             form={form}
-            question='Delete this doctor?'
-            done='Doctor deleted'
-            message='Your questions, medications and past visits are kept.'
-            onDelete={() => records.remove(doctors, doctor)}
+            question={t('doctors.deleteQuestion')}
+            done={t('doctors.deleted')}
+            message={t('doctors.deleteMessage')}
+            onDelete={() => deleteDoctor(services, id)}
           />
         </>
       )}

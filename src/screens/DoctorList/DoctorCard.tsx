@@ -1,32 +1,29 @@
 import { View } from 'react-native'
-import { upcomingAppointment, type Doctor } from '@/entities/doctor'
+import { appointmentName, appointments, describeWhen, nextBookings } from '@/entities/appointment'
+import { CallRow, type Doctor } from '@/entities/doctor'
 import { VisitLinks, type Visit } from '@/entities/visit'
 import { SPACE, themedStyles } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
-import { formatNearInstant } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { joinParts } from '@/shared/lib'
+import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Detail, Disc, ListRow, Note, RecordCard, Text, useOpenLink } from '@/shared/ui'
+import { Detail, Disc, Note, RecordCard, Text } from '@/shared/ui'
 
-export function DoctorCard({ doctor, past }: { doctor: Doctor; past: readonly Visit[] }) {
+export function DoctorCard({ doctor, visits }: { doctor: Doctor; visits: readonly Visit[] }) {
   const styles = useStyles()
   const router = useRouter()
   const today = useToday()
-  const { dial } = useOpenLink()
   const { id, name, specialty, phone } = doctor
-  const next = upcomingAppointment(doctor, today)
+  const theirs = useAll(appointments).filter(({ doctorId }) => doctorId === id)
+  const [next, then] = nextBookings(theirs, today).map(({ appointment, session }) =>
+    joinParts([describeWhen(session, today), appointment.kind !== 'visit' && appointmentName(appointment)]),
+  )
 
   const rows = (
     <View style={styles.rows}>
-      {phone ? (
-        <ListRow
-          icon='phone'
-          label={phone}
-          aria-label={`Call ${name}, ${phone}`}
-          trailing={null}
-          onPress={() => dial(phone)}
-        />
-      ) : null}
-      <VisitLinks newestFirst={past} />
+      <CallRow doctor={doctor} />
+      <VisitLinks newestFirst={visits} />
     </View>
   )
 
@@ -34,13 +31,16 @@ export function DoctorCard({ doctor, past }: { doctor: Doctor; past: readonly Vi
     <RecordCard
       testID='doctor'
       leading={<Disc icon='user' />}
-      footer={phone || past.length > 0 ? rows : undefined}
+      footer={phone || visits.length > 0 ? rows : undefined}
       onPress={() => router.navigate('DoctorEdit', { id })}
     >
       <Text variant='strong'>{name}</Text>
       <Note>{specialty}</Note>
-      <Detail icon='calendar' iconLabel='Next appointment' color={next ? 'brand' : 'quiet'}>
-        {next ? formatNearInstant(next, today, 'full') : 'No appointment ahead'}
+      <Detail icon='calendar' iconLabel={t('doctors.next')} color={next ? 'brand' : 'quiet'}>
+        {next ?? t('doctors.nothingAhead')}
+      </Detail>
+      <Detail icon='corner-down-right' iconLabel={t('doctors.alsoBooked')}>
+        {then}
       </Detail>
     </RecordCard>
   )

@@ -1,47 +1,75 @@
+import { useMemo } from 'react'
+import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
-import { pastVisits, VisitLinks, visits } from '@/entities/visit'
+import { followUps } from '@/entities/follow-up'
+import { newestFirst, VisitLinks, visits, type Visit } from '@/entities/visit'
+import { ComingUp } from '@/features/view-agenda'
+import { t } from '@/shared/i18n'
 import { fold, groupBy, sortBy } from '@/shared/lib'
 import { useAll, useSingle } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { Button, Disc, Icon, Note, RecordCard, Section, TabList, Text } from '@/shared/ui'
 import { DoctorCard } from './DoctorCard'
 
+const NO_VISITS: Visit[] = []
+
 export function DoctorListScreen() {
   const router = useRouter()
   const all = sortBy(useAll(doctors), ({ name }) => fold(name))
-  const visitsByDoctor = groupBy(pastVisits(useAll(visits)), ({ doctorId }) => doctorId)
+  const allVisits = useAll(visits)
+  const visitsByDoctor = useMemo(() => groupBy(newestFirst(allVisits), ({ doctorId }) => doctorId), [allVisits])
   const withFormerDoctors = visitsByDoctor.get(undefined)
-  const { diagnosis = 'Diagnosis, treatments and follow-up' } = useSingle(carePlan)
+  const dated = useAll(appointments).length + useAll(followUps).length
+  const { diagnosis = t('carePlan.cardHint') } = useSingle(carePlan)
   const openPlan = () => router.navigate('CarePlan')
 
   return (
     <TabList
-      addLabel='Add doctor'
+      addLabel={t('doctors.add')}
       onAdd={() => router.navigate('DoctorEdit', {})}
       prompt={{
-        when: all.length === 0 && !withFormerDoctors,
+        when: all.length + allVisits.length + dated === 0,
         icon: 'users',
-        title: 'Add the doctors on your care team',
-        more: <Button look='plain' icon='clipboard' label='My care plan' onPress={openPlan} />,
+        title: t('doctors.prompt'),
+        more: (
+          <>
+            <Button
+              look='plain'
+              icon='calendar'
+              label={t('appointments.add')}
+              onPress={() => router.navigate('AppointmentEdit', {})}
+            />
+            <Button look='plain' icon='clipboard' label={t('carePlan.title')} onPress={openPlan} />
+          </>
+        ),
       }}
       header={
-        <RecordCard
-          accent
-          leading={<Disc icon='clipboard' filled />}
-          trailing={<Icon name='chevron-right' />}
-          onPress={openPlan}
-        >
-          <Text variant='heading'>My care plan</Text>
-          <Note>{diagnosis}</Note>
-        </RecordCard>
+        <>
+          <ComingUp />
+          <RecordCard
+            accent
+            leading={<Disc icon='clipboard' filled />}
+            trailing={<Icon name='chevron-right' />}
+            testID='care-plan'
+            onPress={openPlan}
+          >
+            <Text variant='heading'>{t('carePlan.title')}</Text>
+            <Note>{diagnosis}</Note>
+          </RecordCard>
+        </>
       }
-      groups={[{ title: 'My doctors', aside: all.length, items: all }]}
-      firstRows={5}
-      renderItem={doctor => <DoctorCard doctor={doctor} past={visitsByDoctor.get(doctor.id) ?? []} />}
+      groups={[{ title: t('doctors.mine'), aside: all.length, items: all }]}
+      firstRows={3}
+      renderItem={doctor => <DoctorCard doctor={doctor} visits={visitsByDoctor.get(doctor.id) ?? NO_VISITS} />}
+      empty={
+        <Section title={t('doctors.mine')}>
+          <Note variant='body'>{t('doctors.prompt')}</Note>
+        </Section>
+      }
       footer={
         withFormerDoctors && (
-          <Section title='Visits with former doctors'>
+          <Section title={t('doctors.former')}>
             <VisitLinks newestFirst={withFormerDoctors} />
           </Section>
         )

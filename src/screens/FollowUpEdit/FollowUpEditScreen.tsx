@@ -1,74 +1,71 @@
-import * as z from 'zod'
-import { FOLLOW_UP_UNITS, followUps, MOST_REPEAT, PLAN_LIMITS } from '@/entities/care-plan'
+import { appointments, BookingCard } from '@/entities/appointment'
 import { DoctorField } from '@/entities/doctor'
-import { CalendarButton, useCalendar } from '@/features/calendar-link'
+import { bookingFor, dueDayOf, FOLLOW_UP_UNITS, followUps } from '@/entities/follow-up'
+import { CalendarButton } from '@/features/calendar-link'
+import { deleteFollowUp, followUpRules, followUpValues, saveFollowUp, typedRepeat } from '@/features/manage-follow-up'
 import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
-import { capitalised, typed } from '@/shared/lib'
-import { useRecords } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { useAll, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { FormPage, OptionalDayField, Segments, TextField } from '@/shared/ui'
+import { Button, DayField, FormPage, OptionalDayField, Segments, TextField } from '@/shared/ui'
 
-const UNITS = FOLLOW_UP_UNITS.map(unit => ({ value: unit, label: `${capitalised(unit)}s` }))
-
-export function FollowUpEditScreen({ route }: ScreenProps<'FollowUpEdit'>) {
-  const records = useRecords()
-  const calendar = useCalendar()
-  const [id, followUp] = useEdited(followUps, route.params.id, ['New follow-up', 'Edit follow-up'])
-  const { name = '', notes = '', doctorId, repeat, nextDue, lastDone } = followUp ?? {}
-
+export function FollowUpEditScreen({ route, navigation }: ScreenProps<'FollowUpEdit'>) {
+  const services = useServices()
+  const [id, followUp] = useEdited(followUps, route.params.id, [t('followUps.new'), t('followUps.edit')])
+  const booked = useAll(appointments)
+  const booking = followUp && bookingFor(followUp, booked)
   const form = useForm({
-    initial: {
-      name,
-      notes,
-      doctorId,
-      nextDue,
-      lastDone,
-      every: String(repeat?.every ?? ''),
-      unit: repeat?.unit ?? 'month',
-    },
-    rules: ({ values, now }) =>
-      z.object({
-        name: typed.text(PLAN_LIMITS.line, 'Name the test or check-up.'),
-        doctorId: z.string().optional(),
-        every: typed.when(values.every.trim() !== '', typed.wholeNumber(1, MOST_REPEAT)),
-        unit: z.enum(FOLLOW_UP_UNITS),
-        nextDue: z.string().optional(),
-        lastDone: typed.optionalPastDay(now),
-        notes: typed.optionalText(PLAN_LIMITS.notes),
-      }),
-    save: ({ every, unit, ...fields }) =>
-      records.change(change =>
-        change.put(followUps, {
-          ...change.get(followUps, id),
-          id,
-          ...fields,
-          repeat: every ? { every, unit } : undefined,
-        }),
-      ),
+    initial: followUpValues(followUp),
+    rules: context => followUpRules(followUp, context),
+    save: fields => saveFollowUp(services, id, fields),
   })
+  const { values } = form
+  const due = form.errors.nextDue ? values.nextDue : dueDayOf({ ...values, repeat: typedRepeat(values) })
+  const counted = due !== undefined && due !== values.nextDue
+
+  const handleBook = async () => {
+    if (await form.store()) {
+      form.leave(() => navigation.replace('AppointmentEdit', { followUpId: id }))
+    }
+  }
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <TextField label='Name' hint='The test or check-up.' {...form.field('name')} />
-      <DoctorField label='Who arranges it' {...form.field('doctorId')} />
+      <TextField label={t('common.name')} hint={t('followUps.nameHint')} {...form.field('name')} />
+      <DoctorField label={t('followUps.doctor')} {...form.field('doctorId')} />
       <TextField
-        label='Repeats every'
-        hint='Leave empty if it happens once.'
+        label={t('followUps.every')}
+        hint={t('followUps.everyHint')}
         inputMode='numeric'
         {...form.field('every')}
       />
-      <Segments label='Repeat unit' options={UNITS} {...form.field('unit')} />
-      <OptionalDayField label='Next due' {...form.field('nextDue')} />
-      <OptionalDayField label='Last done' {...form.field('lastDone')} />
-      <TextField label='Notes' multiline {...form.field('notes')} />
-      <SaveButton form={form} done='Follow-up saved' onChanged={() => calendar.offerUpdate([id])} />
+      <Segments
+        label={t('followUps.unitField')}
+        options={FOLLOW_UP_UNITS.map(value => ({ value, label: t(`followUps.unit.${value}`) }))}
+        {...form.field('unit')}
+      />
+      <OptionalDayField label={t('followUps.lastDoneField')} {...form.field('lastDone')} />
+      <DayField
+        label={t('followUps.nextDueField')}
+        hint={counted ? t('followUps.countedHint') : undefined}
+        {...form.field('nextDue')}
+        value={due}
+        onClear={counted ? undefined : () => form.set({ nextDue: undefined })}
+      />
+      <TextField label={t('common.notes')} multiline {...form.field('notes')} />
+      <SaveButton form={form} done={t('followUps.saved')} />
+      {booking ? (
+        <BookingCard booking={booking} dated />
+      ) : (
+        <Button look='outlined' icon='plus' label={t('followUps.bookAppointment')} onPress={handleBook} />
+      )}
       <CalendarButton id={id} form={form} />
       {followUp && (
         <DeleteButton
           form={form}
-          question='Delete this follow-up?'
-          done='Follow-up deleted'
-          onDelete={() => records.remove(followUps, followUp).then(() => calendar.offerRemoval([id]))}
+          question={t('followUps.deleteQuestion')}
+          done={t('followUps.deleted')}
+          onDelete={() => deleteFollowUp(services, followUp)}
         />
       )}
     </FormPage>

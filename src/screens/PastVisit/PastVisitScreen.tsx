@@ -1,43 +1,55 @@
-import * as z from 'zod'
-import { inAskingOrder, questions } from '@/entities/question'
-import { VISIT_NOTES_LIMIT, visits } from '@/entities/visit'
+import { questions } from '@/entities/question'
+import { visits, type FiledAnswer, type Visit } from '@/entities/visit'
+import { correctionRules, correctVisit, deleteVisit } from '@/features/hold-visit'
+import { AskAgain } from '@/features/write-question'
 import { DeleteButton, SaveButton, useForm } from '@/shared/forms'
-import { formatDay, typed } from '@/shared/lib'
-import { useAll, useRecord, useRecords } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { formatDay } from '@/shared/lib'
+import { useRecord, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { FormPage, HeroCard, RecordCard, Text, TextField } from '@/shared/ui'
+import { Card, DayField, FormPage, HeroCard, Note, Text, TextField } from '@/shared/ui'
 
-export function PastVisitScreen({ route, navigation }: ScreenProps<'PastVisit'>) {
-  const records = useRecords()
-  const visit = useRecord(visits, route.params.id)
-  const asked = inAskingOrder(useAll(questions).filter(({ id }) => visit?.questionIds.includes(id)))
+function AnswerCard({ filed, doctorId }: { filed: FiledAnswer; doctorId: string | undefined }) {
+  const { questionId, question: text, answer, writtenOn } = filed
+  return (
+    <Card testID='visit-answer'>
+      <Text variant='strong'>{text}</Text>
+      {answer ? <Text>{answer}</Text> : <Note>{t('visits.answerLost')}</Note>}
+      <Note>{writtenOn && t('visits.writtenLater', { day: formatDay(writtenOn) })}</Note>
+      <AskAgain wording={{ ...useRecord(questions, questionId), text, doctorId }} />
+    </Card>
+  )
+}
 
+function PastVisit({ visit: { id, day, notes = '', doctorId, doctorName, answers } }: { visit: Visit }) {
+  const services = useServices()
   const form = useForm({
-    initial: { notes: visit?.notes ?? '' },
-    rules: () => z.object({ notes: typed.optionalText(VISIT_NOTES_LIMIT) }),
-    save: clean => records.change(change => change.patch(visits, route.params.id, clean)),
+    initial: { day, notes },
+    rules: correctionRules,
+    save: clean => correctVisit(services, id, clean),
   })
 
   return (
-    visit && (
-      <FormPage failedChecks={form.failedChecks}>
-        <HeroCard icon='user' title={visit.doctorName} subtitle={formatDay(visit.day, 'full')} />
-        {asked.map(({ id, text, answer = 'No answer' }) => (
-          <RecordCard key={id} onPress={() => navigation.navigate('QuestionEdit', { id })}>
-            <Text variant='strong'>{text}</Text>
-            <Text>{answer}</Text>
-          </RecordCard>
-        ))}
-        <TextField label='Notes' multiline {...form.field('notes')} />
-        {form.dirty && <SaveButton form={form} done='Notes saved' />}
-        <DeleteButton
-          form={form}
-          question='Delete this visit?'
-          done='Visit deleted'
-          message='Its notes are deleted. Its questions and answers are kept.'
-          onDelete={() => records.remove(visits, visit)}
-        />
-      </FormPage>
-    )
+    <FormPage failedChecks={form.failedChecks}>
+      <HeroCard icon='user' title={doctorName} subtitle={formatDay(day, 'full')} />
+      {answers.map(filed => (
+        <AnswerCard key={filed.questionId} filed={filed} doctorId={doctorId} />
+      ))}
+      <TextField label={t('common.notes')} multiline {...form.field('notes')} />
+      <DayField label={t('visits.date')} {...form.field('day')} />
+      {form.dirty && <SaveButton form={form} done={t('visits.saved')} />}
+      <DeleteButton
+        form={form}
+        question={t('visits.deleteQuestion')}
+        done={t('visits.deleted')}
+        message={t('visits.deleteMessage')}
+        onDelete={() => deleteVisit(services, id)}
+      />
+    </FormPage>
   )
+}
+
+export function PastVisitScreen({ route }: ScreenProps<'PastVisit'>) {
+  const visit = useRecord(visits, route.params.id)
+  return visit && <PastVisit visit={visit} />
 }

@@ -1,46 +1,41 @@
-import { doctors, seenNext, type Doctor } from '@/entities/doctor'
-import { forVisitWith, questions } from '@/entities/question'
-import { openVisitWith, visits } from '@/entities/visit'
+import { appointmentName, describeWhen } from '@/entities/appointment'
+import { doctors } from '@/entities/doctor'
+import type { VisitAhead } from '@/features/hold-visit'
 import { useToday } from '@/shared/device'
-import { countOf, formatNearInstant, joinParts } from '@/shared/lib'
-import { useAll } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { joinParts } from '@/shared/lib'
+import { useRecord } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { Button, Columns, HeroCard } from '@/shared/ui'
 
-interface VisitAhead {
-  doctor: Doctor
-  at?: string
-  begun: boolean
-}
-
-/** Visits that were begun and not finished, then the next day's appointments. */
-export function useVisitsAhead(): VisitAhead[] {
-  const allDoctors = useAll(doctors)
-  const allVisits = useAll(visits)
-  const next = seenNext(allDoctors, useToday())
-  const begun = (doctor: Doctor) => openVisitWith(allVisits, doctor.id) !== undefined
-  const unfinished = allDoctors.filter(doctor => begun(doctor) && !next.some(visit => visit.doctor === doctor))
-  return [...unfinished.map(doctor => ({ doctor })), ...next].map(visit => ({ ...visit, begun: begun(visit.doctor) }))
-}
-
-export function NextVisitCard({ doctor: { id: doctorId, name }, at, begun }: VisitAhead) {
+export function NextVisitCard({ doctorId, booking, begun, toAsk }: VisitAhead & { toAsk: number }) {
   const router = useRouter()
   const today = useToday()
-  const count = forVisitWith(useAll(questions), [doctorId]).length
+  const doctor = useRecord(doctors, doctorId)
+  const when = booking?.session ?? begun
+  const occasion = booking && booking.appointment.kind !== 'visit' && appointmentName(booking.appointment)
   return (
-    <HeroCard
-      icon='calendar'
-      eyebrow={at ? 'Next visit' : 'Unfinished visit'}
-      title={name}
-      subtitle={joinParts([at && formatNearInstant(at, today, 'full'), `${countOf(count, 'question')} to ask`], '\n')}
-    >
-      <Columns fitted>
-        <Button look='outlined' label='Visit sheet' onPress={() => router.navigate('VisitSheet', { doctorId })} />
-        <Button
-          label={begun ? 'Continue visit' : 'Start visit'}
-          onPress={() => router.navigate('VisitMode', { doctorId })}
-        />
-      </Columns>
-    </HeroCard>
+    doctor && (
+      <HeroCard
+        icon={booking ? 'calendar' : 'edit-3'}
+        eyebrow={joinParts([t(booking ? 'visits.next' : 'visits.unfinished'), occasion])}
+        title={doctor.name}
+        subtitle={joinParts([when && describeWhen(when, today), t('visits.toAsk', { count: toAsk })], '\n')}
+      >
+        <Columns fitted>
+          {when && when.day >= today && (
+            <Button
+              look='outlined'
+              label={t('visits.sheet')}
+              onPress={() => router.navigate('VisitSheet', { doctorId })}
+            />
+          )}
+          <Button
+            label={t(begun ? 'visits.continue' : 'visits.start')}
+            onPress={() => router.navigate('VisitMode', { doctorId, id: begun?.id })}
+          />
+        </Columns>
+      </HeroCard>
+    )
   )
 }

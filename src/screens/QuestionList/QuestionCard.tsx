@@ -2,21 +2,25 @@ import { memo } from 'react'
 import { doctors } from '@/entities/doctor'
 import { useGuideTitle } from '@/entities/guide'
 import { medications } from '@/entities/medication'
-import { questions, type Question } from '@/entities/question'
-import { symptomTypes } from '@/entities/symptom'
+import { answerDay, type Question } from '@/entities/question'
+import { symptomName, symptomTypes } from '@/entities/symptom'
 import { CalendarNotice } from '@/features/calendar-link'
-import { dayOf, formatDay } from '@/shared/lib'
-import { useAll, useRecord, useRecords } from '@/shared/records'
+import { starQuestion } from '@/features/write-question'
+import { t } from '@/shared/i18n'
+import { formatDay, joinParts } from '@/shared/lib'
+import { useAll, useRecord, useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { Detail, IconButton, RecordCard, Text } from '@/shared/ui'
 
-const namesOf = (all: readonly { id: string; name: string }[], ids: string[]) =>
-  all.flatMap(({ id, name }) => (ids.includes(id) ? [name] : [])).join(', ')
-
 export const QuestionCard = memo(function QuestionCard({ question }: { question: Question }) {
   const router = useRouter()
-  const records = useRecords()
-  const { id, text, answer, answeredAt, starred } = question
+  const services = useServices()
+  const { id, text, answer, starred, linkedSymptomTypeIds, linkedMedicationIds } = question
+  const answeredOn = answerDay(question)
+  const symptoms = useAll(symptomTypes).flatMap(type =>
+    linkedSymptomTypeIds.includes(type.id) ? symptomName(type) : [],
+  )
+  const drugs = useAll(medications).flatMap(drug => (linkedMedicationIds.includes(drug.id) ? drug.name : []))
 
   const star = (
     <IconButton
@@ -24,8 +28,8 @@ export const QuestionCard = memo(function QuestionCard({ question }: { question:
       aria-checked={starred}
       icon={starred ? 'star-filled' : 'star'}
       color={starred ? 'brand' : 'quiet'}
-      label={`Star, ${text}`}
-      onPress={() => records.change(change => change.patch(questions, id, { starred: !starred }))}
+      label={t('questions.star', { text })}
+      onPress={() => starQuestion(services, id, !starred)}
     />
   )
 
@@ -39,16 +43,16 @@ export const QuestionCard = memo(function QuestionCard({ question }: { question:
       <Text variant='strong'>{text}</Text>
       {answer ? <Text numberOfLines={3}>{answer}</Text> : null}
       <Detail icon='check-circle' color='brand'>
-        {answeredAt && `Answered ${formatDay(dayOf(answeredAt))}`}
+        {answeredOn && t('questions.answeredOn', { day: formatDay(answeredOn) })}
       </Detail>
       <Detail icon='user'>{useRecord(doctors, question.doctorId)?.name}</Detail>
-      <Detail icon='activity' iconLabel='Linked symptom'>
-        {namesOf(useAll(symptomTypes), question.linkedSymptomTypeIds)}
+      <Detail icon='activity' iconLabel={t('questions.linkedSymptom')}>
+        {joinParts(symptoms, ', ')}
       </Detail>
-      <Detail icon='pill' iconLabel='Linked medication'>
-        {namesOf(useAll(medications), question.linkedMedicationIds)}
+      <Detail icon='pill' iconLabel={t('questions.linkedMedication')}>
+        {joinParts(drugs, ', ')}
       </Detail>
-      <Detail icon='book-open' iconLabel='Linked guide'>
+      <Detail icon='book-open' iconLabel={t('questions.linkedGuide')}>
         {useGuideTitle(question.guideId)}
       </Detail>
     </RecordCard>

@@ -1,83 +1,94 @@
-import { useMemo, useState } from 'react'
-import { doctors, seenNext } from '@/entities/doctor'
-import { forVisitWith, inAskingOrder, isFlagged, questions, type Question } from '@/entities/question'
+import { useIsFocused } from '@react-navigation/native'
+import { memo, useMemo, useState } from 'react'
+import { appointments } from '@/entities/appointment'
+import { doctors } from '@/entities/doctor'
+import { forVisitWith, inAskingOrder, questions, type Question } from '@/entities/question'
+import { visits, type Visit } from '@/entities/visit'
+import { visitsAhead } from '@/features/hold-visit'
+import { forNextAppointment, searchQuestions } from '@/features/write-question'
 import { useToday } from '@/shared/device'
-import { countOf, dayOf, fold, formatDay, joinParts, listInWords, sortBy } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { sortBy } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Button, Chip, EmptyState, Note, SearchField, TabList } from '@/shared/ui'
-import { NextVisitCard, useVisitsAhead } from './NextVisitCard'
+import { Button, Chip, EmptyState, Note, Row, SearchField, TabList } from '@/shared/ui'
+import { NextVisitCard } from './NextVisitCard'
 import { QuestionCard } from './QuestionCard'
 
-const PROMPT = 'Write down a question for your doctor'
-
-function search(list: readonly Question[], query: string) {
-  const words = fold(query).split(' ').filter(Boolean)
-  const matches = (text: string) => words.every(word => text.includes(word))
-  return words.length > 0 ? list.filter(({ text, answer = '' }) => matches(fold(`${text} ${answer}`))) : list
+interface QuestionListProps {
+  all: readonly Question[]
+  allVisits: readonly Visit[]
+  covered: boolean
 }
 
-export function QuestionListScreen() {
+function QuestionList({ all, allVisits }: QuestionListProps) {
   const router = useRouter()
   const today = useToday()
-  const all = useAll(questions)
-  const allDoctors = useAll(doctors)
-  const ahead = useVisitsAhead()
+  const [allDoctors, booked] = [useAll(doctors), useAll(appointments)]
   const [query, setQuery] = useState('')
   const [forNext, setForNext] = useState(false)
+  const ahead = useMemo(() => visitsAhead(booked, allVisits, today), [booked, allVisits, today])
+  const inOrder = useMemo(
+    () => [
+      ...inAskingOrder(all.filter(({ status }) => status === 'open')),
+      ...sortBy(
+        all.filter(({ status }) => status === 'answered'),
+        ({ answeredAt = '' }) => answeredAt,
+      ).reverse(),
+    ],
+    [all],
+  )
 
-  const next = useMemo(() => {
-    const appointments = seenNext(allDoctors, today)
-    const list = forVisitWith(
-      all,
-      appointments.map(({ doctor }) => doctor.id),
-    )
-    const waiting = all.filter(isFlagged).length - list.length
-    const names = listInWords(appointments.map(({ doctor }) => doctor.name))
-    const whose = appointments[0]
-      ? `For ${names} on ${formatDay(dayOf(appointments[0].at), 'full')}.`
-      : 'No appointment is set, so these are all your flagged questions.'
-    const others = waiting > 0 && `${countOf(waiting, 'more question waits', 'more questions wait')} for other visits.`
-    return { list, note: joinParts([whose, others], ' ') }
-  }, [all, allDoctors, today])
-
-  const groups = useMemo(() => {
-    const shown = search(forNext ? next.list : all, query)
-    const open = inAskingOrder(shown.filter(({ status }) => status === 'open'))
-    const answered = sortBy(
-      shown.filter(({ status }) => status === 'answered'),
-      ({ answeredAt = '' }) => answeredAt,
-    ).reverse()
-    return [
-      { title: 'Open', aside: open.length, items: open },
-      { title: 'Answered', aside: answered.length, items: answered },
-    ]
-  }, [all, next, forNext, query])
+  const next = forNext && forNextAppointment(inOrder, { appointments: booked, doctors: allDoctors, today })
+  const shown = searchQuestions(next ? next.list : inOrder, query, allDoctors)
+  const groups = (['open', 'answered'] as const).map(group => {
+    const items = shown.filter(({ status }) => status === group)
+    return { title: t(`questions.status.${group}`), aside: items.length, items }
+  })
 
   const suggestions = (
     <Button
       look='plain'
       icon='list'
-      label='Suggested questions'
+      label={t('questions.suggested')}
       onPress={() => router.navigate('SuggestedQuestions')}
     />
   )
 
   return (
     <TabList
-      addLabel='Add question'
+      addLabel={t('questions.add')}
       onAdd={() => router.navigate('QuestionEdit', {})}
-      prompt={{ when: all.length + ahead.length === 0, icon: 'message-circle', title: PROMPT, more: suggestions }}
+      prompt={{
+        when: all.length + ahead.length === 0,
+        icon: 'message-circle',
+        title: t('questions.prompt'),
+        more: suggestions,
+      }}
       header={
         <>
           {ahead.map(visit => (
-            <NextVisitCard key={visit.doctor.id} {...visit} />
+            <NextVisitCard
+              key={visit.booking?.id ?? visit.begun?.id}
+              {...visit}
+              toAsk={forVisitWith(all, [visit.doctorId]).length}
+            />
           ))}
           {all.length > 0 && (
             <>
-              <SearchField label='Search questions' value={query} onChange={setQuery} />
-              <Chip icon='filter' label='For next appointment' checked={forNext} onPress={() => setForNext(!forNext)} />
-              <Note>{forNext && next.note}</Note>
+              <SearchField label={t('questions.search')} value={query} onChange={setQuery} />
+              <Row wrap>
+                <Chip
+                  icon='filter'
+                  label={t('questions.forNext')}
+                  checked={forNext}
+                  onPress={() => setForNext(!forNext)}
+                />
+                {ahead.every(({ booking, begun }) => !booking && begun?.day !== today) && (
+                  <Chip icon='printer' label={t('visits.sheet')} onPress={() => router.navigate('VisitSheet', {})} />
+                )}
+              </Row>
+              <Note>{next && next.note}</Note>
             </>
           )}
         </>
@@ -86,10 +97,17 @@ export function QuestionListScreen() {
       firstRows={5}
       renderItem={question => <QuestionCard question={question} />}
       empty={
-        <EmptyState icon='message-circle' title={all.length > 0 ? 'No questions match' : PROMPT}>
+        <EmptyState icon='message-circle' title={t(all.length > 0 ? 'questions.noMatch' : 'questions.prompt')}>
           {suggestions}
         </EmptyState>
       }
     />
   )
+}
+
+/** A visit saves at every keystroke. The list beneath it catches up when it is shown again. */
+const RestingList = memo(QuestionList, (_, { covered }) => covered)
+
+export function QuestionListScreen() {
+  return <RestingList all={useAll(questions)} allVisits={useAll(visits)} covered={!useIsFocused()} />
 }

@@ -1,38 +1,36 @@
 import { useState } from 'react'
 import { View } from 'react-native'
-import { newQuestion, questions } from '@/entities/question'
-import { SUGGESTED_QUESTIONS } from '@/features/write-question'
-import { newId } from '@/shared/lib'
-import { useAll, useServices } from '@/shared/records'
-import { Icon, ListRow, Note, Page, Segments, useToast } from '@/shared/ui'
+import { doctors } from '@/entities/doctor'
+import { suggestedQuestions, TOPICS, useAddQuestion, type Topic } from '@/features/write-question'
+import { t } from '@/shared/i18n'
+import { useRecord } from '@/shared/records'
+import type { ScreenProps } from '@/shared/routes'
+import { Icon, ListRow, Note, Page, Segments } from '@/shared/ui'
 
-const MOMENTS = Object.keys(SUGGESTED_QUESTIONS).map(moment => ({ value: moment, label: moment }))
-
-export function SuggestedQuestionsScreen() {
-  const { records, device } = useServices()
-  const toast = useToast()
-  const [moment, setMoment] = useState('Diagnosis')
-  const asked = new Set(useAll(questions).flatMap(({ status, text }) => (status === 'open' ? [text] : [])))
-
-  const handleAdd = async (text: string) => {
-    const added = await records.change(change => change.put(questions, newQuestion(newId(), text, device.clock.now())))
-    toast.show('Added to your questions', () => records.remove(questions, added))
-  }
+export function SuggestedQuestionsScreen({ route }: ScreenProps<'SuggestedQuestions'>) {
+  const doctorId = route.params?.doctorId
+  const doctor = useRecord(doctors, doctorId)
+  const { isOnList, add } = useAddQuestion()
+  const [topic, setTopic] = useState<Topic>('diagnosis')
+  const topics = TOPICS.map(value => ({ value, label: t(`questions.topic.${value}`) }))
 
   return (
     <Page>
-      <Segments label='Topic' options={MOMENTS} value={moment} onChange={setMoment} />
-      <Note>Tap a question to add it to your list. You can reword it there.</Note>
+      <Segments label={t('questions.topicField')} options={topics} value={topic} onChange={setTopic} />
+      <Note>{doctor ? t('questions.tapToAddFor', { name: doctor.name }) : t('questions.tapToAdd')}</Note>
       <View>
-        {SUGGESTED_QUESTIONS[moment]?.map(text => (
-          <ListRow
-            key={text}
-            label={text}
-            detail={asked.has(text) ? 'On your list' : undefined}
-            trailing={<Icon name={asked.has(text) ? 'check' : 'plus-circle'} size={24} />}
-            onPress={() => asked.has(text) || handleAdd(text)}
-          />
-        ))}
+        {suggestedQuestions(topic).map(text => {
+          const listed = isOnList({ text, doctorId })
+          return (
+            <ListRow
+              key={text}
+              label={text}
+              detail={listed ? t('questions.onList') : undefined}
+              trailing={<Icon name={listed ? 'check' : 'plus-circle'} size={24} />}
+              onPress={() => add({ text, doctorId })}
+            />
+          )
+        })}
       </View>
     </Page>
   )

@@ -1,59 +1,71 @@
-import * as z from 'zod'
-import { PLAN_LIMITS, TREATMENT_TYPES, treatments } from '@/entities/care-plan'
+import { TREATMENT_STATUSES, TREATMENT_TYPES, treatments } from '@/entities/treatment'
+import {
+  deleteTreatment,
+  doubtAbout,
+  saveTreatment,
+  treatmentRules,
+  treatmentValues,
+} from '@/features/manage-treatment'
+import { useToday } from '@/shared/device'
 import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
-import { typed } from '@/shared/lib'
-import { useRecords } from '@/shared/records'
+import { t } from '@/shared/i18n'
+import { formatDay } from '@/shared/lib'
+import { useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { FormPage, OptionalDayField, Segments, TextField } from '@/shared/ui'
-
-const STATUSES = [
-  { value: 'planned', label: 'Planned' },
-  { value: 'had', label: 'Had' },
-] as const
+import { FormPage, Note, OptionalDayField, Segments, TextField, useDialogs } from '@/shared/ui'
 
 export function TreatmentEditScreen({ route }: ScreenProps<'TreatmentEdit'>) {
-  const records = useRecords()
-  const [id, treatment] = useEdited(treatments, route.params.id, ['New treatment', 'Edit treatment'])
-  const {
-    type = 'surgery',
-    status = 'planned',
-    name = '',
-    place = '',
-    notes = '',
-    startDate,
-    endDate,
-  } = treatment ?? {}
+  const services = useServices()
+  const today = useToday()
+  const { ask } = useDialogs()
+  const [id, treatment] = useEdited(treatments, route.params.id, [
+    t('carePlan.newTreatment'),
+    t('carePlan.editTreatment'),
+  ])
 
   const form = useForm({
-    initial: { type, status, name, place, notes, startDate, endDate },
-    rules: ({ values }) =>
-      z
-        .object({
-          name: typed.text(PLAN_LIMITS.line, 'Say what the treatment is.'),
-          endDate: typed.optionalDayFrom(values.startDate, 'The end date cannot be before the start date.'),
-          place: typed.optionalText(PLAN_LIMITS.line),
-          notes: typed.optionalText(PLAN_LIMITS.notes),
-        })
-        .transform(clean => ({ ...values, ...clean })),
-    save: clean => records.change(change => change.put(treatments, { id, ...clean })),
+    initial: treatmentValues(treatment),
+    rules: treatmentRules,
+    async save(fields) {
+      const doubt = doubtAbout(fields, today)
+      const status = doubt
+        ? await ask(
+            {
+              title: t('carePlan.hasHappened'),
+              message: t(`carePlan.likely.${doubt.likely}`, { day: formatDay(doubt.day) }),
+            },
+            [doubt.likely, fields.status].map(value => ({ value, label: t(`carePlan.answer.${value}`) })),
+          )
+        : fields.status
+      return status && saveTreatment(services, id, { ...fields, status })
+    },
   })
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <Segments label='Kind of treatment' options={TREATMENT_TYPES} {...form.field('type')} />
-      <TextField label='Name' hint='What is done, and to which part of the body.' {...form.field('name')} />
-      <Segments label='Planned or had' options={STATUSES} {...form.field('status')} />
-      <OptionalDayField label='Start date' {...form.field('startDate')} />
-      <OptionalDayField label='End date' {...form.field('endDate')} />
-      <TextField label='Where, and by whom' {...form.field('place')} />
-      <TextField label='Notes' multiline {...form.field('notes')} />
-      <SaveButton form={form} done='Treatment saved' />
+      <Segments
+        label={t('carePlan.typeField')}
+        options={TREATMENT_TYPES.map(value => ({ value, label: t(`carePlan.type.${value}`) }))}
+        {...form.field('type')}
+      />
+      <Note>{!treatment && form.values.type === 'radiation' && t('carePlan.radiationHint')}</Note>
+      <TextField label={t('common.name')} hint={t('carePlan.nameHint')} {...form.field('name')} />
+      <Segments
+        label={t('carePlan.statusField')}
+        options={TREATMENT_STATUSES.map(value => ({ value, label: t(`carePlan.status.${value}`) }))}
+        {...form.field('status')}
+      />
+      <OptionalDayField label={t('carePlan.startDate')} {...form.field('startDate')} />
+      <OptionalDayField label={t('carePlan.endDate')} {...form.field('endDate')} />
+      <TextField label={t('carePlan.place')} {...form.field('place')} />
+      <TextField label={t('common.notes')} multiline {...form.field('notes')} />
+      <SaveButton form={form} done={t('carePlan.treatmentSaved')} />
       {treatment && (
         <DeleteButton
           form={form}
-          question='Delete this treatment?'
-          done='Treatment deleted'
-          onDelete={() => records.remove(treatments, treatment)}
+          question={t('carePlan.deleteTreatment')}
+          done={t('carePlan.treatmentDeleted')}
+          onDelete={() => deleteTreatment(services, treatment)}
         />
       )}
     </FormPage>

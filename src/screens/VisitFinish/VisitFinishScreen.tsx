@@ -1,65 +1,60 @@
-import * as z from 'zod'
-import { doctors, type Doctor } from '@/entities/doctor'
+import { appointments, describeWhen, WhenField, type When } from '@/entities/appointment'
+import { doctors } from '@/entities/doctor'
 import { forVisitWith, questions } from '@/entities/question'
-import { useCalendar } from '@/features/calendar-link'
-import { finishVisit } from '@/features/hold-visit'
-import { useToday } from '@/shared/device'
+import { visits } from '@/entities/visit'
+import { bookingsAround, finishRules, finishVisit } from '@/features/hold-visit'
+import { useNow } from '@/shared/device'
 import { SaveButton, useForm } from '@/shared/forms'
-import { countOf, dayOf, lastDays, typed } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { dayOf, formatTime } from '@/shared/lib'
 import { useAll, useRecord, useServices } from '@/shared/records'
-import { useRouter, type ScreenProps } from '@/shared/routes'
-import { AppointmentField, DayField, FormPage, Text } from '@/shared/ui'
+import type { ScreenProps } from '@/shared/routes'
+import { Card, DayField, Fact, FormPage, SwitchRow, Text } from '@/shared/ui'
 
-const RECENT_DAYS = 14
-
-function Finish({ doctor }: { doctor: Doctor }) {
+export function VisitFinishScreen({ route: { params: held }, navigation }: ScreenProps<'VisitFinish'>) {
   const services = useServices()
-  const router = useRouter()
-  const calendar = useCalendar()
-  const today = useToday()
-  const carried = forVisitWith(useAll(questions), [doctor.id]).map(({ id }) => id)
-  const bookedFor = doctor.nextAppointmentAt && dayOf(doctor.nextAppointmentAt)
-  const justPassed = bookedFor && bookedFor <= today && bookedFor >= lastDays(RECENT_DAYS, today).from
-  const stillAhead = bookedFor && bookedFor > today ? doctor.nextAppointmentAt : undefined
+  const now = useNow()
+  const { doctorId } = held
+  const name = useRecord(doctors, doctorId)?.name ?? ''
+  const carried = forVisitWith(useAll(questions), [doctorId]).length
+  const day = useRecord(visits, held.id)?.day ?? held.day ?? dayOf(now)
 
   const form = useForm({
-    initial: { day: justPassed ? bookedFor : today, nextAppointmentAt: stillAhead },
-    rules: ({ now }) =>
-      z.object({
-        day: typed.optionalPastDay(now).pipe(z.string()),
-        nextAppointmentAt: z
-          .string()
-          .optional()
-          .refine(at => !at || Date.parse(at) > now, 'That time has passed. Choose the next appointment, or clear it.'),
-      }),
-    save: clean => finishVisit(services, doctor, clean),
+    initial: { day, seenEarly: false, next: undefined as When | undefined },
+    rules: finishRules,
+    save: clean => finishVisit(services, held, clean),
   })
-  const next = form.values.nextAppointmentAt
+  const { later, next } = bookingsAround(useAll(appointments), { doctorId, ...form.values }, now)
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <Text role='heading' variant='heading'>{`When do you see ${doctor.name} next?`}</Text>
-      <AppointmentField
-        label='Next appointment'
-        hint='Leave empty if it is not booked yet.'
-        {...form.field('nextAppointmentAt')}
-      />
-      <DayField label='Date of this visit' {...form.field('day')} />
-      {carried.length > 0 && (
-        <Text>{`${countOf(carried.length, 'unanswered question')} will carry on to the next visit.`}</Text>
+      <DayField label={t('visits.date')} {...form.field('day')} />
+      {later?.session.time ? (
+        <SwitchRow
+          label={t('visits.seenEarly', { time: formatTime(later.session.time) })}
+          {...form.field('seenEarly')}
+        />
+      ) : null}
+      <Text role='heading' variant='heading'>
+        {t('visits.whenNext', { name })}
+      </Text>
+      {next && (
+        <Card accent>
+          <Fact label={t('visits.alreadyBooked')}>{describeWhen(next.session, dayOf(now))}</Fact>
+        </Card>
       )}
+      <WhenField
+        label={t('doctors.next')}
+        hint={t(next ? 'visits.anotherHint' : 'visits.nextHint')}
+        {...form.field('next')}
+      />
+      {carried > 0 && <Text>{t('visits.carried', { count: carried })}</Text>}
       <SaveButton
         form={form}
-        label='Finish'
-        done='Visit saved. Find it under Doctors'
-        onChanged={() => next && calendar.offerMove(carried, next)}
-        onLeave={() => router.popToTop()}
+        label={t('visits.finishButton')}
+        done={t('visits.finished')}
+        onLeave={() => navigation.popToTop()}
       />
     </FormPage>
   )
-}
-
-export function VisitFinishScreen({ route }: ScreenProps<'VisitFinish'>) {
-  const doctor = useRecord(doctors, route.params.doctorId)
-  return doctor && <Finish doctor={doctor} />
 }

@@ -1,4 +1,5 @@
 import { useRef, useState } from 'react'
+import { t } from '@/shared/i18n'
 import { createQueue, explain } from '@/shared/lib'
 import { Button, TextField } from '@/shared/ui'
 
@@ -34,8 +35,7 @@ export function LiveField({ label, spoken = label, initial = '', limit, onSave, 
     return save(typed)
   }
 
-  const tooLong =
-    text.length > limit ? `Only the first ${limit} characters are saved. This has ${text.length}.` : undefined
+  const tooLong = text.length > limit ? t('visits.tooLong', { limit, length: text.length }) : undefined
 
   return (
     <>
@@ -47,7 +47,7 @@ export function LiveField({ label, spoken = label, initial = '', limit, onSave, 
         error={failure ?? tooLong}
         onChange={handleChange}
       />
-      {failure ? <Button look='outlined' label='Try saving again' onPress={() => save(text)} /> : null}
+      {failure ? <Button look='outlined' label={t('visits.saveAgain')} onPress={() => save(text)} /> : null}
     </>
   )
 }

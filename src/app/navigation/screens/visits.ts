@@ -1,4 +1,7 @@
 import { AppointmentScreen } from '@/screens/Appointment'
+import { AppointmentEditScreen } from '@/screens/AppointmentEdit'
+import { AppointmentMonthScreen } from '@/screens/AppointmentMonth'
+import { AppointmentMoveScreen } from '@/screens/AppointmentMove'
 import { CarePlanScreen } from '@/screens/CarePlan'
 import { DoctorEditScreen } from '@/screens/DoctorEdit'
 import { FollowUpEditScreen } from '@/screens/FollowUpEdit'
@@ -18,8 +21,9 @@ export const VISIT_SCREENS = {
   PastVisit: [PastVisitScreen, 'visits.past'],
   DoctorEdit: [DoctorEditScreen],
   Appointment: [AppointmentScreen, 'appointments.appointment'],
-  AppointmentEdit: [AppointmentScreen, 'appointments.appointment'],
-  AppointmentMonth: [AppointmentScreen, 'appointments.appointment'],
+  AppointmentEdit: [AppointmentEditScreen],
+  AppointmentMove: [AppointmentMoveScreen, 'appointments.moveTitle'],
+  AppointmentMonth: [AppointmentMonthScreen, 'appointments.month'],
   CarePlan: [CarePlanScreen, 'carePlan.title'],
   TreatmentEdit: [TreatmentEditScreen],
   FollowUpEdit: [FollowUpEditScreen],

@@ -8,10 +8,12 @@ export const APPOINTMENT_KINDS = ['visit', 'infusion', 'radiation', 'bloodTest',
 export const APPOINTMENT_LIMITS = { line: 200, notes: 2000, sessions: 200 } as const
 
 const session = z.object({
-  /** Its own among the appointment's sessions, and never reused. */
+  /** Its own among the appointment's sessions, and kept when it moves. */
   id: z.int().min(1),
   day: stored.day,
   time: stored.time.optional(),
+  /** The day that it was first booked for, once the user has moved it to another. */
+  movedFrom: stored.day.optional(),
   /** One that its course took away comes back when the course does. */
   cancelled: z.enum(['byUser', 'byCourse']).optional(),
   /** Set while it follows a course. */
@@ -41,6 +43,9 @@ const schema = z.object({
 
 export type Appointment = z.infer<typeof schema>
 export type Session = z.infer<typeof session>
+
+/** By the clinic's clock, wherever the phone is. */
+export type When = Pick<Session, 'day' | 'time'>
 
 export const appointments = defineKind<Appointment>({
   key: 'appointments',

@@ -1,8 +1,8 @@
 import type { Hue } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
-import { sortBy, type DayRange } from '@/shared/lib'
+import { dayOf, sortBy, timeOf, type DayRange } from '@/shared/lib'
 import type { IconName } from '@/shared/ui'
-import type { Appointment, Session } from './appointment'
+import type { Appointment, Session, When } from './appointment'
 
 /** One date of an appointment. */
 export interface Booking {
@@ -29,7 +29,7 @@ export function keptSessions({ sessions }: Pick<Appointment, 'sessions'>): Sessi
   return sessions.filter(({ cancelled }) => !cancelled)
 }
 
-export const sessionOrder = ({ day, time = '24:00' }: Pick<Session, 'day' | 'time'>) => `${day} ${time}`
+export const sessionOrder = ({ day, time = '24:00' }: When) => `${day} ${time}`
 
 export function bookingOf(appointment: Appointment, session: Session): Booking {
   return { id: `${appointment.id}:${session.id}`, appointment, session }
@@ -38,6 +38,12 @@ export function bookingOf(appointment: Appointment, session: Session): Booking {
 /** A session is ahead until its day ends, since clinics run late, or until its visit is finished. */
 export function hasPassed({ day, visitId }: Session, today: string): boolean {
   return day < today || visitId !== undefined
+}
+
+/** True from its time of day on, when it may have happened. */
+export function hasBegun(session: Session, now: number): boolean {
+  const day = dayOf(now)
+  return hasPassed(session, day) || sessionOrder(session) <= sessionOrder({ day, time: timeOf(now) })
 }
 
 /** Those not cancelled, in order. One with no time comes last in its day. */
@@ -57,6 +63,12 @@ export function nextBookings(all: readonly Appointment[], today: string): Bookin
     return session ? bookingOf(appointment, session) : []
   })
   return sortBy(found, ({ session }) => sessionOrder(session))
+}
+
+/** Its next date, or else its last. */
+export function nearestBooking(appointment: Appointment, today: string): Booking | undefined {
+  const last = keptSessions(appointment).at(-1) ?? appointment.sessions.at(-1)
+  return nextBookings([appointment], today).at(0) ?? (last && bookingOf(appointment, last))
 }
 
 /** The doctor's next appointment. */

@@ -1,4 +1,4 @@
-import { dayNumberOf, dayOfNumber, sortBy } from '@/shared/lib'
+import { dayNumberOf, dayOfNumber } from '@/shared/lib'
 import {
   chosenCycles,
   covers,
@@ -10,7 +10,7 @@ import {
   type Cycles,
 } from '@/shared/recurrence'
 import type { Appointment, Session } from './appointment'
-import { sessionOrder } from './bookings'
+import { lastSessionId, withSessions } from './sessions'
 
 /** Nothing when the course does not reach the place, or is on hold for it. */
 function dayAt(cycles: Cycles, { cycle, cycleDay }: CyclePlace): number | undefined {
@@ -47,11 +47,11 @@ export function followCourse(appointment: Appointment, { before, after, keepBefo
     dayOfCycle(after, cycle, cycleDay) - dayOfCycle(before, cycle, cycleDay)
 
   const moved = appointment.sessions.map((session): Session => {
-    const { place, cancelled, day } = session
+    const { place, cancelled, day, visitId } = session
     if (!place || cancelled === 'byUser') {
       return session
     }
-    if (!cancelled && day < keepBefore) {
+    if (!cancelled && (day < keepBefore || visitId)) {
       return shiftOf(place) === 0 ? session : { ...session, place: undefined }
     }
     const shifted = dayOfNumber(dayNumberOf(day) + shiftOf(place))
@@ -59,10 +59,10 @@ export function followCourse(appointment: Appointment, { before, after, keepBefo
   })
 
   const taken = new Set(moved.map(({ place }) => `${place?.cycle}/${place?.cycleDay}`))
-  const lastId = moved.reduce((highest, { id }) => Math.max(highest, id), 0)
+  const lastId = lastSessionId(moved)
   const added = placesIn(after, repeat)
     .filter(({ place, day }) => day >= keepBefore && !taken.has(`${place.cycle}/${place.cycleDay}`))
     .filter(({ place }) => dayAt(before, place) !== dayAt(after, place))
     .map((dated, index) => ({ id: lastId + index + 1, time: moved.at(-1)?.time, ...dated }))
-  return { ...appointment, sessions: sortBy([...moved, ...added], sessionOrder) }
+  return withSessions(appointment, [...moved, ...added])
 }

@@ -1,13 +1,13 @@
 import { t } from '@/shared/i18n'
 import { formatDay, formatNearDay, formatTime, formatWeekday, listInWords } from '@/shared/lib'
 import { writeCycles, writeNumbers, type CycleRecurrence } from '@/shared/recurrence'
-import type { Appointment, Session } from './appointment'
+import type { Appointment, When } from './appointment'
 import { hasPassed, keptSessions, type Booking } from './bookings'
 
 export const WORKING_DAYS = [1, 2, 3, 4, 5]
 
 /** Given `today`, it says Today or Tomorrow where it can. */
-export function describeWhen({ day, time }: Pick<Session, 'day' | 'time'>, today?: string): string {
+export function describeWhen({ day, time }: When, today?: string): string {
   const date = today ? formatNearDay(day, today) : formatDay(day, 'full')
   return time ? t('dates.dayAtTime', { day: date, time: formatTime(time) }) : date
 }

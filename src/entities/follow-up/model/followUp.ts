@@ -7,6 +7,8 @@ import { defineKind } from '@/shared/records'
 export const FOLLOW_UP_UNITS = ['week', 'month', 'year'] as const
 export const FOLLOW_UP_LIMITS = { name: 200, notes: 2000, every: 60 } as const
 
+const DUE_SOON_DAYS = 30
+
 const schema = z.object({
   id: stored.id,
   name: stored.text(FOLLOW_UP_LIMITS.name),
@@ -54,6 +56,11 @@ export const followUps = defineKind({
 export function dueDayOf(followUp: Dates): string | undefined {
   const { nextDue, lastDone = '' } = followUp
   return nextDue && nextDue > lastDone ? nextDue : countedDay(followUp)
+}
+
+/** Near enough, or overdue, to be worth booking now. */
+export function isDueSoon(dueDay: string, today: string): boolean {
+  return dueDay <= addDays(today, DUE_SOON_DAYS)
 }
 
 /** True for one that happens once, and has. */

@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { isoOf, sortBy, stored } from '@/shared/lib'
+import { isoOf, sortBy, stampAt, stampDay, stored } from '@/shared/lib'
 import { defineKind } from '@/shared/records'
 
 export const QUESTION_LIMITS = { text: 500, answer: 2000 } as const
@@ -13,6 +13,7 @@ const schema = z.object({
   linkedMedicationIds: z.array(stored.id),
   answer: stored.text(QUESTION_LIMITS.answer).optional(),
   answeredAt: stored.instant.optional(),
+  answeredOffset: stored.offset.optional(),
   forNextAppointment: z.boolean(),
   starred: z.boolean(),
   status: z.enum(['open', 'answered']),
@@ -27,8 +28,9 @@ export const questions = defineKind<Question>({
   key: 'questions',
   label: 'questions.records',
   scope: 'personal',
-  version: 1,
+  version: 2,
   schema,
+  upgrades: { 1: question => question },
   partOf: ({ createdAt }) => createdAt.slice(0, 4),
   links: { doctorId: 'doctors', linkedSymptomTypeIds: 'symptomTypes', linkedMedicationIds: 'medications' },
   deviceFields: ['calendarEventId'],
@@ -51,9 +53,16 @@ export function newQuestion(id: string, text: string, now: number): Question {
 /** The answer decides the status. Its date is set at the first answer, and cleared with it. */
 export function withAnswer(question: Question, answer: string | undefined, now: number): Question {
   const updated = { ...question, updatedAt: isoOf(now) }
+  const { at, offset } = stampAt(now)
+  const dated = question.answeredAt ? updated : { ...updated, answeredAt: at, answeredOffset: offset }
   return answer?.trim()
-    ? { ...updated, answer, answeredAt: question.answeredAt ?? isoOf(now), status: 'answered' }
-    : { ...updated, answer: undefined, answeredAt: undefined, status: 'open' }
+    ? { ...dated, answer, status: 'answered' }
+    : { ...updated, answer: undefined, answeredAt: undefined, answeredOffset: undefined, status: 'open' }
+}
+
+/** The day where it was answered. */
+export function answerDay({ answeredAt, answeredOffset }: Partial<Question>): string | undefined {
+  return answeredAt && stampDay({ at: answeredAt, offset: answeredOffset })
 }
 
 export function isFlagged({ status, forNextAppointment }: Question): boolean {

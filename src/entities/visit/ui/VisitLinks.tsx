@@ -1,5 +1,6 @@
 import { useState } from 'react'
-import { countOf, formatDay, joinParts } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { formatDay, joinParts } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
 import { Icon, ListRow } from '@/shared/ui'
 import type { Visit } from '../model/visit'
@@ -14,19 +15,28 @@ export function VisitLinks({ newestFirst }: { newestFirst: readonly Visit[] }) {
 
   return (
     <>
-      {newestFirst.slice(0, listed).map(({ id, day, doctorId, doctorName, questionIds, notes }) => (
+      {newestFirst.slice(0, listed).map(({ id, day, doctorId, doctorName, finished, answers, notes }) => (
         <ListRow
           key={id}
-          icon='file-text'
-          label={`Visit on ${formatDay(day)}`}
-          detail={joinParts([!doctorId && doctorName, countOf(questionIds.length, 'answer'), notes && 'notes'])}
-          onPress={() => router.navigate('PastVisit', { id })}
+          icon={finished ? 'file-text' : 'edit-3'}
+          label={t('visits.visitOn', { day: formatDay(day) })}
+          detail={joinParts([
+            !doctorId && doctorName,
+            !finished && t('visits.notFinished'),
+            t('visits.answers', { count: answers.filter(({ answer }) => answer).length }),
+            notes && t('visits.hasNotes'),
+          ])}
+          onPress={() =>
+            doctorId && !finished
+              ? router.navigate('VisitMode', { id, doctorId })
+              : router.navigate('PastVisit', { id })
+          }
         />
       ))}
       {hidden > 0 && (
         <ListRow
           icon='clock'
-          label={countOf(hidden, 'earlier visit')}
+          label={t('visits.earlier', { count: hidden })}
           trailing={<Icon name='chevron-down' color='quiet' />}
           onPress={() => setListed(listed + MORE_AT_A_TIME)}
         />

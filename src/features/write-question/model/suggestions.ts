@@ -1,55 +1,19 @@
+import { t } from '@/shared/i18n'
+
 /** Questions to put to a care team, by moment. They ask; they advise nothing. */
-export const SUGGESTED_QUESTIONS: Record<string, string[]> = {
-  Diagnosis: [
-    'What is the exact name of my cancer? Could you write it down?',
-    'What stage is it, and what does that mean in my case?',
-    'Has it been found anywhere else in my body?',
-    'Which tests are still to come, and when will I hear the results?',
-    'Has the cancer been tested for biomarkers?',
-    'Does this diagnosis mean anything for my relatives?',
-    'How do I get copies of my reports and scans?',
-  ],
-  'Choosing treatment': [
-    'What choices do I have, and which would you lean towards for me?',
-    'Is the aim to cure it, to hold it back, or to ease symptoms?',
-    'How long can I take to decide?',
-    'What would happen if I waited, or chose no treatment?',
-    'Is there a clinical trial that might suit me?',
-    'Could this treatment affect my chances of having children?',
-    'How will we know whether it is working?',
-    'Who could give me a second opinion?',
-  ],
-  'Side effects': [
-    'Which side effects am I most likely to notice, and when?',
-    'Which signs mean that I should call you straight away?',
-    'Which number do I call at night or at the weekend?',
-    'At what temperature do you want to hear from me?',
-    'What should I do if I miss a dose, or am sick after taking one?',
-    'Are there medicines, supplements or foods that I should leave out?',
-    'Could any side effects last after treatment ends?',
-  ],
-  Cost: [
-    'Roughly how much will I have to pay myself?',
-    'Who here can help me with bills and insurance forms?',
-    'Does anything need my insurer’s approval first?',
-    'Is there a cheaper medicine that would do the same job?',
-    'Is there help with travel, parking or a place to stay?',
-    'How much time off work should I plan for?',
-  ],
-  'After treatment': [
-    'Which check-ups will I need, and how often?',
-    'Who is my first contact once treatment is over?',
-    'Which changes in my body should I tell you about?',
-    'Are there effects that could appear years from now?',
-    'When can I go back to work, exercise and travel?',
-    'Who can I talk to if I feel low or worried?',
-  ],
-  Caregiving: [
-    'What help will be needed at home, and for how long?',
-    'What should I watch for between visits?',
-    'Is there anything I should know about handling the medicines?',
-    'What do you need from us so that you can talk to me directly?',
-    'Can someone show me how to do the care at home?',
-    'Where can I get support, or a break, as a caregiver?',
-  ],
+const BY_TOPIC = {
+  diagnosis: ['name', 'stage', 'spread', 'tests', 'biomarkers', 'relatives', 'copies'],
+  choosing: ['choices', 'aim', 'deadline', 'waiting', 'trial', 'children', 'working', 'secondOpinion'],
+  sideEffects: ['likely', 'urgent', 'number', 'temperature', 'missedDose', 'avoid', 'lasting'],
+  cost: ['price', 'bills', 'approval', 'cheaper', 'travel', 'timeOff'],
+  after: ['checkUps', 'contact', 'changes', 'lateEffects', 'return', 'mood'],
+  caregiving: ['home', 'watch', 'handling', 'permission', 'training', 'support'],
+} as const
+
+export type Topic = keyof typeof BY_TOPIC
+
+export const TOPICS = Object.keys(BY_TOPIC) as Topic[]
+
+export function suggestedQuestions(topic: Topic): string[] {
+  return BY_TOPIC[topic].map(key => t(`questions.suggestion.${key}`))
 }

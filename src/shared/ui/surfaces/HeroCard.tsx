@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
-import { CORNER, SHADOW, SPACE, themedStyles } from '@/shared/appearance'
+import { CORNER, SHADOW, SPACE, themedStyles, usePalette, type Hue } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { Disc } from '../basics/Disc'
 import type { IconName } from '../basics/Icon'
@@ -10,23 +10,26 @@ import { Text } from '../basics/Text'
 
 interface HeroCardProps {
   icon: IconName
+  /** For the page of a kind of thing that has its own colour. */
+  hue?: Hue
   eyebrow?: string
   title: string
   subtitle?: string
   children?: ReactNode
 }
 
-export function HeroCard({ icon, eyebrow, title, subtitle, children }: HeroCardProps) {
+export function HeroCard({ icon, hue = 'brand', eyebrow, title, subtitle, children }: HeroCardProps) {
   const styles = useStyles()
+  const palette = usePalette()
   const { cramped } = useTextRoom()
   return (
     <View style={styles.card}>
-      <View style={styles.bar} />
+      <View style={[styles.bar, { backgroundColor: palette[hue] }]} />
       <Stack style={styles.body}>
         <Row gap='md'>
-          {!cramped && <Disc icon={icon} size={56} filled />}
+          {!cramped && <Disc icon={icon} hue={hue} size={56} filled />}
           <Stack gap='xs' grow>
-            <Note variant='label' color='brand'>
+            <Note variant='label' color={hue}>
               {eyebrow}
             </Note>
             <Text role='heading' variant='heading'>
@@ -51,6 +54,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: SHADOW.hero,
   },
-  bar: { height: 6, backgroundColor: palette.brand },
+  bar: { height: 6 },
   body: { padding: SPACE.md },
 }))

@@ -1,0 +1,1 @@
+export { doctors } from '../model/doctor'

@@ -1,0 +1,8 @@
+export {
+  followUpRules,
+  followUpValues,
+  saveFollowUp,
+  tickFollowUp,
+  typedRepeat,
+  deleteFollowUp,
+} from './model/followUpForm'

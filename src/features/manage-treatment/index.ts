@@ -1,0 +1,1 @@
+export { deleteTreatment, doubtAbout, saveTreatment, treatmentRules, treatmentValues } from './model/treatmentForm'

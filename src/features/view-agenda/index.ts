@@ -1,0 +1,5 @@
+export { isEvent } from './model/agenda'
+export { useAgenda } from './model/useAgenda'
+export { AgendaCard } from './ui/AgendaCard'
+export { ComingUp } from './ui/ComingUp'
+export { MonthCalendar } from './ui/MonthCalendar'

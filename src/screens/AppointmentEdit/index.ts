@@ -1,0 +1,1 @@
+export { AppointmentEditScreen } from './AppointmentEditScreen'

@@ -1,0 +1,1 @@
+export { AppointmentMonthScreen } from './AppointmentMonthScreen'

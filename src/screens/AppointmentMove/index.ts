@@ -1,0 +1,1 @@
+export { AppointmentMoveScreen } from './AppointmentMoveScreen'
