@@ -1,1 +1,3 @@
-export const DOSE_KINDS = []
+import { supplies } from '@/entities/supply'
+
+export const DOSE_KINDS = [supplies]

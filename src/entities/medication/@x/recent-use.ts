@@ -1,0 +1,6 @@
+export { formatAmount, sameUnit, type Amount } from '../model/amount'
+export { doseLog, type LoggedDose } from '../model/doseLog'
+export { describeLimits } from '../model/limitWords'
+export type { Plan } from '../model/plan'
+export { isScheduled, linesOn, prescriptionOn } from '../model/schedule'
+export { describeDosing } from '../model/words'

@@ -1,0 +1,5 @@
+export { amountSchema, formatAmount, type Amount } from '../model/amount'
+export { doseLog, doseRows, type LoggedDose } from '../model/doseLog'
+export { medications } from '../model/medication'
+export { allPlans, type Plan } from '../model/plan'
+export { isStopped, nextDoseDay } from '../model/schedule'

@@ -1,0 +1,1 @@
+export { inUnitOf } from '../model/totals'
