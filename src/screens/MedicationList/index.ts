@@ -1,1 +1,3 @@
+export { AllMedicationsScreen } from './AllMedicationsScreen'
+export { AsNeededScreen } from './AsNeededScreen'
 export { MedicationListScreen } from './MedicationListScreen'

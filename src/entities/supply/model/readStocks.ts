@@ -27,6 +27,12 @@ export function useStocks(plans: readonly Plan[]): Stock[] | undefined {
   return useMemo(() => logs && stocksOf(all, plans, { logs, today }), [all, plans, logs, today])
 }
 
+/** The same for one medication, which may have no supply. */
+export function useStock(plan: Plan | undefined): { stock: Stock | undefined } | undefined {
+  const stocks = useStocks(useMemo(() => (plan ? [plan] : []), [plan]))
+  return stocks && { stock: stocks[0] }
+}
+
 /** The doses that a medication's supply is worked out from. */
 export function readDosesUsed(records: Records, ...plans: Plan[]): Promise<LoggedDose[]> {
   return records.readLog(doseLog, queryFor(records.all(supplies), plans))

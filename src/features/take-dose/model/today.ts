@@ -1,27 +1,41 @@
-import { doseRows, type LoggedDose, type DoseRow, type Plan } from '@/entities/medication'
-import { addDays, dayOf, sortBy, timeOf } from '@/shared/lib'
+import { doseRows, type DoseRow, type LoggedDose, type Plan } from '@/entities/medication'
+import { addDays, dayOf, groupBy, stampDay, timeOf } from '@/shared/lib'
+import { inViewFrom, isInfrequent } from './infrequent'
+import { isCurrent } from './takenTime'
 
 const EVENING = '16:00'
 const NOON = '12:00'
 
-const inTimeOrder = (rows: DoseRow[]) => sortBy(rows, ({ slot: dose }) => dose?.time ?? 'untimed')
-
-function wasEvening({ slot: dose }: DoseRow): boolean {
-  return dose?.time ? dose.time >= EVENING : dose?.number === dose?.of
+/** A day's only dose, with no time, may well be a morning pill. */
+function wasEvening({ slot }: DoseRow): boolean {
+  return slot?.time ? slot.time >= EVENING : slot !== undefined && slot.of > 1 && slot.number === slot.of
 }
 
-/** Today's doses, and until noon those of last night that are unmarked or were taken after midnight. */
-export function dosesToShow(medications: readonly Plan[], marks: readonly LoggedDose[], now: number) {
+/** Today's doses, and those before them that still wait for an answer or were taken today. */
+export function dosesToShow(plans: readonly Plan[], logs: readonly LoggedDose[], now: number) {
   const today = dayOf(now)
-  const range = { from: addDays(today, -1), to: today }
-  const rows = medications.flatMap(medication => doseRows(medication, marks, range))
-  const lingers = (row: DoseRow) =>
-    row.logged
-      ? row.logged.taken?.at !== undefined && dayOf(row.logged.taken?.at) === today
-      : timeOf(now) < NOON && wasEvening(row) && dayOf(row.plan.medication.createdAt) < today
+  const yesterday = addDays(today, -1)
+  const logsOf = groupBy(logs, ({ medicationId }) => medicationId)
 
+  const rows = plans.flatMap(plan => {
+    const waitsFrom = inViewFrom(plan, today) ?? today
+    const waits = (row: DoseRow) =>
+      isInfrequent(row)
+        ? row.day >= waitsFrom
+        : row.day === yesterday &&
+          plan.medication.addedOn < today &&
+          (wasEvening(row) ? timeOf(now) < NOON : row.slot?.of === 1 && isCurrent(row, now))
+    const range = { from: waitsFrom < yesterday ? waitsFrom : yesterday, to: today }
+    return doseRows(plan, logsOf.get(plan.id) ?? [], range).filter(row => {
+      const { day, logged } = row
+      return day === today || (logged ? logged.taken && stampDay(logged.taken) === today : waits(row))
+    })
+  })
+
+  const isLastNight = (row: DoseRow) => row.day === yesterday && wasEvening(row) && !isInfrequent(row)
   return {
-    lastNight: inTimeOrder(rows.filter(row => row.day < today && lingers(row))),
-    today: inTimeOrder(rows.filter(({ day }) => day === today)),
+    earlier: rows.filter(row => row.day < today && !isLastNight(row)),
+    lastNight: rows.filter(isLastNight),
+    today: rows.filter(({ day }) => day === today),
   }
 }

@@ -1,27 +1,30 @@
-import { doseLog, statusOn, isStopped, isScheduled, type Plan } from '@/entities/medication'
+import { doseLog, isScheduled, isStopped, type Plan } from '@/entities/medication'
 import { useNow } from '@/shared/device'
 import { addDays, dayOf } from '@/shared/lib'
 import { useLog } from '@/shared/records'
+import { inViewFrom } from './infrequent'
 import { dosesToShow } from './today'
 
-/** Nothing until the marks have been read. */
-export function useTodaysDoses(medications: readonly Plan[]) {
+/** Nothing until the logged doses have been read. */
+export function useTodaysDoses(plans: readonly Plan[]) {
   const now = useNow()
   const today = dayOf(now)
   const yesterday = addDays(today, -1)
-  // One that stopped today may still have last night's dose.
-  const recent = medications.filter(medication => !isStopped(medication, yesterday))
-  const scheduled = recent.filter(medication => isScheduled(medication))
-  const marks = useLog(doseLog, { parentIds: scheduled.map(({ id }) => id), from: yesterday, to: today })
+  const shown = plans
+    .filter(isScheduled)
+    .map(plan => ({ plan, from: [inViewFrom(plan, today), yesterday].sort()[0] ?? yesterday }))
+    .filter(({ plan, from }) => !isStopped(plan, from))
+  const queryOf = (some: typeof shown) => ({
+    parentIds: some.map(({ plan }) => plan.id),
+    from: some.map(({ from }) => from).sort()[0],
+    to: today,
+  })
 
-  return (
-    marks && {
-      now,
-      ...dosesToShow(scheduled, marks, now),
-      unscheduled: recent.filter(medication => !isScheduled(medication) && statusOn(medication, today) === 'inUse'),
-      anyActive: recent.some(medication => !isStopped(medication, today)),
-    }
-  )
+  // Apart, so that one depot injection does not make every daily tablet's last months be read.
+  const recent = useLog(doseLog, queryOf(shown.filter(({ from }) => from === yesterday)))
+  const older = useLog(doseLog, queryOf(shown.filter(({ from }) => from < yesterday)))
+  const inView = shown.map(({ plan }) => plan)
+  return recent && older && { now, ...dosesToShow(inView, [...recent, ...older], now) }
 }
 
 export type TodaysDoses = NonNullable<ReturnType<typeof useTodaysDoses>>

@@ -1,45 +1,73 @@
-import { countDoses, formatAmount, type DoseRow } from '@/entities/medication'
-import { joinParts } from '@/shared/lib'
-import { IconButton, Note, RecordCard, Text } from '@/shared/ui'
-import { describeMark, describeSlot } from '../model/words'
-import { TimeRing } from './TimeRing'
-import { useDoseActions } from './useDoseActions'
+import { useDeferredValue, type ReactNode } from 'react'
+import { View } from 'react-native'
+import { countDoses, type DoseRow } from '@/entities/medication'
+import { CORNER, SPACE, themedStyles, usePalette } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
+import { dayOf } from '@/shared/lib'
+import { DoseLine } from './DoseLine'
+
+const SIDE_WIDTH = 76
+const FIRST_FRAME = 9
+
+function standingOf(row: DoseRow, now: number) {
+  if (row.day < dayOf(now)) {
+    return 'past'
+  }
+  return countDoses([row], now).unmarked > 0 ? 'due' : 'later'
+}
+
+function colorOf(rows: readonly DoseRow[], now: number) {
+  if (rows.some(row => standingOf(row, now) === 'due')) {
+    return 'warning'
+  }
+  return rows.every(({ logged }) => logged?.taken) ? 'brand' : 'slate'
+}
 
 interface DoseCardProps {
-  row: DoseRow
+  rows: readonly DoseRow[]
   now: number
-  /** The tick marks it as taken now. Otherwise the tick asks when. */
-  current?: boolean
+  /** For doses of several medications. */
+  named?: boolean
+  /** What the doses share, a time or a day, in the colour of how they stand. */
+  renderSide(color: ReturnType<typeof colorOf>): ReactNode
 }
 
-export function DoseCard({ row, now, current }: DoseCardProps) {
-  const { takeNow, open } = useDoseActions()
-  const { plan: medication, amount, slot: dose, logged: mark } = row
-  const which = joinParts([medication.medication.name, describeSlot(row)], ' ')
-
-  const tick = (
-    <IconButton
-      icon={mark && !mark.taken?.at ? 'minus' : 'check'}
-      look={mark?.taken?.at ? 'filled' : 'hollow'}
-      color='quiet'
-      label={mark ? `Change ${which}` : `Mark ${which} as taken`}
-      onPress={() => (current && !mark ? takeNow(row) : open(row))}
-    />
-  )
-
+export function DoseCard({ rows, now, named = false, renderSide }: DoseCardProps) {
+  const styles = useStyles()
+  const palette = usePalette()
+  const { cramped, fontScale } = useTextRoom()
+  const drawn = useDeferredValue(Infinity, rows.length > FIRST_FRAME ? FIRST_FRAME : undefined)
+  const color = colorOf(rows, now)
+  const side = cramped ? styles.above : [styles.beside, { width: SIDE_WIDTH * fontScale }]
   return (
-    <RecordCard
-      testID='dose'
-      accent={Boolean(mark?.taken?.at)}
-      leading={<TimeRing time={dose?.time} due={Boolean(current) && countDoses([row], now).unmarked > 0} />}
-      control={tick}
-      onPress={() => open(row)}
-    >
-      {current && <Text variant='strong'>{medication.medication.name}</Text>}
-      <Text>{joinParts([formatAmount(amount), !dose?.time && describeSlot(row)])}</Text>
-      <Note variant='label' color={mark?.taken?.at ? 'brand' : 'quiet'}>
-        {describeMark(row)}
-      </Note>
-    </RecordCard>
+    <View testID='doses' style={[styles.card, !cramped && styles.row]}>
+      <View style={[side, { backgroundColor: palette[`${color}Tint`] }]}>{renderSide(color)}</View>
+      <View style={!cramped && styles.lines}>
+        {rows.slice(0, drawn).map((row, index) => (
+          <DoseLine key={row.id} row={row} standing={standingOf(row, now)} named={named} ruled={index > 0} />
+        ))}
+      </View>
+    </View>
   )
 }
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: palette.rule,
+    borderRadius: CORNER.card,
+    backgroundColor: palette.card,
+  },
+  row: { flexDirection: 'row' },
+  lines: { flex: 1 },
+  beside: { alignItems: 'center', paddingTop: 5 },
+  above: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACE.sm,
+    paddingHorizontal: SPACE.sm + SPACE.xs,
+    paddingVertical: SPACE.xs,
+  },
+}))

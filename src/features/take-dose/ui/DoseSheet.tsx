@@ -1,42 +1,50 @@
 import { useState } from 'react'
 import { formatAmount, type DoseRow } from '@/entities/medication'
-import { useDevice } from '@/shared/device'
-import { formatDay, instantAt, isoOf, joinParts, timeOf, typed } from '@/shared/lib'
-import { Button, InstantField, Note, Sheet, Text, type Close } from '@/shared/ui'
-import type { Outcome } from '../model/markDose'
-import { describeMark, describeSlot } from '../model/words'
+import { useNow } from '@/shared/device'
+import { t } from '@/shared/i18n'
+import { Button, FieldButton, Sheet, Stack, type Close } from '@/shared/ui'
+import { firstAnswer, whenRule, type When } from '../model/takenTime'
+import { DoseFacts } from './DoseFacts'
+import { TakenField } from './TakenField'
 
-export function DoseSheet({ row, onClose }: { row: DoseRow; onClose: Close<Outcome> }) {
-  const { clock } = useDevice()
-  const { plan: medication, day, amount, slot: dose, logged: mark } = row
-  const [takenAt, setTakenAt] = useState(
-    () => mark?.taken?.at ?? isoOf(Math.min(clock.now(), instantAt(day, dose?.time ?? timeOf(clock.now())))),
-  )
-  const error = typed.pastInstant(clock.now()).safeParse(takenAt).error?.issues[0]?.message
+export interface SheetAnswer {
+  action: 'take' | 'amount' | 'skip' | 'clear'
+  when: When
+}
+
+export function DoseSheet({ row, onClose }: { row: DoseRow; onClose: Close<SheetAnswer> }) {
+  const now = useNow()
+  const { plan, amount, slot, logged } = row
+  const [when, setWhen] = useState(() => firstAnswer(row, now))
+  const [tried, setTried] = useState(false)
+  const error = whenRule(now).safeParse(when).error?.issues[0]?.message
+  const answer = (action: SheetAnswer['action']) => () => onClose({ action, when })
 
   return (
-    <Sheet title={medication.medication.name} onClose={onClose}>
-      <Text>{joinParts([formatAmount(amount), dose && formatDay(day, 'long'), describeSlot(row)])}</Text>
-      <Note>{(dose ?? mark) && describeMark(row)}</Note>
-      <Text variant='strong'>When was it taken?</Text>
-      <InstantField value={takenAt} onChange={setTakenAt} error={error} />
-      <Button
-        icon='check'
-        label={mark?.taken?.at ? 'Save time' : 'Mark as taken'}
-        disabled={Boolean(error)}
-        onPress={() => onClose({ takenAt })}
-      />
-      {dose && (!mark || mark.taken?.at) ? (
-        <Button look='outlined' label='Skip this dose' onPress={() => onClose('skipped')} />
-      ) : null}
-      {mark && (
-        <Button
-          look='plain'
-          tone='danger'
-          label={dose ? 'Clear the mark' : 'Remove this dose'}
-          onPress={() => onClose('unmarked')}
-        />
-      )}
+    <Sheet title={plan.medication.name} onClose={onClose}>
+      <Stack>
+        <DoseFacts row={row} />
+        <FieldButton label={t('doses.amount')} shown={formatAmount(amount)} icon='edit-2' onPress={answer('amount')} />
+        <TakenField row={row} value={when} onChange={setWhen} error={when || tried ? error : undefined} />
+        <Stack gap='sm'>
+          <Button
+            icon='check'
+            label={t(logged?.taken ? 'doses.saveTime' : 'doses.markTaken')}
+            onPress={error ? () => setTried(true) : answer('take')}
+          />
+          {slot && (!logged || logged.taken) && (
+            <Button look='outlined' label={t('doses.skip')} onPress={answer('skip')} />
+          )}
+          {logged && (
+            <Button
+              look='plain'
+              tone='danger'
+              label={t(slot ? 'doses.clear' : 'doses.remove')}
+              onPress={answer('clear')}
+            />
+          )}
+        </Stack>
+      </Stack>
     </Sheet>
   )
 }

@@ -1,31 +1,71 @@
-import { describeDosing, type Plan } from '@/entities/medication'
-import { dayOf } from '@/shared/lib'
+import { memo } from 'react'
+import { View } from 'react-native'
+import { describeDosing, describeLimits, prescriptionOn, type Plan } from '@/entities/medication'
+import { describeUse, useRecentUse } from '@/entities/recent-use'
+import { SPACE, themedStyles } from '@/shared/appearance'
+import { useToday } from '@/shared/device'
+import { t } from '@/shared/i18n'
+import { joinParts } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
-import { Button, Note, RecordCard, Text } from '@/shared/ui'
-import { unscheduledRow } from '../model/markDose'
-import { useRecentUse } from '../model/useRecentUse'
+import { Button, Columns, Detail, Icon, RecordCard, Text } from '@/shared/ui'
+import { extraRow } from '../model/saveDoses'
 import { useDoseActions } from './useDoseActions'
 
+/** Blank lines hold the card's height while the doses are read. */
+const UNREAD = { last: ' ', total: ' ' }
+
 /** A medication with no set days: as needed, or so many times a week. */
-export function UnscheduledCard({ medication, now }: { medication: Plan; now: number }) {
+export const UnscheduledCard = memo(function UnscheduledCard({ plan, named }: { plan: Plan; named?: boolean }) {
+  const styles = useStyles()
   const router = useRouter()
-  const { takeNow } = useDoseActions()
-  const { id, name } = medication.medication
-  const { last, count } = useRecentUse(medication, now)
-  const handleTake = () => takeNow(unscheduledRow(medication, dayOf(now)))
+  const today = useToday()
+  const { take, open } = useDoseActions()
+  const use = useRecentUse(plan)
+  const { id, name } = plan.medication
+  const { instructions, limits } = prescriptionOn(plan, today)
+  const { last, total } = use ? describeUse(plan, use, today) : UNREAD
+  const labelled = (label: string) => ({ label, 'aria-label': joinParts([label, name], ', ') })
 
   return (
     <RecordCard
       testID='unscheduled'
-      control={<Button look='outlined' label='Take now' aria-label={`Take now, ${name}`} onPress={handleTake} />}
+      bar='violet'
+      trailing={<Icon name='chevron-right' color='quiet' />}
       onPress={() => router.navigate('MedicationHistory', { id })}
+      footer={
+        <View style={styles.actions}>
+          <Columns fitted>
+            <Button
+              look='outlined'
+              icon='plus'
+              {...labelled(t('doses.log'))}
+              onPress={() => take(extraRow(plan, today), 'now')}
+            />
+            <Button look='plain' {...labelled(t('doses.logEarlier'))} onPress={() => open(extraRow(plan, today))} />
+          </Columns>
+        </View>
+      }
     >
-      <Text variant='strong'>{name}</Text>
-      <Text>{describeDosing(medication, dayOf(now))}</Text>
-      <Note variant='label' color='brand'>
+      {named && (
+        <>
+          <Text variant='strong'>{name}</Text>
+          <Text>{describeDosing(plan, today)}</Text>
+          <Detail icon='info'>{instructions}</Detail>
+        </>
+      )}
+      <Detail icon='clock' color='text'>
         {last}
-      </Note>
-      <Note>{count}</Note>
+      </Detail>
+      <Detail icon='bar-chart-2' color='text'>
+        {total}
+      </Detail>
+      {named && (
+        <Detail icon='tag' iconLabel={t('medications.limits')}>
+          {describeLimits(limits)}
+        </Detail>
+      )}
     </RecordCard>
   )
-}
+})
+
+const useStyles = themedStyles(() => ({ actions: { padding: SPACE.md, paddingTop: 0 } }))

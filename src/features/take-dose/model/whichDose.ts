@@ -1,0 +1,56 @@
+import { doseLog, doseRows, type DoseRow } from '@/entities/medication'
+import { addDays, daysBetween, sortBy, stampDay, type Stamp } from '@/shared/lib'
+import type { Records } from '@/shared/records'
+import { hasInfrequentDoses, isInfrequent } from './infrequent'
+import { extraRow } from './saveDoses'
+import { hoursLate } from './takenTime'
+
+/** In hours. Further from its dose than these, a time is questioned. */
+const EARLY_SAME_DAY = 12
+const EARLY_DAY_BEFORE = 2
+const LATE_NEXT_DAY = 6
+
+const NEAR_DAYS = 3
+const POSSIBLE_DAYS = 14
+
+function isFar(row: DoseRow, taken: Stamp, others: readonly DoseRow[]): boolean {
+  const [day, late] = [stampDay(taken), hoursLate(row, taken)]
+  if (isInfrequent(row) && day > row.day) {
+    return doseRows(row.plan, [], { from: addDays(row.day, 1), to: day }).length > 0
+  }
+  const muchNearer = (other: DoseRow) => other.slot?.time && Math.abs(hoursLate(other, taken)) * 3 <= Math.abs(late)
+  if (Math.abs(late) > 1 && others.some(muchNearer)) {
+    return true
+  }
+  return day === row.day ? late < -EARLY_SAME_DAY : late < -EARLY_DAY_BEFORE || late > LATE_NEXT_DAY
+}
+
+/**
+ * The doses that a time could belong to, when it lies far from the row's own: another planned dose, an extra one, or
+ * the row after all. Just the row when there is no doubt.
+ */
+export async function dosesMeant(records: Records, row: DoseRow, taken: Stamp): Promise<DoseRow[]> {
+  const { plan } = row
+  if (!row.slot && (row.logged ?? !hasInfrequentDoses(plan))) {
+    return [row]
+  }
+  const day = stampDay(taken)
+  const range = { from: addDays(day, -NEAR_DAYS), to: addDays(day, NEAR_DAYS) }
+  const distance = (other: DoseRow) => Math.abs(hoursLate(other, taken))
+  const around = doseRows(plan, await records.readLog(doseLog, { parentIds: [plan.id], ...range }), range)
+  const others = sortBy(
+    around.filter(({ id, slot }) => slot && id !== row.id),
+    distance,
+  )
+  // A weekly dose taken a day early must not come up again tomorrow, unless the user says that it was extra.
+  const waiting = others.filter(other => !other.logged && isInfrequent(other)).slice(0, 1)
+  if (!row.slot) {
+    return [...waiting, row]
+  }
+  if (!isFar(row, taken, others)) {
+    return [row]
+  }
+  const nearest = others.filter(other => distance(other) <= Math.min(LATE_NEXT_DAY, ...others.map(distance)))
+  const possible = Math.abs(daysBetween(row.day, day)) <= POSSIBLE_DAYS || (isInfrequent(row) && day > row.day)
+  return [...(nearest.length > 0 ? nearest : waiting), extraRow(plan, day), ...(possible ? [row] : [])]
+}

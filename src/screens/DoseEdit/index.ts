@@ -1,0 +1,1 @@
+export { DoseEditScreen } from './DoseEditScreen'

@@ -1,0 +1,43 @@
+import type { ComponentProps } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { SPACE, type Hue, type Tone } from '@/shared/appearance'
+import { useTextRoom } from '@/shared/device'
+import { Disc, Icon, Note, Text, Touchable, type IconName } from '@/shared/ui'
+
+interface GlanceRowProps extends ComponentProps<typeof Touchable> {
+  icon: IconName
+  hue: Hue | Tone
+  title: string
+  detail: string | undefined
+  /** The start of a longer text, which the row opens. */
+  more?: string
+}
+
+/** As low as a dose's row, so that the day's doses stay in view below. */
+export function GlanceRow({ icon, hue, title, detail, more, style, ...touchable }: GlanceRowProps) {
+  const { cramped } = useTextRoom()
+  return (
+    <Touchable {...touchable} style={[styles.row, style]}>
+      {!cramped && <Disc icon={icon} hue={hue} size={SPACE.xl} />}
+      <View style={styles.words}>
+        <Text variant='strong'>{title}</Text>
+        <Note>{detail}</Note>
+        <Note color='text' numberOfLines={2}>
+          {more}
+        </Note>
+      </View>
+      {!cramped && <Icon name='chevron-right' color='quiet' />}
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm + SPACE.xs,
+    paddingHorizontal: SPACE.sm + SPACE.xs,
+    paddingVertical: 3,
+  },
+  words: { flex: 1 },
+})

@@ -1,0 +1,1 @@
+export { RefillScreen } from './RefillScreen'

@@ -1,0 +1,1 @@
+export { SupplyEditScreen } from './SupplyEditScreen'
