@@ -71,7 +71,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
   },
   place: {
-    gap: SPACE.xs + 2,
+    gap: SPACE.xs,
     padding: SPACE.sm + SPACE.xs,
     paddingTop: SPACE.sm,
     backgroundColor: palette.brandTint,

@@ -10,6 +10,9 @@ import { useDoseActions } from './useDoseActions'
 
 const TICK = 32
 
+/** "1 × 150 mg" is misread when it breaks across lines. */
+const keptWhole = (text: string) => text.replace(/(?<=\d) (?=\D)|(?<=×) /g, '\u00a0')
+
 interface DoseLineProps {
   row: DoseRow
   /** Where its time stands. Only `due` is a prompt: nothing says to take a dose of a past day. */
@@ -41,6 +44,16 @@ function Line({ row, standing, named, ruled }: DoseLineProps) {
       style={[styles.line, ruled && styles.ruled, logged && { minHeight }]}
       onLayout={instructions ? handleLayout : undefined}
     >
+      {/* At the right, the round add button would cover the last ticks on the screen. */}
+      <Touchable
+        aria-label={logged ? t('doses.changeNamed', { dose }) : t('doses.markNamed', { dose })}
+        style={styles.target}
+        onPress={() => tick(row)}
+      >
+        <View style={[styles.tick, due && styles.due, logged && (logged.taken ? styles.taken : styles.skipped)]}>
+          {logged && <Icon name={logged.taken ? 'check' : 'minus'} color={logged.taken ? 'onFill' : 'slate'} />}
+        </View>
+      </Touchable>
       <Touchable style={styles.words} onPress={() => open(row)}>
         <View style={styles.title}>
           {title && <Text variant='strong'>{title}</Text>}
@@ -52,18 +65,9 @@ function Line({ row, standing, named, ruled }: DoseLineProps) {
               {status}
             </Note>
             {status && details ? ' · ' : ''}
-            {details}
+            {keptWhole(details)}
           </Note>
         )}
-      </Touchable>
-      <Touchable
-        aria-label={logged ? t('doses.changeNamed', { dose }) : t('doses.markNamed', { dose })}
-        style={styles.target}
-        onPress={() => tick(row)}
-      >
-        <View style={[styles.tick, due && styles.due, logged && (logged.taken ? styles.taken : styles.skipped)]}>
-          {logged && <Icon name={logged.taken ? 'check' : 'minus'} color={logged.taken ? 'onFill' : 'slate'} />}
-        </View>
       </Touchable>
     </View>
   )
@@ -82,7 +86,7 @@ export const DoseLine = memo(
 const useStyles = themedStyles(palette => ({
   line: { flexDirection: 'row', flexGrow: 1 },
   ruled: { borderTopWidth: 1, borderColor: palette.rule },
-  words: { flex: 1, paddingLeft: SPACE.sm + SPACE.xs, paddingVertical: 3 },
+  words: { flex: 1, paddingRight: SPACE.xs, paddingVertical: 2 },
   title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
   target: { alignItems: 'center', width: SIZE.touch + SPACE.xs },
   tick: {

@@ -1,7 +1,7 @@
 import { View } from 'react-native'
 import type { DoseRow } from '@/entities/medication'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
-import { t } from '@/shared/i18n'
+import { currentRegion, t } from '@/shared/i18n'
 import { dayOf, formatBriefDay, formatDay, formatTime, joinParts } from '@/shared/lib'
 import { Icon, Note, Text, Touchable, type IconName } from '@/shared/ui'
 import type { DoseGroup } from '../model/groups'
@@ -34,6 +34,7 @@ export function GroupCard({ group, now }: { group: DoseGroup; now: number }) {
   const { rows } = group
   const [{ day, plan, slot }] = rows
   const { icon = 'pill', label } = lookOf(rows[0])
+  const timeSize = currentRegion().uses24Hours ? 'strong' : 'label'
   const today = dayOf(now)
   const date = day < today && formatBriefDay(day, today)
   const clinic = slot && plan.medication.atClinic && t('doses.clinic')
@@ -57,7 +58,7 @@ export function GroupCard({ group, now }: { group: DoseGroup; now: number }) {
               </Note>
             </View>
           )}
-          <Text variant={label.length > 6 ? 'label' : 'strong'} centered>
+          <Text variant={slot?.time ? timeSize : 'caption'} centered>
             {label}
           </Text>
           {rows.filter(needsOnlyATick).length > 1 && (

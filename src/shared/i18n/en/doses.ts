@@ -46,7 +46,7 @@ export const doses = {
   noneToday: 'No doses are scheduled today.',
   numbered: 'Dose {{number}} of {{of}}',
   round: 'Dose {{number}}',
-  noTime: 'Untimed',
+  noTime: 'No set time',
   extra: 'Extra',
   clinic: 'Clinic',
   due: 'Due',
