@@ -42,17 +42,15 @@ export function lastTreatmentFacts(sources: TreatmentSources, onPaper = false): 
     details: [joinParts([date.words, !onPaper && describeAge(date, dayOf(sources.now))])],
     minor,
   })
-  const ofTreatments = treatments.map((date, index) => entry(date, index > 0))
-  const last = {
-    label: t('team.lastTreatment'),
-    entries: ofTreatments.length > 0 ? ofTreatments : [entryOf(undefined)],
+  if (doses.length === 0) {
+    const entries = treatments.map((date, index) => entry(date, index > 0))
+    return [{ label: t('team.lastTreatment'), entries: entries.length > 0 ? entries : [entryOf(undefined)] }]
   }
-  const ofDoses = {
-    label: t('team.lastDoses'),
-    entries: doses.map(date => entry(date, true)),
-    note: t('team.nothingMarked'),
-  }
-  return doses.length > 0 ? [...(treatments.length > 0 ? [last] : []), ofDoses] : [last]
+  // Any of these drugs may be the last treatment, so nothing is called that.
+  return [
+    { label: t('team.lastDoses'), entries: doses.map(date => entry(date, true)), note: t('team.nothingMarked') },
+    { label: t('team.otherTreatment'), entries: treatments.map(date => entry(date, true)) },
+  ].filter(({ entries }) => entries.length > 0)
 }
 
 function whoFact(plan: CarePlan): KeyFact {

@@ -95,46 +95,38 @@ function merged(dates: readonly TreatmentDate[]): TreatmentDate[] {
   return sortBy(lines, ({ day }) => -Date.parse(day))
 }
 
+function enteredDates({ lastTreatmentDay: day }: CarePlan, today: string): TreatmentDate[] {
+  return day && day <= today ? [{ name: formatDay(day), day, words: t('team.enteredByHand') }] : []
+}
+
 /**
  * `treatments` come from what the user marked as cancer treatment, from appointments and from the care plan. The app
- * cannot tell which drug treats the cancer, so with none marked, `doses` holds the last dose of every recent drug.
+ * cannot tell which drug treats the cancer, so while no recent drug is marked, `doses` holds the last dose of each.
  */
 export function lastTreatments(sources: TreatmentSources): { treatments: TreatmentDate[]; doses: TreatmentDate[] } {
   const { now, plans, appointments, treatments, carePlan } = sources
   const today = dayOf(now)
-  const datesOf = (some: readonly Plan[]) => some.flatMap(plan => medicationDates(plan, sources))
-  const marked = plans.filter(({ medication }) => medication.cancerTreatment)
-  const current = datesOf(marked.filter(plan => !isStopped(plan, today)))
-  const ended = datesOf(marked.filter(plan => isStopped(plan, today)))
-  const entered = carePlan.lastTreatmentDay
+  const recentPlans = plans.filter(plan => !isStopped(plan, addDays(today, -RECENT_DAYS)))
+  const marked = plans
+    .filter(({ medication }) => medication.cancerTreatment)
+    .flatMap(plan => medicationDates(plan, sources).map(date => ({ ...date, plan })))
+  const recentMarked: TreatmentDate[] = marked.filter(({ plan }) => recentPlans.includes(plan))
+  const bookedAs = (kind: Appointment['kind']) =>
+    appointments.flatMap(appointment => (appointment.kind === kind ? appointmentDates(appointment, now) : []))
 
   const all = [
-    ...current,
-    ...ended,
-    ...appointments
-      .filter(({ kind }) => kind === 'infusion' || kind === 'radiation')
-      .flatMap(appointment => appointmentDates(appointment, now)),
+    ...marked,
+    // The drug that was due at an infusion says more than its booking.
+    ...bookedAs('infusion').filter(
+      ({ day }) => !marked.some(date => date.day === day && date.plan.medication.atClinic),
+    ),
+    ...bookedAs('radiation'),
     ...treatments.flatMap(treatment => typedDates(treatment, today)),
-    ...(entered && entered <= today
-      ? [
-          {
-            name: t('team.field.lastTreatmentDay'),
-            day: entered,
-            words: t('team.last.entered', { day: formatDay(entered) }),
-          },
-        ]
-      : []),
+    ...enteredDates(carePlan, today),
   ]
-  const since = addDays(
-    all
-      .map(({ day }) => day)
-      .sort()
-      .at(-1) ?? today,
-    -RECENT_DAYS,
-  )
-  const recentPlans = plans.filter(plan => !isStopped(plan, addDays(today, -RECENT_DAYS)))
+  const since = addDays(merged(all)[0]?.day ?? today, -RECENT_DAYS)
   return {
-    treatments: merged(all.filter(date => date.day >= since || current.includes(date))),
-    doses: current.length + ended.length > 0 ? [] : merged(datesOf(recentPlans)),
+    treatments: merged(all.filter(date => date.day >= since || recentMarked.includes(date))),
+    doses: recentMarked.length > 0 ? [] : merged(recentPlans.flatMap(plan => medicationDates(plan, sources))),
   }
 }

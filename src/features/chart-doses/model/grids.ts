@@ -9,7 +9,18 @@ import {
   type Plan,
 } from '@/entities/medication'
 import { t } from '@/shared/i18n'
-import { dayNumberOf, formatStamp, formatStampTime, formatTime, groupBy, isoOf, joinParts, sortBy } from '@/shared/lib'
+import {
+  DAY,
+  dayNumberOf,
+  formatStamp,
+  formatStampTime,
+  formatTime,
+  groupBy,
+  isoOf,
+  joinParts,
+  listInWords,
+  sortBy,
+} from '@/shared/lib'
 import type { DocumentItem, GridCell } from '@/shared/printing'
 import { covers } from '@/shared/recurrence'
 
@@ -69,9 +80,14 @@ interface Use {
 /** A row for each line with no set days, with room to write on the days that it is in use. */
 export function unscheduledItems(plan: Plan, { kind, days, logs, now }: Use): DocumentItem[] {
   const taken = logs.flatMap(({ medicationId, taken: stamp, amount }) =>
-    medicationId === plan.id && stamp && stamp.at <= isoOf(now) ? { stamp, amount } : [],
+    medicationId === plan.id && stamp && stamp.at <= isoOf(now) && stamp.at > isoOf(now - DAY) ? { stamp, amount } : [],
   )
-  const last = sortBy(taken, ({ stamp }) => stamp.at).at(-1)
+  // Whoever takes over needs these to keep to the limits.
+  const doses = listInWords(
+    sortBy(taken, ({ stamp }) => stamp.at).map(({ stamp, amount }) =>
+      t('doseChart.loggedDose', { when: formatStamp(stamp), amount: formatAmount(amount) }),
+    ),
+  )
 
   return plan.lines
     .filter(({ line }) => line.days.kind === kind)
@@ -85,7 +101,7 @@ export function unscheduledItems(plan: Plan, { kind, days, logs, now }: Use): Do
           instructions,
           purposeOf(plan),
           describeLimits(limits) || (kind === 'asNeeded' && t('doseChart.noLimits')),
-          last && joinParts([t('team.lastLogged', { when: formatStamp(last.stamp) }), formatAmount(last.amount)]),
+          doses && t('doseChart.lastDay', { doses }),
         ],
         cells: days.map(day => (inUse.includes(day) ? cell : undefined)),
       }))

@@ -11,7 +11,7 @@ const UNIT_WORDS = { '°C': /^(c|celsius|centigrad(e|os))$/, '°F': /^(f|fahrenh
 
 /** A unit typed after the number stands above the chosen one. Nothing for a word that is neither unit. */
 export function unitOfThreshold(typed: string, chosen: Threshold['unit']): Threshold['unit'] | undefined {
-  const word = fold(splitUnit(typed).unit.replace(/[˚º]/g, '')).replace(/°|deg(rees?)?|grados?|[\s.]/g, '')
+  const word = fold(splitUnit(typed).unit.replace(/[˚º]/g, '')).replace(/°|deg(rees?)?|^grados?|[\s.]/g, '')
   return word ? THRESHOLD_UNITS.find(unit => UNIT_WORDS[unit].test(word)) : chosen
 }
 

@@ -53,8 +53,9 @@ function dateItem({ title, series, latest, remarks = [] }: Track, range: DayRang
     : { title, lines: [joinParts([latest, ...remarks])] }
 }
 
-function notesItem({ title, notes }: Track): DocumentItem[] {
-  const all = notes?.() ?? []
+function notesItem({ title, latest, series, notes }: Track): DocumentItem[] {
+  // A single reading's line already has its note.
+  const all = notes?.().filter(note => series.points.length > 1 || note !== latest) ?? []
   const count = all.length - MOST_NOTES
   return all.length > 0
     ? [{ title, lines: [...all.slice(-MOST_NOTES), count > 0 && t('printouts.earlierNotes', { count })] }]

@@ -27,11 +27,8 @@ export interface Track {
 }
 
 function wordsOf<T extends Entry>(entries: readonly T[], valueOf: (entry: T) => string) {
-  const dated = (entry: T) => joinParts([formatStamp(stampOf(entry)), valueOf(entry)])
-  return {
-    latest: entries.slice(-1).map(dated).join(),
-    notes: () => entries.flatMap(entry => (entry.notes ? joinParts([dated(entry), entry.notes]) : [])),
-  }
+  const dated = (entry: T) => joinParts([formatStamp(stampOf(entry)), valueOf(entry), entry.notes])
+  return { latest: entries.slice(-1).map(dated).join(), notes: () => entries.filter(({ notes }) => notes).map(dated) }
 }
 
 export function symptomTracks(types: readonly SymptomType[], entries: readonly SymptomEntry[], now: number): Track[] {

@@ -27,4 +27,6 @@ export const doseChart = {
     'Made in Fernway on {{when}}, from what the patient or a caregiver entered. Later doses and changes are not shown.',
   noneFrom: 'None from {{day}} on',
   asAbove: 'as above',
+  lastDay: 'Logged in the 24 hours before printing: {{doses}}',
+  loggedDose: '{{when}} ({{amount}})',
 } as const

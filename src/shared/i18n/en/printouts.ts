@@ -48,7 +48,6 @@ export const printouts = {
   useOnOneDay_one: '1 dose, on {{day}}',
   useOnOneDay_other: '{{count}} doses, all on {{day}}',
   use: '{{doses}} doses on {{days}} days, at most {{most}} in a day',
-  noDoses: 'No doses logged',
   notTaken: 'Current, with no dose in this period',
   sheetFootnote:
     'Logged by the patient or a caregiver in Fernway. Unmarked means not ticked in the app; it does not mean missed.',

@@ -84,7 +84,6 @@ export const team = {
   'last.started': 'Started {{day}}',
   'last.ended': 'Ended {{day}}',
   'last.planned': 'Planned for {{day}}, but not marked as had',
-  'last.entered': 'Entered by hand as {{day}}',
   lastSession: 'Session {{number}} of {{total}} was booked for {{day}}',
   underWay: 'Under way since {{from}}, planned until {{to}}',
   plannedSpan: 'Planned from {{from}} to {{to}}',
@@ -107,4 +106,6 @@ export const team = {
   guideLinked: 'Linked to this guide. Tap it to unlink.',
   guideOffer: 'Tap a guide to link it to your plan.',
   recentCounts: 'Recent counts',
+  enteredByHand: 'As entered by hand',
+  otherTreatment: 'Other treatment',
 } as const

@@ -29,4 +29,6 @@ export const doseChart: Translation<'doseChart'> = {
     'Hecha en Fernway el {{when}}, con lo anotado por el paciente o quien lo cuida. No muestra dosis ni cambios posteriores.',
   noneFrom: 'Ninguna a partir del {{day}}',
   asAbove: 'igual que arriba',
+  lastDay: 'Anotado en las 24 horas antes de imprimir: {{doses}}',
+  loggedDose: '{{when}} ({{amount}})',
 }

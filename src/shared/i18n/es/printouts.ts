@@ -50,7 +50,6 @@ export const printouts: Translation<'printouts'> = {
   useOnOneDay_one: '1 dosis, el {{day}}',
   useOnOneDay_other: '{{count}} dosis, todas el {{day}}',
   use: '{{doses}} dosis en {{days}} días, como máximo {{most}} en un día',
-  noDoses: 'Ninguna dosis anotada',
   notTaken: 'Actuales, sin dosis en este periodo',
   sheetFootnote:
     'Anotado en Fernway por el paciente o quien lo cuida. «Sin marcar» significa que no se marcó en la app, no que faltó la dosis.',

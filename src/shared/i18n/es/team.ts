@@ -88,7 +88,6 @@ export const team: Translation<'team'> = {
   'last.started': 'Empezó el {{day}}',
   'last.ended': 'Terminó el {{day}}',
   'last.planned': 'Previsto para el {{day}}, sin marcar como realizado',
-  'last.entered': 'Anotado a mano: {{day}}',
   lastSession: 'La sesión {{number}} de {{total}} tenía cita el {{day}}',
   underWay: 'En curso desde el {{from}}, previsto hasta el {{to}}',
   plannedSpan: 'Previsto del {{from}} al {{to}}',
@@ -111,4 +110,6 @@ export const team: Translation<'team'> = {
   guideLinked: 'Vinculado a esta guía. Tóquela para desvincularla.',
   guideOffer: 'Toque una guía para vincularla a su plan.',
   recentCounts: 'Recuentos recientes',
+  enteredByHand: 'Según se anotó a mano',
+  otherTreatment: 'Otro tratamiento',
 }
