@@ -1,6 +1,6 @@
 export { isRecentFever, unsavedFever, useTemperatures } from './model/fever'
 export { measurements, type Measurement } from './model/measurement'
-export { measuredIn, measurementSeries } from './model/series'
+export { measurementSeries } from './model/series'
 export {
   convert,
   formatReading,
@@ -15,4 +15,5 @@ export {
   usualUnit,
 } from './model/units'
 export type { Measure, Reading, Unit } from './model/units'
+export { useLastUnit } from './model/useLastUnit'
 export { MeasurementRow } from './ui/MeasurementRow'

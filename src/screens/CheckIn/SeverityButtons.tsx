@@ -1,30 +1,80 @@
-import { useStore } from 'zustand'
-import { describeSeverity, MAX_SEVERITY, type SymptomType } from '@/entities/symptom'
-import { correctable, type CheckIn } from '@/features/log-symptom'
+import { memo } from 'react'
+import { StyleSheet, View } from 'react-native'
+import {
+  MAX_SEVERITY,
+  suggestsFever,
+  symptomEntries,
+  symptomName,
+  type SymptomEntry,
+  type SymptomType,
+} from '@/entities/symptom'
+import { answerInReach, FeverOffer, type CheckIn } from '@/features/log-symptom'
+import { SIZE } from '@/shared/appearance'
 import { useNow, useTextRoom } from '@/shared/device'
-import { numbersFrom } from '@/shared/lib'
-import { Section, SegmentGrid, useToast } from '@/shared/ui'
+import { dayOfEntry, happenedBy, stampOf } from '@/shared/entries'
+import { t } from '@/shared/i18n'
+import { dayOf, formatStampTime, instantsOf, lastDays, numbersFrom } from '@/shared/lib'
+import { useLog } from '@/shared/records'
+import { Row, SegmentGrid, Stack, Text, useDialogs, useToast } from '@/shared/ui'
+import { LoggedToday } from './LoggedToday'
 
 const WIDTH_FOR_SIX = 370
 
-export function SeverityButtons({ type: { id, name }, checkIn }: { type: SymptomType; checkIn: CheckIn }) {
+export const SeverityButtons = memo(function SeverityButtons({ type, checkIn }: { type: SymptomType; checkIn: CheckIn }) {
   const toast = useToast()
+  const { ask } = useDialogs()
   const { width, cramped } = useTextRoom()
-  const entry = correctable(
-    useStore(checkIn.latest, latest => latest[id]),
-    useNow(),
-  )
-  const spoken = (severity: number) => `${name} ${describeSeverity({ severity })}`
+  const now = useNow()
+  const today = dayOf(now)
+  const entries = useLog(symptomEntries, { parentIds: [type.id], from: instantsOf(lastDays(2, today)).from }) ?? []
+  const answer = answerInReach(entries, now)
+  const ofToday = happenedBy(entries, now).filter(entry => entry === answer || dayOfEntry(entry) === today)
+  const name = symptomName(type)
+
+  async function handlePress(severity: number) {
+    const askAbout = (earlier: SymptomEntry) =>
+      ask(
+        {
+          title: t('symptoms.correctOrAdd'),
+          message: t('symptoms.loggedAt', { name, severity: earlier.severity, time: formatStampTime(stampOf(earlier)) }),
+        },
+        [
+          { value: 'correct', label: t('symptoms.correctTo', { severity }) },
+          { value: 'add', label: t('symptoms.keepBoth') },
+        ],
+      )
+    const logged = await checkIn.log(type.id, severity, askAbout)
+    const was = logged?.corrected?.severity ?? severity
+    if (logged) {
+      const saved = t('symptoms.answerSaved', { name, severity })
+      toast.show(was === severity ? saved : t('symptoms.answerCorrected', { name, severity, was }), logged.undo)
+    }
+  }
 
   return (
-    <Section title={name}>
-      <SegmentGrid
-        label={name}
-        options={numbersFrom(0, MAX_SEVERITY).map(value => ({ value, label: String(value), spoken: spoken(value) }))}
-        columns={cramped || width < WIDTH_FOR_SIX ? 4 : 6}
-        chosen={entry ? [entry.severity] : []}
-        onPress={async severity => toast.show(`${spoken(severity)} saved`, await checkIn.log(id, severity))}
-      />
-    </Section>
+    <Stack gap='sm' testID='check-in'>
+      <View>
+        <Row wrap={cramped} style={styles.heading}>
+          <Text role='heading' variant='heading' color='brand'>
+            {name}
+          </Text>
+          <LoggedToday name={name} entries={ofToday} />
+        </Row>
+        <SegmentGrid
+          label={name}
+          options={numbersFrom(0, MAX_SEVERITY).map(severity => ({
+            value: severity,
+            label: String(severity),
+            spoken: t('symptoms.answer', { name, severity }),
+          }))}
+          columns={cramped || width < WIDTH_FOR_SIX ? 4 : 6}
+          chosen={answer ? [answer.severity] : []}
+          onPress={handlePress}
+        />
+      </View>
+      {ofToday.some(({ severity }) => severity > 0) && suggestsFever(name) && <FeverOffer />}
+    </Stack>
   )
-}
+})
+
+const styles = StyleSheet.create({ heading: { minHeight: SIZE.touch, justifyContent: 'space-between' } })

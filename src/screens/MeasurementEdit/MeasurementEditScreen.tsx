@@ -1,78 +1,75 @@
-import { carePlan, feverThresholdOf } from '@/entities/care-plan'
+import { measurements, measureName, unitLabel, unitOptions, useLastUnit } from '@/entities/measurement'
+import { DeleteEntryButton, EntryFields } from '@/features/edit-entry'
 import {
-  isRecentFever,
-  measurements,
-  MEASURES,
-  unitOptions,
-  usualUnit,
-  type Measure,
-  type Measurement,
-} from '@/entities/measurement'
-import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
-import { isoOf, numberToText } from '@/shared/lib'
-import { useLog, useServices, useSingle } from '@/shared/records'
-import { useRouter, type ScreenProps } from '@/shared/routes'
-import { FormPage, InstantField, Segments, TextField, useDialogs } from '@/shared/ui'
-import { measurementRules, weightChoices } from './measurementForm'
+  measurementRules,
+  measurementValues,
+  typedUnitOf,
+  useSaveMeasurement,
+  withUnit,
+} from '@/features/log-measurement'
+import { useEdited, useForm } from '@/shared/forms'
+import { t } from '@/shared/i18n'
+import type { ScreenProps } from '@/shared/routes'
+import { Button, FormPage, NumberField, Segments, useToast } from '@/shared/ui'
 
-export function MeasurementEditScreen({ route }: ScreenProps<'MeasurementEdit'>) {
-  const measure: Measure = route.params.measure
-  const { records, device } = useServices()
-  const router = useRouter()
-  const { ask } = useDialogs()
-  const threshold = feverThresholdOf(useSingle(carePlan))
-  const [id, entry] = useEdited(measurements, route.params.id, [`New ${measure}`, `Edit ${measure}`])
-  const last = useLog(measurements, { parentIds: [measure], newest: 2 })?.findLast(each => each.id !== id)
-  const suggestedUnit = last?.unit ?? usualUnit(measure)
-  const callsForTeam = (reading: Omit<Measurement, 'id'>) => isRecentFever(reading, threshold, device.clock.now())
+export function MeasurementEditScreen({ route, navigation }: ScreenProps<'MeasurementEdit'>) {
+  const { measure } = route.params
+  const toast = useToast()
+  const { save, callsForTeam } = useSaveMeasurement()
+  const lastUnit = useLastUnit(measure)
+  const [id, saved] = useEdited(measurements, route.params.id, [
+    t(`measurements.log.${measure}`),
+    t(`measurements.edit.${measure}`),
+  ])
+  const initial = measurementValues(saved)
+  const unitOf = (values: typeof initial) => typedUnitOf(measure, values.value) ?? values.unit ?? lastUnit
 
   const form = useForm({
-    initial: {
-      value: entry ? numberToText(entry.value) : '',
-      unit: entry?.unit,
-      recordedAt: entry?.recordedAt ?? isoOf(device.clock.now()),
-      notes: entry?.notes ?? '',
-    },
-    rules: ({ values, now }) => measurementRules(measure, values.unit ?? suggestedUnit, now),
-    async save(clean) {
-      const choices = measure === 'weight' && weightChoices(clean, last)
-      const unit = choices ? await ask({ title: 'Which unit do you mean?' }, choices) : clean.unit
-      try {
-        return unit && (await records.change(change => change.put(measurements, { ...clean, id, unit })))
-      } catch (error) {
-        // The call matters more than the record.
-        if (callsForTeam(clean)) {
-          router.push('CallTeam')
-        }
-        throw error
-      }
-    },
+    initial,
+    rules: ({ values, now }) =>
+      measurementRules(measure, { values: { ...values, unit: unitOf(values) }, now }, saved).transform(entry => ({
+        entry: { ...entry, id },
+        typed: values.value,
+      })),
+    save: ({ entry, typed }) => save(entry, typed),
   })
+
+  // A fever gets no green notice: what follows is a warning.
+  const handleSave = async () => {
+    const entry = await form.store()
+    if (entry && callsForTeam(entry)) {
+      toast.hide()
+      form.leave(() => navigation.popTo('CallTeam'))
+    } else if (entry) {
+      toast.show(t(`measurements.saved.${measure}`))
+      form.leave()
+    }
+  }
+
+  const unit = unitOf(form.values)
+  const units = unitOptions(measure)
+  const hasTwoParts = unit === 'st' || unit === 'mmHg'
+  const hint = units.length === 1 ? t('measurements.inUnit', { unit: unitLabel(unit) }) : undefined
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <TextField label={MEASURES[measure].name} inputMode='decimal' {...form.field('value')} />
-      <Segments
-        label='Unit'
-        options={unitOptions(measure)}
-        {...form.field('unit')}
-        value={form.values.unit ?? suggestedUnit}
+      <NumberField
+        label={hasTwoParts ? t(`measurements.first.${unit}`) : measureName(measure)}
+        hint={hasTwoParts ? undefined : hint}
+        {...form.field('value')}
       />
-      <InstantField {...form.field('recordedAt')} />
-      <TextField label='Notes' multiline {...form.field('notes')} />
-      <SaveButton
-        form={form}
-        done={`${MEASURES[measure].name} saved`}
-        onLeave={saved => (callsForTeam(saved) ? router.popTo('CallTeam') : router.goBack())}
-      />
-      {entry && (
-        <DeleteButton
-          form={form}
-          question='Delete this entry?'
-          done='Entry deleted'
-          onDelete={() => records.remove(measurements, entry)}
+      {hasTwoParts && <NumberField label={t(`measurements.second.${unit}`)} hint={hint} {...form.field('second')} />}
+      {units.length > 1 && (
+        <Segments
+          label={t('measurements.unit')}
+          options={units}
+          value={unit}
+          onChange={picked => form.set(values => withUnit(measure, values, picked))}
         />
       )}
+      <EntryFields form={form} saved={saved} />
+      <Button label={t('common.save')} busy={form.saving} onPress={handleSave} />
+      <DeleteEntryButton form={form} log={measurements} saved={saved} />
     </FormPage>
   )
 }

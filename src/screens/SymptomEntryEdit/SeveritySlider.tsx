@@ -22,7 +22,7 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
 
   return (
     <Card>
-      <Note variant='label'>Severity</Note>
+      <Note variant='label'>{t('symptoms.severity')}</Note>
       <Text variant='display' color='brand' centered aria-live='polite'>
         {describeSeverity({ severity: value })}
       </Text>
@@ -30,7 +30,7 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
         <IconButton
           icon='minus'
           look='outlined'
-          label='Lower severity'
+          label={t('symptoms.lower')}
           repeatable
           disabled={value === 0}
           onPress={() => step(-1)}
@@ -38,11 +38,11 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
         <Slider
           {...keyboard}
           tabIndex={0}
-          aria-label='Severity'
+          aria-label={t('symptoms.severity')}
           aria-valuemin={0}
           aria-valuemax={MAX_SEVERITY}
           aria-valuenow={value}
-          accessibilityLabel='Severity'
+          accessibilityLabel={t('symptoms.severity')}
           minimumValue={0}
           maximumValue={MAX_SEVERITY}
           step={1}
@@ -58,13 +58,13 @@ export function SeveritySlider({ value, onChange }: { value: number; onChange(va
         <IconButton
           icon='plus'
           look='outlined'
-          label='Raise severity'
+          label={t('symptoms.raise')}
           repeatable
           disabled={value === MAX_SEVERITY}
           onPress={() => step(1)}
         />
       </Row>
-      <Note centered>0 is none. 10 is the worst you can imagine.</Note>
+      <Note centered>{t('symptoms.scale')}</Note>
     </Card>
   )
 }

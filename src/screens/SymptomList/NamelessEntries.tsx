@@ -1,5 +1,6 @@
 import { symptomEntries, symptomTypes } from '@/entities/symptom'
-import { countOf, isoOf } from '@/shared/lib'
+import { listNameless } from '@/features/log-symptom'
+import { t } from '@/shared/i18n'
 import { useAll, useRecords, useServices } from '@/shared/records'
 import { Banner, Button } from '@/shared/ui'
 
@@ -12,22 +13,10 @@ export function useNamelessIds(): string[] {
 }
 
 export function NamelessEntries({ ids }: { ids: string[] }) {
-  const { records, device } = useServices()
-
-  const handleRecover = () =>
-    records.change(change => {
-      for (const id of ids) {
-        const name = `Unnamed symptom ${change.all(symptomTypes).length + 1}`
-        change.put(symptomTypes, { id, name, inCheckIn: false, createdAt: isoOf(device.clock.now()) })
-      }
-    })
-
+  const services = useServices()
   return (
-    <Banner
-      title={`The names of ${countOf(ids.length, 'symptom')} could not be read`}
-      message='Their entries are safe. You can list them and name them again.'
-    >
-      <Button label='List them' onPress={handleRecover} />
+    <Banner title={t('symptoms.namesLost', { count: ids.length })} message={t('symptoms.namesLostMessage')}>
+      <Button label={t('symptoms.listThem')} onPress={() => listNameless(services, ids)} />
     </Banner>
   )
 }

@@ -1,58 +1,45 @@
-import { MeasurementRow, measurements, MEASURES } from '@/entities/measurement'
-import { SymptomRow, useSymptomTypes } from '@/entities/symptom'
-import { sortBy } from '@/shared/lib'
-import { useLog } from '@/shared/records'
+import { useState } from 'react'
+import { labReports, labTests } from '@/entities/result'
+import { reportDrafts } from '@/features/log-results'
+import { t } from '@/shared/i18n'
+import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Button, Columns, Section, TabList } from '@/shared/ui'
-import { NamelessEntries, useNamelessIds } from './NamelessEntries'
+import { Banner, Button, Segments } from '@/shared/ui'
+import { DailyList } from './DailyList'
+import { ResultList } from './ResultList'
+
+const VIEWS = ['daily', 'results'] as const
 
 export function SymptomListScreen() {
   const router = useRouter()
-  const types = useSymptomTypes()
-  const readings = useLog(measurements, { newest: 1 })
-  const current = types.filter(({ inCheckIn }) => inCheckIn)
-  const past = types.filter(({ inCheckIn }) => !inCheckIn)
-  const namelessIds = useNamelessIds()
-  const empty = types.length + namelessIds.length === 0 && readings?.length === 0
+  const [view, setView] = useState<(typeof VIEWS)[number]>('daily')
+  const [draft] = useAll(reportDrafts)
+  const hasResults = useAll(labTests).length + useAll(labReports).length > 0 || draft !== undefined
 
-  const logButtons = (['temperature', 'weight'] as const).map(measure => (
-    <Button
-      key={measure}
-      look={empty ? 'plain' : 'outlined'}
-      icon={MEASURES[measure].icon}
-      label={empty ? `Log ${measure}` : MEASURES[measure].name}
-      aria-label={`Log ${measure}`}
-      onPress={() => router.navigate('MeasurementEdit', { measure })}
-    />
-  ))
+  const handleAddResults = () => {
+    setView('results')
+    router.navigate('ReportEdit', { id: draft?.id })
+  }
 
-  return (
-    <TabList
-      addLabel='Add symptom'
-      onAdd={() => router.navigate('SymptomEntryEdit', {})}
-      prompt={{ when: empty, icon: 'activity', title: 'Note a symptom to see how it changes', more: logButtons }}
-      header={
-        <>
-          {namelessIds.length > 0 && <NamelessEntries ids={namelessIds} />}
-          <Button icon='check-circle' label='Check in' large onPress={() => router.navigate('CheckIn')} />
-          <Columns fitted>{logButtons}</Columns>
-        </>
-      }
-      groups={[
-        { title: 'My symptoms', aside: current.length, items: current },
-        { title: 'Past symptoms', aside: past.length, items: past },
-      ]}
-      firstRows={6}
-      renderItem={type => <SymptomRow type={type} />}
-      footer={
-        readings?.length ? (
-          <Section title='Measurements'>
-            {sortBy(readings, ({ measure }) => measure).map(latest => (
-              <MeasurementRow key={latest.measure} latest={latest} />
-            ))}
-          </Section>
-        ) : undefined
-      }
-    />
+  const top = (
+    <>
+      {draft && (
+        <Banner title={t('results.unfinished')} icon='file-text'>
+          <Button label={t('results.continue')} onPress={handleAddResults} />
+        </Banner>
+      )}
+      <Segments
+        label={t('symptoms.show')}
+        options={VIEWS.map(value => ({ value, label: t(`symptoms.view.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
+    </>
+  )
+
+  return view === 'results' ? (
+    <ResultList top={top} onAddResults={handleAddResults} />
+  ) : (
+    <DailyList top={top} hasResults={hasResults} onAddResults={handleAddResults} />
   )
 }

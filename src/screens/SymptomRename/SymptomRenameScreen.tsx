@@ -1,8 +1,7 @@
-import * as z from 'zod'
-import { symptomNames, SYMPTOM_NAME_LIMIT, symptomTypes } from '@/entities/symptom'
-import { mergeTypes } from '@/features/log-symptom'
+import { symptomName, symptomTypes } from '@/entities/symptom'
+import { mergeTypes, nameRules, renameSymptom, twinOf } from '@/features/log-symptom'
 import { SaveButton, useForm } from '@/shared/forms'
-import { tidy, typed } from '@/shared/lib'
+import { t } from '@/shared/i18n'
 import { useRecord, useRecords } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
 import { FormPage, TextField, useDialogs } from '@/shared/ui'
@@ -14,29 +13,29 @@ export function SymptomRenameScreen({ route, navigation }: ScreenProps<'SymptomR
   const type = useRecord(symptomTypes, id)
 
   const form = useForm({
-    initial: { name: type?.name ?? '' },
-    rules: () => z.object({ name: typed.text(SYMPTOM_NAME_LIMIT, 'Enter a name.').transform(tidy) }),
+    initial: { name: type ? symptomName(type) : '' },
+    rules: nameRules,
     async save({ name }) {
-      const twin = symptomNames.find(
-        records.all(symptomTypes).filter(other => other.id !== id),
-        name,
-      )
+      const twin = twinOf(records, id, name)
       if (!twin || !type) {
-        return records.change(change => change.patch(symptomTypes, id, { name }))
+        return renameSymptom(records, id, name)
       }
-      const message = `You already log ${twin.name}. The entries and questions of ${type.name} would move to it. This cannot be undone.`
-      return (await confirm({ title: `Merge with ${twin.name}?`, message, yes: 'Merge' }))
-        ? mergeTypes(records, type, twin)
-        : undefined
+      const names = { from: symptomName(type), into: symptomName(twin) }
+      const agreed = await confirm({
+        title: t('symptoms.mergeTitle', names),
+        message: t('symptoms.mergeMessage', names),
+        yes: t('symptoms.merge'),
+      })
+      return agreed ? mergeTypes(records, type, twin) : undefined
     },
   })
 
   return (
     <FormPage>
-      <TextField label='Name' {...form.field('name')} />
+      <TextField label={t('common.name')} {...form.field('name')} />
       <SaveButton
         form={form}
-        done='Symptom saved'
+        done={t('symptoms.saved')}
         onLeave={saved => navigation.popTo('SymptomChart', { symptomTypeId: saved.id })}
       />
     </FormPage>

@@ -1,54 +1,57 @@
-import { useState } from 'react'
-import { formatInstant, joinParts } from '@/shared/lib'
-import { Card, Note, Stepper, Text, Touchable, useAnnouncement } from '@/shared/ui'
-import type { ChartData } from './geometry'
+import { useState, type ComponentProps } from 'react'
+import { t } from '@/shared/i18n'
+import { formatDay, joinParts } from '@/shared/lib'
+import { Card, Note, Stack, Stepper, Text, Touchable, useAnnouncement } from '@/shared/ui'
+import { ChartKey } from './ChartKey'
 import { LineChart } from './LineChart'
+import type { Described } from './source'
 
-export interface Charted {
-  id: string
-  recordedAt: string
-  notes?: string
+interface ChartExplorerProps extends ComponentProps<typeof LineChart> {
+  describe(index: number): Described | undefined
+  /** Given when a point is a record. */
+  onOpen?(index: number): void
 }
 
-interface ChartExplorerProps<T> {
-  /** One for each point. */
-  entries: readonly T[]
-  data: ChartData
-  label: string
-  marks?: readonly number[]
-  describe(entry: T): string
-  onOpen(entry: T): void
-}
+/** A chart with one point picked out, by a tap on it or by stepping. */
+export function ChartExplorer({ describe, onOpen, ...chart }: ChartExplorerProps) {
+  const [pickedAt, pick] = useState<number>()
+  const last = chart.data.points.length - 1
+  const index = Math.min(pickedAt ?? last, last)
+  const { day, time, reading, notes } = describe(index) ?? {}
+  const when = day && (time ? t('dates.dayAtTime', { day: formatDay(day), time }) : formatDay(day))
+  useAnnouncement(pickedAt === undefined ? undefined : joinParts([reading, when], ', '))
 
-/** A chart with one entry picked out, by a tap on its point or by stepping. */
-export function ChartExplorer<T extends Charted>({ entries, describe, onOpen, ...chart }: ChartExplorerProps<T>) {
-  const [pickedId, setPickedId] = useState<string>()
-  const pickedAt = pickedId ? entries.findIndex(({ id }) => id === pickedId) : -1
-  const index = pickedAt < 0 ? entries.length - 1 : pickedAt
-  const entry = entries[index]
-  const pick = (at: number) => setPickedId(entries[at]?.id)
-  useAnnouncement(entry && pickedId && joinParts([describe(entry), formatInstant(entry.recordedAt)], ', '))
+  const words = (
+    <>
+      <Text variant='strong' centered>
+        {reading}
+      </Text>
+      <Note centered>{when}</Note>
+    </>
+  )
 
   return (
     <Card>
       <LineChart {...chart} selected={index} onSelect={pick} />
-      {entry && (
-        <Stepper
-          previous='Previous entry'
-          next='Next entry'
-          atStart={index === 0}
-          atEnd={index === entries.length - 1}
-          onStep={by => pick(index + by)}
-        >
-          <Touchable testID='picked-entry' accessibilityHint='Opens the entry' onPress={() => onOpen(entry)}>
-            <Text variant='strong' centered>
-              {describe(entry)}
-            </Text>
-            <Note centered>{formatInstant(entry.recordedAt)}</Note>
+      <Stepper
+        previous={t('chart.previousEntry')}
+        next={t('chart.nextEntry')}
+        atStart={index === 0}
+        atEnd={index === last}
+        onStep={by => pick(index + by)}
+      >
+        {onOpen ? (
+          <Touchable testID='picked-entry' accessibilityHint={t('chart.opensEntry')} onPress={() => onOpen(index)}>
+            {words}
           </Touchable>
-        </Stepper>
-      )}
-      <Note centered>{entry?.notes}</Note>
+        ) : (
+          <Stack gap='xs' testID='picked-entry'>
+            {words}
+          </Stack>
+        )}
+      </Stepper>
+      <Note centered>{notes}</Note>
+      <ChartKey data={chart.data} />
     </Card>
   )
 }

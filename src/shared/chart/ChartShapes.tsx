@@ -3,6 +3,8 @@ import { Circle, G, Path } from 'react-native-svg'
 import { usePalette, type Hue } from '@/shared/appearance'
 import type { plot } from './geometry'
 
+export const RANGE_OPACITY = 0.18
+
 interface ChartShapesProps {
   plotted: ReturnType<typeof plot>
   hue: Hue

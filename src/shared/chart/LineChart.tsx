@@ -6,14 +6,13 @@ import { useTextRoom } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { numbersFrom } from '@/shared/lib'
 import { Note, Row } from '@/shared/ui'
-import { ChartShapes } from './ChartShapes'
+import { ChartShapes, RANGE_OPACITY } from './ChartShapes'
 import { plot, thinned, type ChartData } from './geometry'
 import { ticksOf } from './scale'
 import { endsOf } from './series'
 
 const INSET = 12
 const LARGEST_LABEL_SCALE = 1.5
-const EVENT_GAP = 28
 
 interface LineChartProps {
   data: ChartData
@@ -55,7 +54,7 @@ export function LineChart(props: LineChartProps) {
         {plotted && (
           <Svg width={fullWidth} height={fullHeight} viewBox={`${-gutter} 0 ${fullWidth} ${fullHeight}`}>
             {plotted.range && (
-              <Rect testID='chart-range' x={INSET / 2} width={width} {...plotted.range} fill={slate} opacity={0.16} />
+              <Rect testID='chart-range' x={INSET / 2} width={width} {...plotted.range} fill={slate} opacity={RANGE_OPACITY} />
             )}
             {data.scale.map(plotted.yOf).map(y => (
               <Line key={y} x1={INSET / 2} x2={width} y1={y} y2={y} stroke={rule} />
@@ -72,7 +71,7 @@ export function LineChart(props: LineChartProps) {
                 </SvgText>
               ))}
             </G>
-            {thinned(events, plotted.xOf, EVENT_GAP)
+            {events
               .map(plotted.xOf)
               .map(x => (
                 <Line key={x} testID='chart-event' x1={x} x2={x} y2={height} stroke={warning} strokeDasharray='4 3' />

@@ -6,10 +6,7 @@ import { plot, type ChartData } from './geometry'
 const BOX = { width: 88, height: 48, inset: 6 }
 const FLOOR = BOX.height - 1
 
-/** How many of the newest entries a trend line shows. */
-export const TREND_LENGTH = 10
-
-export function TrendLine({ series, hue = 'brand' }: { series: Omit<ChartData, 'from' | 'to'>; hue?: Hue }) {
+export function TrendLine({ series, hue }: { series: Omit<ChartData, 'from' | 'to'>; hue: Hue }) {
   const { [hue]: ink, rule } = usePalette()
   const { points } = series
   const { lines, symbols, spotOf } = plot({ ...series, from: points[0]?.at ?? 0, to: points.at(-1)?.at ?? 0 }, BOX)

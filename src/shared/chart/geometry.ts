@@ -20,7 +20,7 @@ export interface ChartData extends Scale {
   /** Draws bars, each this far from the next, in place of a line. */
   barSpacing?: number
   /** From the user's own report. */
-  range?: { low?: number; high?: number }
+  range?: { low?: number; high?: number; label: string | undefined }
   from: number
   to: number
 }
@@ -126,8 +126,8 @@ export function plot(data: ChartData, { width, height, inset }: Box) {
 }
 
 /** Leaves out each place that lies within `gap` of the last one kept, so that lines never turn into stripes. */
-export function thinned(places: readonly number[], xOf: (at: number) => number, gap: number): number[] {
-  const kept: number[] = []
+export function thinned<T>(places: readonly T[], xOf: (at: T) => number, gap: number): T[] {
+  const kept: T[] = []
   for (const at of places) {
     const last = kept.at(-1)
     if (last === undefined || xOf(at) - xOf(last) >= gap) {

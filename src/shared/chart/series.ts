@@ -40,12 +40,11 @@ export function endsOf({ from, to, earlier }: ChartData): string[] {
   return [...new Set([from, to].map(at => (earlier ? t('chart.cycleDay', { day: at }) : formatDay(dayOf(at)))))]
 }
 
-/** One value for each day: the one that `prefers` over the others of that day. */
-export function oneEachDay(values: readonly DayValue[], prefers: (value: number, other: number) => boolean) {
+export function highestEachDay(values: readonly DayValue[]): DayValue[] {
   const byDay = new Map<string, DayValue>()
   for (const each of values) {
     const other = byDay.get(each.day)
-    byDay.set(each.day, !other || prefers(each.value, other.value) ? each : other)
+    byDay.set(each.day, !other || each.value > other.value ? each : other)
   }
   return [...byDay.values()]
 }

@@ -39,8 +39,26 @@ export function builtInNames<Key extends string>(otherWords: Record<Key, string>
     return label && label !== name && fold(label) !== fold(name) ? label : name
   }
 
+  /** The user's own names and then built-in ones, narrowed by what has been typed so far. */
+  function suggest(own: readonly Named[], typed = ''): string[] {
+    const wanted = ` ${wordsOf(typed)}`
+    const fitting = new Set(phrases().flatMap(({ key, phrase }) => (` ${phrase}`.includes(wanted) ? key : [])))
+    const ownKeys = own.map(keyOf)
+    const fits = ({ name }: Named, index: number) =>
+      fitting.has(ownKeys[index] as Key) || ` ${wordsOf(name)}`.includes(wanted)
+    return [...own.filter(fits).map(nameOf), ...keys.filter(key => fitting.has(key) && !ownKeys.includes(key)).map(labelOf)]
+  }
+
   return {
     keys,
+    suggest,
+
+    /** The built-in names that fit what has been typed, and that no record has yet. */
+    unused(own: readonly Named[], typed = ''): string[] {
+      const taken = own.map(nameOf)
+      return suggest(own, typed).filter(name => !taken.includes(name))
+    },
+
     /** In the present language for a built-in name. The user's own words and spelling never change. */
     nameOf,
 
@@ -67,15 +85,6 @@ export function builtInNames<Key extends string>(otherWords: Record<Key, string>
       const within = phrases().filter(({ phrase }) => ` ${asked} `.includes(` ${phrase} `) || asked === `${phrase}s`)
       return (sortBy(within, ({ phrase }) => -phrase.length)[0] ?? phrases().find(({ phrase }) => isStemOf(phrase)))
         ?.key
-    },
-
-    /** The user's own names and then built-in ones, narrowed by what has been typed so far. */
-    suggest(own: readonly Named[], typed = ''): string[] {
-      const wanted = ` ${wordsOf(typed)}`
-      const fitting = new Set(phrases().flatMap(({ key, phrase }) => (` ${phrase}`.includes(wanted) ? key : [])))
-      const taken = new Set(own.map(keyOf))
-      const fits = (record: Named) => fitting.has(keyOf(record) as Key) || ` ${wordsOf(record.name)}`.includes(wanted)
-      return [...own.filter(fits).map(nameOf), ...keys.filter(key => fitting.has(key) && !taken.has(key)).map(labelOf)]
     },
   }
 }

@@ -8,4 +8,11 @@ export interface SymptomRoutes {
   SymptomRename: { id: string }
   MeasurementEdit: { measure: Measure; id?: string }
   MeasurementChart: { measure: Measure }
+  ReportEdit: { id?: string }
+  ResultChart: { testId: string }
+  ResultTable: undefined
+  TestEdit: { id?: string }
+  CounterEdit: { id?: string }
+  CountEdit: { counterId: string; id?: string }
+  CountChart: { counterId: string }
 }

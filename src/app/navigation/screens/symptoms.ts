@@ -1,9 +1,13 @@
+import { CountChartScreen, MeasurementChartScreen, ResultChartScreen, SymptomChartScreen } from '@/screens/Chart'
 import { CheckInScreen } from '@/screens/CheckIn'
-import { MeasurementChartScreen } from '@/screens/MeasurementChart'
+import { CountEditScreen } from '@/screens/CountEdit'
+import { CounterEditScreen } from '@/screens/CounterEdit'
 import { MeasurementEditScreen } from '@/screens/MeasurementEdit'
-import { SymptomChartScreen } from '@/screens/SymptomChart'
+import { ReportEditScreen } from '@/screens/ReportEdit'
+import { ResultTableScreen } from '@/screens/ResultTable'
 import { SymptomEntryEditScreen } from '@/screens/SymptomEntryEdit'
 import { SymptomRenameScreen } from '@/screens/SymptomRename'
+import { TestEditScreen } from '@/screens/TestEdit'
 import type { ScreenTable } from './table'
 
 export const SYMPTOM_SCREENS = {
@@ -13,4 +17,11 @@ export const SYMPTOM_SCREENS = {
   SymptomRename: [SymptomRenameScreen, 'symptoms.rename'],
   MeasurementEdit: [MeasurementEditScreen],
   MeasurementChart: [MeasurementChartScreen],
+  ReportEdit: [ReportEditScreen],
+  ResultChart: [ResultChartScreen],
+  ResultTable: [ResultTableScreen, 'results.byDate'],
+  TestEdit: [TestEditScreen],
+  CounterEdit: [CounterEditScreen],
+  CountEdit: [CountEditScreen],
+  CountChart: [CountChartScreen],
 } satisfies Partial<ScreenTable>

@@ -4,10 +4,14 @@ import { DAY, sortBy } from '@/shared/lib'
 import { measurements, type Measurement } from './measurement'
 import { convert, reachedAs, type Reading } from './units'
 
+function isRecent({ recordedAt }: Pick<Measurement, 'recordedAt'>, now: number): boolean {
+  const age = now - Date.parse(recordedAt)
+  return age >= 0 && age <= DAY
+}
+
 /** A temperature from the last 24 hours that is at or above the threshold. */
 export function isRecentFever(entry: Omit<Measurement, 'id'>, threshold: Reading, now: number): boolean {
-  const age = now - Date.parse(entry.recordedAt)
-  return entry.measure === 'temperature' && age >= 0 && age <= DAY && reachedAs(entry, threshold) !== undefined
+  return entry.measure === 'temperature' && isRecent(entry, now) && reachedAs(entry, threshold) !== undefined
 }
 
 /** A fever that storage refused. It is held in memory until it is saved, since the call matters more than the record. */
@@ -18,7 +22,9 @@ export function useTemperatures() {
   const parentIds = ['temperature']
   const newest = useLatest(measurements, { parentIds, newest: 1 })
   const lastDay = useLatest(measurements, { parentIds, within: DAY })
-  const unsaved = useStore(unsavedFever, ({ reading }) => reading)
+  const now = useNow()
+  const held = useStore(unsavedFever, ({ reading }) => reading)
+  const unsaved = held && isRecent(held, now) ? held : undefined
   if (!newest || !lastDay) {
     return undefined
   }

@@ -1,25 +1,30 @@
-import { useChartAhead } from '@/shared/chart'
-import { useToday } from '@/shared/device'
-import { formatNearInstant } from '@/shared/lib'
+import { memo } from 'react'
+import { TREND_LENGTH, TrendCard, useChartAhead } from '@/shared/chart'
+import { useNow } from '@/shared/device'
+import { stampOf, useLatest } from '@/shared/entries'
+import { dayOf, formatStamp } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
-import { Disc, Note, RecordCard, Text } from '@/shared/ui'
-import { measurements, type Measurement } from '../model/measurement'
-import { formatReading, MEASURES } from '../model/units'
+import { measurements } from '../model/measurement'
+import { measurementSeries } from '../model/series'
+import { formatReading, measureName, usualUnit, type Measure } from '../model/units'
 
-/** The latest reading. Opens the chart. */
-export function MeasurementRow({ latest }: { latest: Measurement }) {
+/** The latest reading and the trend. Opens the chart. */
+export const MeasurementRow = memo(function MeasurementRow({ measure }: { measure: Measure }) {
   const router = useRouter()
-  const today = useToday()
-  const { measure, recordedAt } = latest
+  const now = useNow()
+  const entries = useLatest(measurements, { parentIds: [measure], newest: TREND_LENGTH })
+  const latest = entries?.at(-1)
   useChartAhead(measurements, measure)
+
   return (
-    <RecordCard
-      trailing={<Disc icon={MEASURES[measure].icon} />}
+    <TrendCard
+      testID='measure'
+      name={measureName(measure)}
+      hue='blue'
+      loading={!entries}
+      latest={latest && { reading: formatReading(latest), when: formatStamp(stampOf(latest), dayOf(now)) }}
+      series={measurementSeries(entries ?? [], latest?.unit ?? usualUnit(measure), now)}
       onPress={() => router.navigate('MeasurementChart', { measure })}
-    >
-      <Text variant='strong'>{MEASURES[measure].name}</Text>
-      <Text variant='heading'>{formatReading(latest)}</Text>
-      <Note>{formatNearInstant(recordedAt, today)}</Note>
-    </RecordCard>
+    />
   )
-}
+})

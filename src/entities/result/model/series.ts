@@ -3,8 +3,8 @@ import { t } from '@/shared/i18n'
 import { instantAt } from '@/shared/lib'
 import type { LabTest } from './labTest'
 import type { LabResult } from './result'
-import { factorBetween } from './units'
-import { convertResult, formatResult, rangeIn } from './words'
+import { factorBetween, usualUnits } from './units'
+import { convertResult, describeRange, formatResult, rangeIn } from './words'
 
 const OFF_SCALE = { '<': 'below', '≤': 'below', '>': 'above', '≥': 'above' } as const
 
@@ -17,6 +17,14 @@ export function lineUnits(test: LabTest, results: readonly LabResult[]): (string
   const used = [...new Set(results.flatMap(({ digits, unit }) => (digits ? [unit] : [])).reverse())]
   const apart = used.filter((unit, index) => used.findIndex(other => factorBetween(test, unit, other)) === index)
   return apart.length > 0 ? apart : [test.unit]
+}
+
+/** The units that a chart can be shown in: those of its lines, and any that gives them other numbers. */
+export function chartUnitsOf(test: LabTest, results: readonly LabResult[]): (string | undefined)[] {
+  const lines = lineUnits(test, results)
+  const others = [...new Set([...results.map(({ unit }) => unit), ...usualUnits(test)])]
+  const all = [...lines, ...others.filter(unit => lines.some(line => factorBetween(test, line, unit)))]
+  return all.filter((unit, index) => all.findIndex(other => factorBetween(test, unit, other) === 1) === index)
 }
 
 /** One test's results in date order, as a chart's points and its figures. Unconverted units are left out. */
@@ -37,7 +45,7 @@ export function resultSeries(
   return {
     points,
     ...(drawn.length > 0 ? fittingScale(drawn) : { scale: [] }),
-    range: range && { low, high },
+    range: range && { low, high, label: describeRange(test, unit) },
     figures: [
       { label: t('chart.latest'), figure: latest ?? NO_FIGURE },
       ...(previous ? [{ label: t('results.previous'), figure: previous }] : []),

@@ -32,6 +32,6 @@ export const SIGN_WORDS = [
 ] as const
 
 /** What a laboratory prints beside a value. */
-export const FLAG = /(?:^|\s)\(?(LL?|HH?|A|B|low|high|alto|bajo|[*↑↓!]+)\)?$/i
+export const FLAG = /^\(?(LL?|HH?|A|B|low|high|alto|bajo|[*↑↓!]{1,3})\)?$/i
 
 export const RANGE_JOINER = /\s*(?:[-–—−~]|\sto\s|\sa\s)\s*/i

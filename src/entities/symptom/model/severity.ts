@@ -1,4 +1,4 @@
-import { NO_FIGURE, oneEachDay, type Point, type Series } from '@/shared/chart'
+import { NO_FIGURE, highestEachDay, type Point, type Series } from '@/shared/chart'
 import { dayOfEntry, happenedBy } from '@/shared/entries'
 import { t } from '@/shared/i18n'
 import { MAX_SEVERITY, type SymptomEntry } from './symptom'
@@ -27,9 +27,8 @@ export function severitySeries(entries: readonly SymptomEntry[], now = Infinity)
     ],
     dailyMeaning: t('chart.dailyHighest'),
     daily: () =>
-      oneEachDay(
+      highestEachDay(
         past.map(entry => ({ day: dayOfEntry(entry), value: entry.severity, text: String(entry.severity) })),
-        (value, other) => value > other,
       ),
   }
 }

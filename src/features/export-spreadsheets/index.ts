@@ -1,0 +1,1 @@
+export { buildSpreadsheets } from './model/spreadsheets'

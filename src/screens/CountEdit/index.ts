@@ -1,0 +1,1 @@
+export { CountEditScreen } from './CountEditScreen'

@@ -1,0 +1,1 @@
+export { CounterEditScreen } from './CounterEditScreen'

@@ -1,0 +1,1 @@
+export { ReportEditScreen } from './ReportEditScreen'

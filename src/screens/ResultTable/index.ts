@@ -1,0 +1,1 @@
+export { ResultTableScreen } from './ResultTableScreen'

@@ -1,1 +1,0 @@
-export { SymptomChartScreen } from './SymptomChartScreen'
