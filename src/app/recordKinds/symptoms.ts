@@ -5,4 +5,15 @@ import { symptomEntries, symptomTypes } from '@/entities/symptom'
 import { reportDrafts } from '@/features/log-results'
 import { chartUnits } from '@/shared/chart'
 
-export const SYMPTOM_KINDS = [symptomTypes, symptomEntries, measurements, labTests, labReports, labResults, reportDrafts, counters, countEntries, chartUnits]
+export const SYMPTOM_KINDS = [
+  symptomTypes,
+  symptomEntries,
+  measurements,
+  labTests,
+  labReports,
+  labResults,
+  reportDrafts,
+  counters,
+  countEntries,
+  chartUnits,
+]

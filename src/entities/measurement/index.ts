@@ -1,6 +1,6 @@
 export { isRecentFever, unsavedFever, useTemperatures } from './model/fever'
 export { measurements, type Measurement } from './model/measurement'
-export { measurementSeries } from './model/series'
+export { measuredIn, measurementSeries } from './model/series'
 export {
   convert,
   formatReading,

@@ -1,5 +1,12 @@
 export { closeReportDraft, reportDrafts, saveReportDraft } from './model/draft'
 export { deleteReport, saveReport } from './model/reportActions'
-export { REPORT_PHOTOS, reportRules, reportValues, unitFor, withPickedUnit, type ReportValues } from './model/reportForm'
+export {
+  REPORT_PHOTOS,
+  reportRules,
+  reportValues,
+  unitFor,
+  withPickedUnit,
+  type ReportValues,
+} from './model/reportForm'
 export { deleteTest, followTest, rangeUnitOf, saveTest, testRules, testValues } from './model/testActions'
 export { useUnitQuestions } from './ui/useUnitQuestions'

@@ -31,7 +31,10 @@ export function SymptomChartScreen({ route, navigation }: ScreenProps<'SymptomCh
     [navigation, type],
   )
 
-  useLayoutEffect(() => navigation.setOptions({ headerRight: () => type && <SymptomMenu type={type} /> }), [navigation, type])
+  useLayoutEffect(
+    () => navigation.setOptions({ headerRight: () => type && <SymptomMenu type={type} /> }),
+    [navigation, type],
+  )
 
   return (
     <Chart

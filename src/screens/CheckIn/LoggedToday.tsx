@@ -24,13 +24,22 @@ export function LoggedToday({ name, entries }: { name: string; entries: readonly
       : t('symptoms.today', { entries: joinParts(each, ', ') })
 
   const handlePress = async () => {
-    const options = entries.map(entry => ({ value: entry.id, label: describeSeverity(entry), detail: timeOfEntry(entry) }))
+    const options = entries.map(entry => ({
+      value: entry.id,
+      label: describeSeverity(entry),
+      detail: timeOfEntry(entry),
+    }))
     const chosen = options.length > 1 ? await choose(name, options) : options[0]
     return chosen && router.navigate('SymptomEntryEdit', { id: chosen.value })
   }
 
   return (
-    <Touchable testID='logged-today' accessibilityHint={t('chart.opensEntry')} onPress={handlePress} style={{ flexShrink: 1 }}>
+    <Touchable
+      testID='logged-today'
+      accessibilityHint={t('chart.opensEntry')}
+      onPress={handlePress}
+      style={{ flexShrink: 1 }}
+    >
       <Row>
         <Note variant='label'>{words}</Note>
         <Icon name='edit-2' size={16} color='quiet' />

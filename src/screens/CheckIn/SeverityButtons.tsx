@@ -20,7 +20,13 @@ import { LoggedToday } from './LoggedToday'
 
 const WIDTH_FOR_SIX = 370
 
-export const SeverityButtons = memo(function SeverityButtons({ type, checkIn }: { type: SymptomType; checkIn: CheckIn }) {
+export const SeverityButtons = memo(function SeverityButtons({
+  type,
+  checkIn,
+}: {
+  type: SymptomType
+  checkIn: CheckIn
+}) {
   const toast = useToast()
   const { ask } = useDialogs()
   const { width, cramped } = useTextRoom()
@@ -36,7 +42,11 @@ export const SeverityButtons = memo(function SeverityButtons({ type, checkIn }: 
       ask(
         {
           title: t('symptoms.correctOrAdd'),
-          message: t('symptoms.loggedAt', { name, severity: earlier.severity, time: formatStampTime(stampOf(earlier)) }),
+          message: t('symptoms.loggedAt', {
+            name,
+            severity: earlier.severity,
+            time: formatStampTime(stampOf(earlier)),
+          }),
         },
         [
           { value: 'correct', label: t('symptoms.correctTo', { severity }) },

@@ -1,5 +1,5 @@
-import { symptomName, symptomNames, type SymptomType } from '@/entities/symptom'
-import { addToCheckIn } from '@/features/log-symptom'
+import { suggestsFever, symptomName, symptomNames, type SymptomType } from '@/entities/symptom'
+import { addToCheckIn, useFeverOffer } from '@/features/log-symptom'
 import { t } from '@/shared/i18n'
 import { useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'

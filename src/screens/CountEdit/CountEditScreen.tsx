@@ -24,7 +24,12 @@ export function CountEditScreen({ route }: ScreenProps<'CountEdit'>) {
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <TextField label={t('counts.howMany')} hint={t('counts.howManyHint')} inputMode='numeric' {...form.field('times')} />
+      <TextField
+        label={t('counts.howMany')}
+        hint={t('counts.howManyHint')}
+        inputMode='numeric'
+        {...form.field('times')}
+      />
       <EntryFields form={form} saved={saved} />
       <SaveButton form={form} done={t('counts.saved')} />
       <DeleteEntryButton form={form} log={countEntries} saved={saved} />

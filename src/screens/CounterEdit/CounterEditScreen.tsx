@@ -26,7 +26,9 @@ export function CounterEditScreen({ route }: ScreenProps<'CounterEdit'>) {
         suggestions={counterNames.unused(others, form.values.name)}
         {...form.field('name')}
       />
-      {route.params.id && <SwitchRow label={t('counts.followed')} hint={t('counts.followedHint')} {...form.field('followed')} />}
+      {route.params.id && (
+        <SwitchRow label={t('counts.followed')} hint={t('counts.followedHint')} {...form.field('followed')} />
+      )}
       <SaveButton form={form} done={t('counts.saved')} />
       {counter && (
         <DeleteButton

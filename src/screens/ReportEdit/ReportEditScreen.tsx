@@ -23,7 +23,12 @@ import { TestChips } from './TestChips'
 export function ReportEditScreen({ route }: ScreenProps<'ReportEdit'>) {
   const [id, report] = useEdited(labReports, route.params.id, [t('results.add'), t('results.edit')])
   const ofDay = useLog(labResults, report ? { from: report.day, to: report.day } : { parentIds: [] })
-  const read = () => ofDay && reportValues(report, ofDay.filter(({ reportId }) => reportId === id))
+  const read = () =>
+    ofDay &&
+    reportValues(
+      report,
+      ofDay.filter(({ reportId }) => reportId === id),
+    )
   const [initial, setInitial] = useState(read)
   if (!initial && ofDay) {
     setInitial(read)
@@ -60,13 +65,21 @@ function ReportForm({ id, report, initial }: { id: string; report: LabReport | u
   return (
     <FormPage failedChecks={form.failedChecks}>
       <DayField label={t('results.date')} {...form.field('day')} value={form.values.day ?? today} />
-      <FieldFrame hint={t(tests.length > 0 ? 'results.howToCopy' : 'results.firstReport')} error={form.errors.photoUris}>
+      <FieldFrame
+        hint={t(tests.length > 0 ? 'results.howToCopy' : 'results.firstReport')}
+        error={form.errors.photoUris}
+      >
         <ResultFields form={form} tests={tests} startsTyping={!report} />
       </FieldFrame>
       <Fold icon='plus' label={t('results.addTest')} wanted={tests.length === 0}>
         <TestChips all={all} shown={tests} />
       </Fold>
-      <Fold icon='camera' label={t('results.photoAndNotes')} startsOpen={notes !== '' || photoUris.length > 0} wanted={Boolean(form.errors.notes)}>
+      <Fold
+        icon='camera'
+        label={t('results.photoAndNotes')}
+        startsOpen={notes !== '' || photoUris.length > 0}
+        wanted={Boolean(form.errors.notes)}
+      >
         <ReportPhotos id={id} form={form} />
         <TextField label={t('common.notes')} multiline {...form.field('notes')} />
       </Fold>

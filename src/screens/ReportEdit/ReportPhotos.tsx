@@ -1,5 +1,6 @@
 import { REPORT_PHOTOS, saveReportDraft, type ReportValues } from '@/features/log-results'
 import type { Form } from '@/shared/forms'
+import { toggled } from '@/shared/lib'
 import { PhotoGrid, storePhotos, useAddPhotos } from '@/shared/photos'
 import { useServices } from '@/shared/records'
 

@@ -1,7 +1,7 @@
 import { memo, useLayoutEffect, useRef, useState } from 'react'
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native'
 import { testName, usualUnits, type LabTest } from '@/entities/result'
-import { unitFor, type ReportValues } from '@/features/log-results'
+import { unitFor, withPickedUnit, type ReportValues } from '@/features/log-results'
 import { SPACE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import type { Form } from '@/shared/forms'
@@ -41,7 +41,9 @@ const ResultField = memo(function ResultField(props: ResultFieldProps) {
   const handleType = (typed: string) => actions.type(test.id, typed)
 
   const handleUnit = async () => {
-    const units = [...new Set([...usualUnits(test), test.unit, unit])].flatMap(value => (value ? { value, label: value } : []))
+    const units = [...new Set([...usualUnits(test), test.unit, unit])].flatMap(value =>
+      value ? { value, label: value } : [],
+    )
     const another = { value: '', label: t('results.anotherUnit') }
     const chosen = await choose(t('results.unitOf', { name }), [...units, another], { value: unit })
     if (chosen) {

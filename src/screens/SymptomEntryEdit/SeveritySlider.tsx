@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider'
 import { StyleSheet } from 'react-native'
 import { describeSeverity, MAX_SEVERITY } from '@/entities/symptom'
 import { SIZE, usePalette } from '@/shared/appearance'
+import { t } from '@/shared/i18n'
 import { Card, IconButton, Note, Row, Text } from '@/shared/ui'
 
 const KEY_STEPS: Record<string, number> = {

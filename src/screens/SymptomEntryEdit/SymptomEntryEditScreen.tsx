@@ -39,7 +39,11 @@ export function SymptomEntryEditScreen({ route: { params }, navigation }: Screen
   })
   const { name } = form.values
   const suggestions = useMemo(
-    () => symptomNames.suggest(sortBy(types, ({ inCheckIn }) => Number(!inCheckIn)), name),
+    () =>
+      symptomNames.suggest(
+        sortBy(types, ({ inCheckIn }) => Number(!inCheckIn)),
+        name,
+      ),
     [types, name],
   )
 

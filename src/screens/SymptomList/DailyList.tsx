@@ -31,7 +31,9 @@ export function DailyList({ top, hasResults, onAddResults }: DailyListProps) {
     types.flatMap(type => (type.inCheckIn === current ? { id: type.id, card: <SymptomRow type={type} /> } : []))
   const countRows = (current: boolean) =>
     allCounters.flatMap(each => (each.followed === current ? { id: each.id, card: <CountCard counter={each} /> } : []))
-  const measureRows = MEASURE_KEYS.flatMap(id => (measured.includes(id) ? { id, card: <MeasurementRow measure={id} /> } : []))
+  const measureRows = MEASURE_KEYS.flatMap(id =>
+    measured.includes(id) ? { id, card: <MeasurementRow measure={id} /> } : [],
+  )
 
   const [current, past] = [symptomRows(true), symptomRows(false)]
   const groups = [

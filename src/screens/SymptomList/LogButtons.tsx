@@ -27,7 +27,12 @@ export function LogButtons({ quiet, onAddResults }: { quiet?: boolean; onAddResu
   const handleMore = async () => {
     const chosen = await choose<Action>(t('symptoms.logMore'), [
       { icon: 'file-text', label: t('results.add'), detail: t('results.addHint'), value: onAddResults },
-      { icon: 'hash', label: t('counts.start'), detail: t('counts.startHint'), value: () => router.navigate('CounterEdit', {}) },
+      {
+        icon: 'hash',
+        label: t('counts.start'),
+        detail: t('counts.startHint'),
+        value: () => router.navigate('CounterEdit', {}),
+      },
       ...OTHER_MEASURES.map(each => ({ icon: MEASURES[each].icon, label: measureName(each), value: logOf(each) })),
     ])
     await chosen?.value()
@@ -52,7 +57,12 @@ export function LogButtons({ quiet, onAddResults }: { quiet?: boolean; onAddResu
             onPress={logOf(measure)}
           />
         ))}
-        <LogTile icon='more-horizontal' label={t('symptoms.more')} spoken={t('symptoms.logMore')} onPress={handleMore} />
+        <LogTile
+          icon='more-horizontal'
+          label={t('symptoms.more')}
+          spoken={t('symptoms.logMore')}
+          onPress={handleMore}
+        />
       </Columns>
     </Stack>
   )

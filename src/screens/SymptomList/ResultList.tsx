@@ -21,7 +21,12 @@ export function ResultList({ top, onAddResults }: { top: ReactNode; onAddResults
             <Columns fitted>
               {addButton}
               {hasReports && (
-                <Button look='outlined' icon='grid' label={t('results.table')} onPress={() => router.navigate('ResultTable')} />
+                <Button
+                  look='outlined'
+                  icon='grid'
+                  label={t('results.table')}
+                  onPress={() => router.navigate('ResultTable')}
+                />
               )}
             </Columns>
           )}

@@ -54,7 +54,14 @@ export function LineChart(props: LineChartProps) {
         {plotted && (
           <Svg width={fullWidth} height={fullHeight} viewBox={`${-gutter} 0 ${fullWidth} ${fullHeight}`}>
             {plotted.range && (
-              <Rect testID='chart-range' x={INSET / 2} width={width} {...plotted.range} fill={slate} opacity={RANGE_OPACITY} />
+              <Rect
+                testID='chart-range'
+                x={INSET / 2}
+                width={width}
+                {...plotted.range}
+                fill={slate}
+                opacity={RANGE_OPACITY}
+              />
             )}
             {data.scale.map(plotted.yOf).map(y => (
               <Line key={y} x1={INSET / 2} x2={width} y1={y} y2={y} stroke={rule} />
@@ -71,11 +78,9 @@ export function LineChart(props: LineChartProps) {
                 </SvgText>
               ))}
             </G>
-            {events
-              .map(plotted.xOf)
-              .map(x => (
-                <Line key={x} testID='chart-event' x1={x} x2={x} y2={height} stroke={warning} strokeDasharray='4 3' />
-              ))}
+            {events.map(plotted.xOf).map(x => (
+              <Line key={x} testID='chart-event' x1={x} x2={x} y2={height} stroke={warning} strokeDasharray='4 3' />
+            ))}
             <ChartShapes plotted={plotted} hue={hue} />
             {chosen && <Circle cx={chosen.x} cy={chosen.y} r={10} fill='none' stroke={text} strokeWidth={2} />}
           </Svg>

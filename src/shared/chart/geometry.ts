@@ -107,7 +107,6 @@ export function plot(data: ChartData, { width, height, inset }: Box) {
   const rangeTop = range?.high === undefined ? top : yOf(range.high)
 
   return {
-    ...main,
     xOf,
     yOf,
     spotOf,

@@ -46,7 +46,10 @@ export function builtInNames<Key extends string>(otherWords: Record<Key, string>
     const ownKeys = own.map(keyOf)
     const fits = ({ name }: Named, index: number) =>
       fitting.has(ownKeys[index] as Key) || ` ${wordsOf(name)}`.includes(wanted)
-    return [...own.filter(fits).map(nameOf), ...keys.filter(key => fitting.has(key) && !ownKeys.includes(key)).map(labelOf)]
+    return [
+      ...own.filter(fits).map(nameOf),
+      ...keys.filter(key => fitting.has(key) && !ownKeys.includes(key)).map(labelOf),
+    ]
   }
 
   return {

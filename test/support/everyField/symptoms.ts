@@ -24,7 +24,7 @@ export const SYMPTOM_FIELDS = {
       createdAt: at,
     },
   ],
-  labReports: [{ id: 'report', day, notes: 'Private notes', photoUris: [] }],
+  labReports: [{ id: 'report', day, notes: 'Private notes', photoUris: ['photos/report.jpg'] }],
   labResults: [
     { id: 'bound', ...result, sign: '<', digits: '0.010', unit: 'Private unit', flag: 'L' },
     { id: 'inWords', ...result, words: 'Private words' },

@@ -1,4 +1,5 @@
 import { createStore, useStore } from 'zustand'
+import { useNow } from '@/shared/device'
 import { useLatest } from '@/shared/entries'
 import { DAY, sortBy } from '@/shared/lib'
 import { measurements, type Measurement } from './measurement'

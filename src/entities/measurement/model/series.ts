@@ -5,9 +5,14 @@ import { sortBy } from '@/shared/lib'
 import type { Measurement } from './measurement'
 import { convert, formatReading, POUNDS_PER_STONE, type Unit } from './units'
 
+/** Those that can share a line in this unit. */
+export function measuredIn(entries: readonly Measurement[], unit: Unit): Measurement[] {
+  return entries.filter(entry => convert(entry, unit).unit === unit)
+}
+
 /** One measure's entries in time order, as a chart's points and its figures. Unconverted units are left out. */
-export function measurementSeries(all: readonly Measurement[], unit: Unit, now = Infinity): Series {
-  const entries = all.filter(entry => convert(entry, unit).unit === unit)
+export function measurementSeries(all: readonly Measurement[], unit: Unit, now: number): Series {
+  const entries = measuredIn(all, unit)
   const past = happenedBy(entries, now)
   const measure = entries[0]?.measure
   // Stones are drawn as pounds, so that the lines of the scale fall on whole ones.
@@ -42,8 +47,6 @@ export function measurementSeries(all: readonly Measurement[], unit: Unit, now =
     ],
     dailyMeaning: t(measure === 'bloodPressure' ? 'measurements.dailyUpper' : 'chart.dailyHighest'),
     daily: () =>
-      highestEachDay(
-        past.map(entry => ({ day: dayOfEntry(entry), value: valueOf(entry), text: shown(entry) })),
-      ),
+      highestEachDay(past.map(entry => ({ day: dayOfEntry(entry), value: valueOf(entry), text: shown(entry) }))),
   }
 }

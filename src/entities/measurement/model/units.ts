@@ -16,13 +16,13 @@ export interface Reading {
 }
 
 /** The first unit is the metric one, and the second the American. */
-export const MEASURES: Record<Measure, { name: string; icon: IconName; units: [Unit, ...Unit[]] }> = {
-  temperature: { name: 'Temperature', icon: 'thermometer', units: ['°C', '°F'] },
-  weight: { name: 'Weight', icon: 'scales', units: ['kg', 'lb', 'st'] },
-  bloodPressure: { name: '', icon: 'heart', units: ['mmHg'] },
-  pulse: { name: '', icon: 'activity', units: ['bpm'] },
-  oxygen: { name: '', icon: 'wind', units: ['%'] },
-  glucose: { name: '', icon: 'droplet', units: ['mmol/L', 'mg/dL'] },
+export const MEASURES: Record<Measure, { icon: IconName; units: [Unit, ...Unit[]] }> = {
+  temperature: { icon: 'thermometer', units: ['°C', '°F'] },
+  weight: { icon: 'scales', units: ['kg', 'lb', 'st'] },
+  bloodPressure: { icon: 'heart', units: ['mmHg'] },
+  pulse: { icon: 'activity', units: ['bpm'] },
+  oxygen: { icon: 'wind', units: ['%'] },
+  glucose: { icon: 'droplet', units: ['mmol/L', 'mg/dL'] },
 }
 
 export const POUNDS_PER_STONE = 14

@@ -39,7 +39,9 @@ export function readResult(typed: string, givenUnit: string | undefined): Read<R
   if (isWords ? /[\p{L}+]/u.test(text) : GRADE.test(text)) {
     const words = tidy(typed)
     const limit = RESULT_LIMITS.words
-    return words.length > limit ? { problem: t('input.tooLong', { limit, length: words.length }) } : { value: { words } }
+    return words.length > limit
+      ? { problem: t('input.tooLong', { limit, length: words.length }) }
+      : { value: { words } }
   }
 
   const [, number, after = ''] = NUMBER_FIRST.exec(rest) ?? []

@@ -14,7 +14,7 @@ export function severityPoints(entries: readonly SymptomEntry[]): Point[] {
 }
 
 /** Entries in time order, as a chart's points and its figures. */
-export function severitySeries(entries: readonly SymptomEntry[], now = Infinity): Series {
+export function severitySeries(entries: readonly SymptomEntry[], now: number): Series {
   const past = happenedBy(entries, now)
   const worst = past.reduce((most, { severity }) => (severity > most ? severity : most), 0)
   return {

@@ -25,6 +25,7 @@ export const SYMPTOM_WORDS = {
   tasteChanges: 'metallic taste,sabor metálico',
   dryMouth: 'xerostomia,sequedad de boca',
   swallowingTrouble: 'dysphagia,disfagia',
+  hairLoss: 'alopecia,losing hair,caída del pelo',
   fever: 'feverish,high temperature,temperature,calentura,temperatura',
   chills: 'chill,shivering,shivers,rigors,escalofrío',
 }

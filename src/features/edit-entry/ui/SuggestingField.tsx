@@ -6,7 +6,10 @@ import { Chip, Row, TextField, useDialogs } from '@/shared/ui'
 const CHIPS = 5
 
 /** A text field with the first few suggestions as chips, until one of them is what it holds. */
-export function SuggestingField({ suggestions, ...field }: ComponentProps<typeof TextField> & { suggestions: string[] }) {
+export function SuggestingField({
+  suggestions,
+  ...field
+}: ComponentProps<typeof TextField> & { suggestions: string[] }) {
   const { choose } = useDialogs()
   const typed = fold(field.value)
   const offered = typed && suggestions.some(each => fold(each) === typed) ? [] : suggestions

@@ -59,12 +59,25 @@ async function readRows(records: Records): Promise<Record<Sheet, Cell[][]>> {
       const reading = [value, entry.diastolic, unitLabel(unit), formatReading(entry).replaceAll('\u00a0', ' ')]
       return [...whenCells(stampOf(entry)), measureName(entry.measure), ...reading, entry.notes]
     }),
-    results: (await records.readLog(labResults, {})).map(({ day, testId, reportId, sign, digits, words, unit, flag }) => {
-      const test = records.get(labTests, testId)
-      const range = test && digits ? rangeIn(test, unit) : undefined
-      const [value, low, high] = [digits, range?.low, range?.high].map(each => each && formatDigits(each))
-      return [day, test && testName(test), sign, value, words, unit, flag, low, high, records.get(labReports, reportId)?.notes]
-    }),
+    results: (await records.readLog(labResults, {})).map(
+      ({ day, testId, reportId, sign, digits, words, unit, flag }) => {
+        const test = records.get(labTests, testId)
+        const range = test && digits ? rangeIn(test, unit) : undefined
+        const [value, low, high] = [digits, range?.low, range?.high].map(each => each && formatDigits(each))
+        return [
+          day,
+          test && testName(test),
+          sign,
+          value,
+          words,
+          unit,
+          flag,
+          low,
+          high,
+          records.get(labReports, reportId)?.notes,
+        ]
+      },
+    ),
     counts: (await records.readLog(countEntries, {})).map(entry => [
       ...whenCells(stampOf(entry)),
       ...[counterNames.get(entry.counterId), entry.times, entry.notes],

@@ -16,7 +16,13 @@ function CountButton({ counter, times }: { counter: Counter; times: 0 | 1 }) {
     toast.show(t(times ? 'counts.added' : 'counts.noneLogged', { name }), await countNow(services, counter.id, times))
 
   return times ? (
-    <Button look='outlined' icon='plus' label={t('counts.addOne')} aria-label={t('counts.addOneTo', { name })} onPress={handlePress} />
+    <Button
+      look='outlined'
+      icon='plus'
+      label={t('counts.addOne')}
+      aria-label={t('counts.addOneTo', { name })}
+      onPress={handlePress}
+    />
   ) : (
     <Button look='outlined' label={t('counts.logNone')} onPress={handlePress} />
   )

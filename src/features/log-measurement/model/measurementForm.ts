@@ -102,7 +102,9 @@ export function measurementRules(
   const first = firstText.trim()
     ? readIn(firstText, unit, value =>
         // 12.10 could be twelve stone ten, or twelve stone and a tenth.
-        unit === 'st' && /[.,٫]/.test(firstText) ? t('measurements.wholeStones') : whyImpossible(measure, { value, unit }),
+        unit === 'st' && /[.,٫]/.test(firstText)
+          ? t('measurements.wholeStones')
+          : whyImpossible(measure, { value, unit }),
       )
     : { problem: t('measurements.enterNumber') }
 

@@ -29,7 +29,8 @@ export function useSaveMeasurement() {
     const query = { parentIds: ['weight'], to: weight.recordedAt, newest: WEIGHTS_COMPARED }
     const earlier = (await records.readLog(measurements, query)).filter(({ id }) => id !== weight.id)
     const saved = records.get(measurements, weight.id)
-    const others = saved && formatReading(saved) === formatReading(weight) ? undefined : doubtWeight(weight, typed, earlier)
+    const others =
+      saved && formatReading(saved) === formatReading(weight) ? undefined : doubtWeight(weight, typed, earlier)
     if (!others) {
       return weight
     }
@@ -37,7 +38,8 @@ export function useSaveMeasurement() {
     return ask(
       {
         title: t('measurements.isRight', { reading: formatReading(weight) }),
-        message: last && t('measurements.lastWeight', { reading: formatReading(last), day: formatDay(dayOfEntry(last)) }),
+        message:
+          last && t('measurements.lastWeight', { reading: formatReading(last), day: formatDay(dayOfEntry(last)) }),
         no: t('common.keepEditing'),
       },
       [...others, weight].map(value => ({ value, label: t('measurements.saveAs', { reading: formatReading(value) }) })),

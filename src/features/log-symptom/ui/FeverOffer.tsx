@@ -25,13 +25,16 @@ export function useFeverOffer() {
   const router = useRouter()
   const { ask } = useDialogs()
   return async (way: 'push' | 'replace') => {
-    const leave = await ask({ title: t('symptoms.feverTitle'), message: t('symptoms.feverOffer'), no: t('common.notNow') }, [
-      {
-        label: t('measurements.log.temperature'),
-        value: () => router[way]('MeasurementEdit', { measure: 'temperature' }),
-      },
-      { label: t('symptoms.callTeam'), value: () => router[way]('CallTeam') },
-    ])
+    const leave = await ask(
+      { title: t('symptoms.feverTitle'), message: t('symptoms.feverOffer'), no: t('common.notNow') },
+      [
+        {
+          label: t('measurements.log.temperature'),
+          value: () => router[way]('MeasurementEdit', { measure: 'temperature' }),
+        },
+        { label: t('symptoms.callTeam'), value: () => router[way]('CallTeam') },
+      ],
+    )
     leave?.()
     return leave !== undefined
   }

@@ -39,8 +39,10 @@ export const chart = {
   spokenByCycle: '{{name}} by day of the cycle. Each cycle is described below.',
   onlyLogged: 'This shows only what you logged. It does not say why, or what the next cycle will be like.',
   inFuture: 'Dated in the future',
-  futureHint_one: '{{count}} entry is dated in the future, so it is not drawn. Check the phone’s clock, or open the entry to correct it.',
-  futureHint_other: '{{count}} entries are dated in the future, so they are not drawn. Check the phone’s clock, or open an entry to correct it.',
+  futureHint_one:
+    '{{count}} entry is dated in the future, so it is not drawn. Check the phone’s clock, or open the entry to correct it.',
+  futureHint_other:
+    '{{count}} entries are dated in the future, so they are not drawn. Check the phone’s clock, or open an entry to correct it.',
   otherUnit_one: '{{count}} entry is in a unit that Fernway does not convert. Choose that unit to draw it.',
   otherUnit_other: '{{count}} entries are in a unit that Fernway does not convert. Choose that unit to draw them.',
   days_one: '{{count}} day',

@@ -83,11 +83,13 @@ export const symptoms = {
   deleteMessage_other: '{{count}} entries will be deleted with it. Questions about it are kept.',
   deleted: 'Symptom deleted',
   mergeTitle: 'Merge with {{into}}?',
-  mergeMessage: 'You already log {{into}}. The entries and questions of {{from}} would move to it. This cannot be undone.',
+  mergeMessage:
+    'You already log {{into}}. The entries and questions of {{from}} would move to it. This cannot be undone.',
   merge: 'Merge',
   unnamed: 'Unnamed symptom {{number}}',
   namesLost_one: 'The name of {{count}} symptom could not be read',
   namesLost_other: 'The names of {{count}} symptoms could not be read',
   namesLostMessage: 'Their entries are safe. You can list them and name them again.',
   listThem: 'List them',
+  'name.hairLoss': 'Hair loss',
 } as const

@@ -41,8 +41,10 @@ export const chart: Translation<'chart'> = {
   spokenByCycle: '{{name}} por día del ciclo. Cada ciclo se describe abajo.',
   onlyLogged: 'Esto muestra solo lo que usted anotó. No dice por qué, ni cómo será el próximo ciclo.',
   inFuture: 'Con fecha futura',
-  futureHint_one: '{{count}} registro tiene fecha futura y no se dibuja. Revise el reloj del teléfono o abra el registro para corregirlo.',
-  futureHint_other: '{{count}} registros tienen fecha futura y no se dibujan. Revise el reloj del teléfono o abra un registro para corregirlo.',
+  futureHint_one:
+    '{{count}} registro tiene fecha futura y no se dibuja. Revise el reloj del teléfono o abra el registro para corregirlo.',
+  futureHint_other:
+    '{{count}} registros tienen fecha futura y no se dibujan. Revise el reloj del teléfono o abra un registro para corregirlo.',
   otherUnit_one: '{{count}} registro está en una unidad que Fernway no convierte. Elija esa unidad para verlo.',
   otherUnit_other: '{{count}} registros están en una unidad que Fernway no convierte. Elija esa unidad para verlos.',
   days_one: '{{count}} día',

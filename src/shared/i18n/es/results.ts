@@ -66,7 +66,8 @@ export const results: Translation<'results'> = {
   lastResult: 'Fue {{result}} el {{day}}. Revise la unidad en su informe.',
   flagged: 'Su informe tiene “{{flag}}” al lado.',
   deleteReport: '¿Eliminar este informe?',
-  deleteReportMessage: 'Se eliminarán todos sus resultados y fotos. Para quitar un solo resultado, vacíe su campo y guarde.',
+  deleteReportMessage:
+    'Se eliminarán todos sus resultados y fotos. Para quitar un solo resultado, vacíe su campo y guarde.',
   reportDeleted: 'Informe eliminado',
   draftRecords: 'informes sin terminar',
   unfinished: 'Tiene resultados sin guardar',

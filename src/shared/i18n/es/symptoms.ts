@@ -85,11 +85,13 @@ export const symptoms: Translation<'symptoms'> = {
   deleteMessage_other: 'También se eliminarán {{count}} registros. Las preguntas sobre este síntoma se conservan.',
   deleted: 'Síntoma eliminado',
   mergeTitle: '¿Unir con {{into}}?',
-  mergeMessage: 'Usted ya anota {{into}}. Los registros y las preguntas de {{from}} pasarían a ese síntoma. Esto no se puede deshacer.',
+  mergeMessage:
+    'Usted ya anota {{into}}. Los registros y las preguntas de {{from}} pasarían a ese síntoma. Esto no se puede deshacer.',
   merge: 'Unir',
   unnamed: 'Síntoma sin nombre {{number}}',
   namesLost_one: 'No se pudo leer el nombre de {{count}} síntoma',
   namesLost_other: 'No se pudieron leer los nombres de {{count}} síntomas',
   namesLostMessage: 'Sus registros están a salvo. Puede mostrarlos y volver a darles nombre.',
   listThem: 'Mostrarlos',
+  'name.hairLoss': 'Caída del cabello',
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react'
+import { useState, type Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { SPACE, themedStyles, TYPE, TYPEFACE } from '@/shared/appearance'
 import { Text } from '../basics/Text'
@@ -18,11 +18,15 @@ type InputOptions = Pick<
   | 'autoCapitalize'
   | 'autoCorrect'
   | 'secureTextEntry'
+  | 'enterKeyHint'
+  | 'submitBehavior'
+  | 'onSubmitEditing'
 >
 
 interface TextFieldProps extends FieldProps<string>, InputOptions {
   /** For a field whose error is shown under a whole row. */
   faulty?: boolean
+  ref?: Ref<TextInput>
 }
 
 export function TextField({ label, value, onChange, hint, error, faulty = Boolean(error), ...input }: TextFieldProps) {
