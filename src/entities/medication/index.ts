@@ -49,4 +49,3 @@ export { describeDosing, describeLines, describeSchedule, describeSpan } from '.
 export { DoseTimesField } from './ui/DoseTimesField'
 export { MedicationCard } from './ui/MedicationCard'
 export { ScheduleMonth, SchedulePreview } from './ui/SchedulePreview'
-export { keepPhotos, loosePhotos, photoPath, releasePhotos, sweepPhotos } from '@/shared/photos'

@@ -27,7 +27,7 @@ export async function storePhotos(
       })
       await records.change(change => releasePhotos(change, [path]))
       await device.photos.keep(uri, path, encodingFor(size)).catch((cause: unknown) => {
-        throw new ExplainedError(t('photos.photoNotAdded'), { cause })
+        throw failureOf(t('photos.photoNotAdded'), cause)
       })
       onStored(path)
     }

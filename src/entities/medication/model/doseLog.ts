@@ -30,6 +30,7 @@ export const doseLog = defineLog<LoggedDose>({
   parentKey: medications.key,
   parentOf: logged => logged.medicationId,
   timeOf: logged => logged.day,
+  idFixesPart: ({ id, medicationId, day }) => id.startsWith(`${medicationId}:${day}:`),
 })
 
 /** A planned dose with any answer, or a logged dose that the plan does not ask for. */
