@@ -1,4 +1,5 @@
 import { App } from './support/app'
+import { withOfferAnswered } from './support/reminders'
 import { addToCalendar, beginMedication, openMedication, save } from './support/steps'
 import { tapEverythingTwice } from './support/taps'
 import { expect, test } from './support/test'
@@ -30,6 +31,7 @@ for (const [leg, walk] of Object.entries(TOUR)) {
     async ({ app, browser, baseURL }) => {
       test.slow()
       const trembling = await App.watch(await (await browser.newContext()).newPage(), baseURL)
+      await withOfferAnswered(trembling)
       await trembling.page.addInitScript(tapEverythingTwice)
       for (const each of [app, trembling]) {
         await each.launch(SAMPLE)

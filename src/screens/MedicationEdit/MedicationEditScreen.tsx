@@ -12,6 +12,7 @@ import {
   medicationRules,
   medicationValues,
   newMedication,
+  saveDraft,
   saveMedication,
   ScheduleFields,
   useDosingQuestions,
@@ -102,7 +103,12 @@ export function MedicationEditScreen({ route: { params }, navigation }: ScreenPr
       <TextField label={t('common.notes')} multiline {...form.field('notes')} />
       <PhotoField id={id} form={form} />
       <SaveButton form={form} done={t('medications.saved')} />
-      <CalendarButton id={id} form={form} onDone={showSaved} />
+      <CalendarButton
+        id={id}
+        form={form}
+        beforeLeaving={() => saveDraft(services, id, form.values)}
+        onDone={showSaved}
+      />
       <Button look='outlined' icon='message-circle' label={t('common.askQuestion')} onPress={handleAsk} />
       {plan && <DeleteMedicationButton id={id} leave={() => form.leave(() => navigation.pop(params.id ? 2 : 1))} />}
     </FormPage>

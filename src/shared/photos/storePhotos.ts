@@ -1,4 +1,4 @@
-import type { PhotoEncoding, PhotoSize } from '@/shared/device'
+import { failureOf, type PhotoEncoding, type PhotoSize } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { ExplainedError, newId } from '@/shared/lib'
 import type { Services } from '@/shared/records'

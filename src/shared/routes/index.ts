@@ -36,4 +36,4 @@ export function useRouter() {
 }
 
 /** For what stands outside every screen, such as a notification's tap. */
-export const rootNavigation = createNavigationContainerRef<StackParams>()
+export const rootNavigation = /* @__PURE__ */ createNavigationContainerRef<StackParams>()

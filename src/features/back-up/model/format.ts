@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { photoPath } from '@/entities/medication'
+import { photoPath } from '@/shared/photos'
 import { stored } from '@/shared/lib'
 
 export const BACKUP_FORMAT = 2
