@@ -1,14 +1,15 @@
 import type { Plan } from '@/entities/medication'
-import { useRecentUse } from '@/features/take-dose'
+import { describeUse, useRecentUse } from '@/entities/recent-use'
 import type { ReportRow } from '@/features/call-team'
-import { useNow } from '@/shared/device'
+import { useToday } from '@/shared/device'
 import { isolate } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { Card, Note, Stack, Text } from '@/shared/ui'
 
 function RecentUse({ plan }: { plan: Plan }) {
-  const words = useRecentUse(plan, useNow())
-  return <Note>{joinParts([words.count, words?.last], '\n')}</Note>
+  const [use, today] = [useRecentUse(plan), useToday()]
+  const words = use && describeUse(plan, use, today)
+  return <Note>{joinParts([words?.total, words?.last], '\n')}</Note>
 }
 
 export function ReportCard({ row: { hue, title, text, lines, unscheduled } }: { row: ReportRow }) {
