@@ -109,6 +109,9 @@ test('the list shows at least eight guides at a time, and jumps to a letter', as
   await app.restart()
   await expect(page.getByTestId('guide').nth(7)).toBeInViewport({ ratio: 1 })
 
+  await page.mouse.move(200, 400)
+  await page.mouse.wheel(0, 600)
+  await expect(app.text('Aa cancer')).not.toBeInViewport()
   await app.tap('Jump to a letter')
   await app.confirm('M')
   await expect(app.text('Ma cancer')).toBeInViewport()

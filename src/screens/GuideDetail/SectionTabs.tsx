@@ -45,8 +45,8 @@ export function SectionTabs({ current, onChange }: SectionTabsProps) {
               }}
               style={[styles.tab, !twoLines && styles.spaced, key === current && styles.open]}
             >
-              <Text variant='label' color={key === current ? 'brand' : 'quiet'} centered>
-                {twoLines ? sectionName(key).replace(/ (?=\w+$)/, '\n') : sectionName(key)}
+              <Text variant='label' color={key === current ? 'brand' : 'quiet'} centered style={styles.name}>
+                {twoLines ? sectionName(key).replace(/ (?=\S+$)/, '\n') : sectionName(key)}
               </Text>
             </Touchable>
           ))}
@@ -62,10 +62,11 @@ const useStyles = themedStyles(palette => ({
   tab: {
     flexGrow: 1,
     paddingVertical: SPACE.xs,
-    paddingHorizontal: 2,
+
     borderBottomWidth: 3,
     borderColor: 'transparent',
   },
+  name: { paddingHorizontal: 2 },
   spaced: { paddingHorizontal: SPACE.sm + SPACE.xs },
   open: { borderColor: palette.brand, backgroundColor: palette.brandTint },
 }))

@@ -1,30 +1,42 @@
-import { useDeferredValue, useState } from 'react'
+import { memo, useCallback, useDeferredValue, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useGuideList } from '@/entities/guide'
 import { StartCard } from '@/features/get-started'
 import { GuideIndexPending } from '@/features/refresh-guides'
-import { usePassageIndexing } from '@/features/search-guides'
 import { SIZE, SPACE } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
-import { Row, SearchField, Stack } from '@/shared/ui'
-import { AllGuides } from './AllGuides'
+import { ListPage, Row, SearchField, Stack } from '@/shared/ui'
 import { LetterButton } from './LetterButton'
-import { SearchResults } from './SearchResults'
+import { useAllGuides } from './useAllGuides'
+import { useSearchResults } from './useSearchResults'
+
+interface GuidesProps {
+  query: string
+  /** A new object for each jump, so that the same letter twice returns to it. */
+  jump: { letter: string } | undefined
+  onShowAll(): void
+}
+
+/** One list serves both uses, since a new one would not know that the keyboard is up. */
+const Guides = memo(function Guides({ query, jump, onShowAll }: GuidesProps) {
+  const all = useAllGuides(jump?.letter, onShowAll)
+  const found = useSearchResults(query, onShowAll)
+  return <ListPage {...(query ? found : all)} hasFields contentKey={query || jump} renderItem={({ row }) => row} />
+})
 
 export function GuideListScreen() {
   const { guides } = useGuideList()
   const { left, right } = useSafeAreaInsets()
   const [typed, setTyped] = useState('')
-  const [jump, setJump] = useState<{ letter?: string; count: number }>({ count: 0 })
+  const [jump, setJump] = useState<GuidesProps['jump']>()
   const query = useDeferredValue(typed.trim())
-  usePassageIndexing()
 
-  const handleJump = (letter?: string) => setJump(({ count }) => ({ letter, count: count + 1 }))
-  const handleType = (text: string) => {
+  const handleType = useCallback((text: string) => {
     setTyped(text)
-    setJump(({ count }) => ({ count }))
-  }
+    setJump(undefined)
+  }, [])
+  const handleShowAll = useCallback(() => handleType(''), [handleType])
 
   if (guides.length === 0) {
     return <GuideIndexPending header={<StartCard />} />
@@ -35,14 +47,9 @@ export function GuideListScreen() {
         <Stack grow>
           <SearchField label={t('guides.search')} value={typed} onChange={handleType} />
         </Stack>
-        {!typed && <LetterButton guides={guides} onJump={handleJump} />}
+        {!typed && <LetterButton guides={guides} onJump={letter => setJump({ letter })} />}
       </Row>
-      {query ? (
-        <SearchResults query={query} onClear={setTyped} />
-      ) : (
-        // A new key starts the list from its top.
-        <AllGuides key={jump.count} from={jump.letter} onShowAll={() => handleJump()} />
-      )}
+      <Guides query={query} jump={jump} onShowAll={handleShowAll} />
     </View>
   )
 }

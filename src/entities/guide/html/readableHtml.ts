@@ -3,6 +3,7 @@ import { closeLooseTags } from './closeLooseTags'
 import { withOutline } from './outline'
 import { withPassageFound } from './passages'
 import { sanitize } from './sanitize'
+import { FOUND_START } from './tagVocabulary'
 import { withoutCode } from './withoutCode'
 
 const TEXT_OR_PICTURE = /(^|>)\s*[^\s<]|<img/
@@ -15,7 +16,7 @@ export function readableHtml(html: string, webUrl: string | undefined, passageId
     return ''
   }
   return withOutline(closeLooseTags(safe))
-    .replace('<span class="found">', '<span class="found" id="passage">')
+    .replace(FOUND_START, `${FOUND_START} id="passage"`)
     .replace(/<table\b/g, `<div class="table" role="group" aria-label="${t('guides.table')}" tabindex="0"><table`)
     .replace(/<\/table>/g, '</table></div>')
 }

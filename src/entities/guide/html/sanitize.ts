@@ -1,7 +1,7 @@
 import { filterXSS, friendlyAttrValue, type IWhiteList } from 'xss'
 import { currentLanguage, t } from '@/shared/i18n'
 import { escapeHtml } from '@/shared/lib'
-import { BLOCK_TAGS, FOUND_TAG, INLINE_TAGS, SET_APART } from './tagVocabulary'
+import { BLOCK_TAGS, FOUND_START, FOUND_TAG, INLINE_TAGS, SET_APART } from './tagVocabulary'
 
 const ALLOWED: IWhiteList = {
   ...Object.fromEntries([...BLOCK_TAGS, ...INLINE_TAGS, 'span', 'br'].map(tag => [tag, []])),
@@ -36,7 +36,7 @@ function webAddressOf(link: string, base: string | undefined): string | undefine
 
 function inPlaceOf(tag: string, isClosing: boolean | undefined): string {
   if (tag === FOUND_TAG) {
-    return isClosing ? '</span>' : '<span class="found">'
+    return isClosing ? '</span>' : `${FOUND_START}>`
   }
   if (SET_APART.onItsOwnLine.includes(tag)) {
     return isClosing ? '</div>' : '<div>'

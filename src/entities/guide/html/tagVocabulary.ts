@@ -17,3 +17,5 @@ export const SET_APART = {
 
 /** Our own tag, put around the passage that a search led to. */
 export const FOUND_TAG = 'found-passage'
+/** What the sanitiser makes of it. */
+export const FOUND_START = '<span class="found"'

@@ -88,6 +88,7 @@ test('Spanish passages come first, and take the place of that guide’s English 
   expect(marked(search('se me cae el pelo', inSpanish)[0])).toContain('[cabello]')
   expect(marked(search('nausea', inSpanish)[0])).toContain('[náuseas]')
   expect(places(search('nausea', inSpanish)).slice(0, 2)).toEqual(['breast/side_effects', 'colon/side_effects'])
+  expect(search('nausea', { ...inSpanish, own: ['colon'] })[0].guide.id).toBe('colon')
   expect(search('lumpectomy', inSpanish)).toEqual([])
 })
 

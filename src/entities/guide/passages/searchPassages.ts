@@ -1,3 +1,4 @@
+import { sortBy } from '@/shared/lib'
 import type { Guide, SectionKey } from '../model/guide'
 import { namesDiagnosis, wordsOf } from '../search/words'
 import { findHits, type Hit } from './hits'
@@ -43,7 +44,7 @@ function wordWeights(topics: Topic[], { stems }: PassageIndex, line: string) {
 }
 
 /** Close passages come first: real text before link labels, and within each the user's own guides first. */
-function* inOrder(hits: Hit[], isOwn: (hit: Hit) => boolean): Generator<Hit> {
+function* inOrder(hits: Hit[], isOwn: (hit: Hit) => boolean): Generator<{ hit: Hit; rank: number }> {
   let best = 0
   let bestText = 0
   for (const { fit, passage } of hits) {
@@ -57,8 +58,12 @@ function* inOrder(hits: Hit[], isOwn: (hit: Hit) => boolean): Generator<Hit> {
     const label = Number(hit.passage.isLabel)
     ranks[hit.fit >= close ? 2 * label + Number(!isOwn(hit)) : 4 + label]?.push(hit)
   }
-  for (const rank of ranks) {
-    yield* rank.sort((a, b) => b.score - a.score)
+  // Another language may hold the whole of a query that this one holds only in part.
+  const firstRank = best < CLOSE ? ranks.length : 0
+  for (const [rank, ofRank] of ranks.entries()) {
+    for (const hit of ofRank.sort((a, b) => b.score - a.score)) {
+      yield { hit, rank: firstRank + rank }
+    }
   }
 }
 
@@ -86,9 +91,9 @@ function searchIndex(query: string, index: PassageIndex, { indexes, guidesById, 
   }
   const ownPlaceOf = (hit: Hit) => (ownIds.size > 0 ? placeOf(hit, isOwn) : undefined)
 
-  const matches: PassageMatch[] = []
+  const matches: (PassageMatch & { rank: number })[] = []
   const seen = new Set<string | Place>()
-  for (const hit of inOrder(findHits(index, topics, titles), each => ownPlaceOf(each) !== undefined)) {
+  for (const { hit, rank } of inOrder(findHits(index, topics, titles), each => ownPlaceOf(each) !== undefined)) {
     const { passage, copies, at } = hit
     const place = ownPlaceOf(hit) ?? placeOf(hit, guideAt)
     const guide = place && guideAt(place)
@@ -101,7 +106,16 @@ function searchIndex(query: string, index: PassageIndex, { indexes, guidesById, 
         ).length - 1
       const { section, heading } = place
       const weightOf = wordWeights(topics, index, passage.stems)
-      matches.push({ guide, section, heading, text: passage.text, countOtherGuides, isOwn: isOwn(place), weightOf })
+      matches.push({
+        guide,
+        section,
+        heading,
+        text: passage.text,
+        countOtherGuides,
+        isOwn: isOwn(place),
+        weightOf,
+        rank,
+      })
     }
     if (matches.length === MOST_PASSAGES) {
       break
@@ -112,5 +126,10 @@ function searchIndex(query: string, index: PassageIndex, { indexes, guidesById, 
 
 /** The best passages for a query: each text once, and one from under any heading. */
 export function searchPassages(query: string, scope: PassageScope): PassageMatch[] {
-  return scope.indexes.flatMap(index => searchIndex(query, index, scope)).slice(0, MOST_PASSAGES)
+  const matches = sortBy(
+    scope.indexes.flatMap(index => searchIndex(query, index, scope)),
+    ({ rank }) => rank,
+  )
+  const texts = new Set<string>()
+  return matches.filter(({ text }) => !texts.has(text) && texts.add(text)).slice(0, MOST_PASSAGES)
 }

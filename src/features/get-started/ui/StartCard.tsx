@@ -9,7 +9,7 @@ function StepTile({ step: { label, icon, hue, done, open } }: { step: StartStep 
   const styles = useStyles()
   return (
     <Touchable aria-label={done ? t('start.stepDone', { step: label }) : label} onPress={open} style={styles.tile}>
-      {done ? <Disc icon='check' size={32} filled /> : <Disc icon={icon} size={32} hue={hue} />}
+      {done ? <Disc icon='check' size={28} filled /> : <Disc icon={icon} size={28} hue={hue} />}
       <Text variant='label'>{label}</Text>
     </Touchable>
   )
@@ -66,6 +66,7 @@ const useStyles = themedStyles(palette => ({
     gap: SPACE.sm,
     paddingVertical: SPACE.sm,
     paddingLeft: SPACE.sm,
+    paddingRight: SPACE.xs,
     borderWidth: 1,
     borderColor: palette.rule,
     borderRadius: CORNER.card,

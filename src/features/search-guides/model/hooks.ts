@@ -24,16 +24,19 @@ export function usePassageIndexing() {
   useEffect(() => library.watch(), [library, language])
 }
 
-/** The index is read when this is first used. */
+/** The index is read at the first letter typed. */
 export function usePassageSearch(query: string, ownIds: ReadonlySet<string>) {
   const library = usePassageLibrary()
   const language = useLanguage()
   const { byId: guidesById } = useGuideList()
   const { indexes, share, unreadable } = useStore(library.progress)
+  const isTyping = query !== ''
 
   useEffect(() => {
-    library.open()
-  }, [library, language])
+    if (isTyping) {
+      library.open()
+    }
+  }, [library, language, isTyping])
 
   const passages = useMemo(
     () => (query.length < SHORTEST_QUERY ? [] : searchPassages(query, { indexes, guidesById, ownIds })),

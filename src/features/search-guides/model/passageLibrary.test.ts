@@ -5,7 +5,7 @@ import { PassageLibrary } from './passageLibrary'
 
 const isOfIndex = key => key.startsWith('guidePassages/')
 
-async function phoneWithGuides(textOf = id => `<p>About marker${id}.</p>`) {
+function phoneWithGuides(textOf = id => `<p>About marker${id}.</p>`) {
   const { service, device, visit } = setUp()
   service.guide = id => guideOf(id, textOf(id))
   const read = jest.spyOn(device.storage, 'read')
@@ -30,7 +30,7 @@ async function phoneWithGuides(textOf = id => `<p>About marker${id}.</p>`) {
 }
 
 test('a launch reads nothing of the index, and a search then reads no guide and writes nothing', async () => {
-  const { launch, keysRead, keysWritten } = await phoneWithGuides()
+  const { launch, keysRead, keysWritten } = phoneWithGuides()
   await (await launch()).library.catchUp()
 
   const { library, search } = await launch()
@@ -41,7 +41,7 @@ test('a launch reads nothing of the index, and a search then reads no guide and 
 })
 
 test('a changed guide rebuilds only its own volume, and its old text is gone', async () => {
-  const { service, launch, indexKeys, keysWritten } = await phoneWithGuides(id => (id === 'j' ? 'Lumpectomy' : 'Other'))
+  const { service, launch, indexKeys, keysWritten } = phoneWithGuides(id => (id === 'j' ? 'Lumpectomy' : 'Other'))
   await (await launch()).library.catchUp()
   service.index = () => IDS.map(id => ({ ...listingOf(id), ...(id === 'j' && { reviewedAt: '2027-03-11' }) }))
   service.guide = id => guideOf(id, 'Radiation')
@@ -53,7 +53,7 @@ test('a changed guide rebuilds only its own volume, and its old text is gone', a
 
 test('large guides are stored in small values, and a save does not wait for the indexing', async () => {
   const paragraphs = id => numbersFrom(1, 1500).map(number => `<p>${'癌'.repeat(40)} part${id}${number}</p>`)
-  const { device, launch, indexKeys } = await phoneWithGuides(id => paragraphs(id).join(''))
+  const { device, launch, indexKeys } = phoneWithGuides(id => paragraphs(id).join(''))
   const { records, library } = await launch()
   const indexing = library.catchUp()
   await new Promise(resolve => setTimeout(resolve))
@@ -69,7 +69,7 @@ test('large guides are stored in small values, and a save does not wait for the 
 })
 
 test('a damaged volume is built again', async () => {
-  const { device, launch, indexKeys } = await phoneWithGuides()
+  const { device, launch, indexKeys } = phoneWithGuides()
   await (await launch()).library.catchUp()
   const [key] = indexKeys()
   const sound = device.values.get(key)
@@ -83,7 +83,7 @@ test.each([
   ['full', ['b'], false],
   ['unreadable', [], true],
 ])('on %s storage a search finds %j, and reports unread guides: %s', async (storage, found, unreadable) => {
-  const { device, launch } = await phoneWithGuides()
+  const { device, launch } = phoneWithGuides()
   const { library, search } = await launch()
   device.switches.setState({ storage })
   expect(await search('markerb')).toEqual(found)

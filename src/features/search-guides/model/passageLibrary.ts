@@ -98,7 +98,9 @@ export class PassageLibrary {
         // A search has begun, and the next round reads what is already stored first.
         return
       }
-      this.progress.setState({ share: isOpen ? 1 - (due.length - done) / wanted.length : 0 })
+      if (isOpen) {
+        this.progress.setState({ share: 1 - (due.length - done) / wanted.length })
+      }
       await this.bringIn(plan, shelf).catch(() => (unreadable = true))
     }
     for (const { volumes } of Object.values(this.indexes)) {

@@ -10,6 +10,9 @@ export interface SearchedSymptom {
 /** The symptom that a query is about, if it is one of the user's own or one that the app suggests. */
 export function useSearchedSymptom(query: string): SearchedSymptom | undefined {
   const types = useAll(symptomTypes)
+  if (!query) {
+    return undefined
+  }
   const symptomKey = findSymptomKey(query)
   const builtIn = symptomKey && { name: builtInSymptomName(symptomKey), ids: { symptomKey } }
   const type =

@@ -1,3 +1,4 @@
+/* eslint-disable no-restricted-syntax -- This is CSS, not text. */
 import { CORNER, DARK, SIZE, SPACE, TYPE, TYPEFACE, type Palette } from '@/shared/appearance'
 
 /** Long reading wants slightly larger and looser type than the app's lists. Enlarged text needs less leading. */

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react'
 import { FlatList, StyleSheet, View, type ScrollViewProps } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 import { SPACE } from '@/shared/appearance'
@@ -23,6 +23,8 @@ export interface ListPageProps<T> {
   firstRows?: number
   /** For a list with a field in it: its last rows then scroll clear of the keyboard. */
   hasFields?: boolean
+  /** The list returns to its top when this changes. */
+  contentKey?: unknown
   onEndReached?(): void
 }
 
@@ -37,6 +39,7 @@ export function ListPage<T extends { id: string }>({
   footer,
   firstRows = 7,
   hasFields,
+  contentKey,
   onEndReached,
 }: ListPageProps<T>) {
   const pageStyle = usePageStyle()
@@ -47,8 +50,18 @@ export function ListPage<T extends { id: string }>({
       ),
     [groups],
   )
+  const list = useRef<FlatList<(typeof rows)[number]>>(null)
+  const shownKey = useRef(contentKey)
+  useEffect(() => {
+    if (shownKey.current !== contentKey) {
+      shownKey.current = contentKey
+      list.current?.scrollToOffset({ offset: 0, animated: false })
+    }
+  }, [contentKey])
+
   return (
     <FlatList
+      ref={list}
       data={rows}
       keyExtractor={({ group, item }) => `${group.title}/${item?.id ?? ''}`}
       renderItem={({ item: { group, item } }) => (
