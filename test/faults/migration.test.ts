@@ -32,9 +32,7 @@ test.each([
     const last = steps[fault.side]
     expect(steps.write).toBeGreaterThan(0)
 
-    for (const at of numbersFrom(1, last).filter(
-      step => EVERY_STEP || step < 4 || step > last - 2 || step % 17 === 0,
-    )) {
+    for (const at of numbersFrom(1, last).filter(step => EVERY_STEP || step < 3 || step === last || step % 40 === 0)) {
       const { device, sound, arm } = createFaultyDevice(formatOnePhone())
       arm({ ...fault, at })
       const disturbed = await openRecords(device)

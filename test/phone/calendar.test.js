@@ -121,6 +121,11 @@ describe('the calendar adapter', () => {
     expect((await adapter.listCalendars()).map(({ id }) => id)).toEqual(IOS ? ['3', '4', '2'] : ['3', '2'])
   })
 
+  test('keeps a series on the clock that it is given', async () => {
+    await adapter.create('2', { ...DOSE, repeat: DAILY, timeZone: 'Europe/Berlin' })
+    expect(phone.events).toMatchObject([{ timeZone: 'Europe/Berlin' }])
+  })
+
   test('adds an event straight after the user allows it', async () => {
     phone.calendarAccess = 'undetermined'
     await adapter.requestAccess()

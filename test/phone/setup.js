@@ -4,6 +4,7 @@ const { documentPickerModule, printModule, shareModule } = require('./doubles/do
 const { fileModule, installApp, uninstallApp } = require('./doubles/files')
 const { localeModule } = require('./doubles/locale')
 const { lockModule } = require('./doubles/lock')
+const { notificationModule } = require('./doubles/notifications')
 const { phone, resetPhone } = require('./doubles/phone')
 const { imageManipulatorModule, imagePickerModule, permissionsModule } = require('./doubles/photos')
 const { systemModules } = require('./doubles/system')
@@ -13,6 +14,7 @@ const { zipModule } = require('./doubles/zip')
 const nativeModules = {
   ...systemModules,
   ImagePicker: imagePickerModule,
+  NotifeeApiModule: notificationModule,
   RNCalendarEvents: calendarModule,
   RNDocumentPicker: documentPickerModule,
   RNFSManager: fileModule,

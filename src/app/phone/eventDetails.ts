@@ -27,8 +27,13 @@ function ruleOf({ unit, every, weekdays = [], count }: Repeat, minutes: number) 
 
 /** An event in the shape that this platform's half of the calendar library takes. */
 export function eventDetails(calendarId: string, draft: EventDraft): CalendarEventWritable {
-  const { notes, startsAt, minutes, alarmMinutesBefore, repeat } = draft
-  const details = { calendarId, startDate: isoOf(startsAt), recurrenceRule: repeat && ruleOf(repeat, minutes) }
+  const { notes, startsAt, minutes, alarmMinutesBefore, repeat, timeZone } = draft
+  const details = {
+    calendarId,
+    timeZone,
+    startDate: isoOf(startsAt),
+    recurrenceRule: repeat && ruleOf(repeat, minutes),
+  }
   const endDate = isoOf(Date.parse(startsAt) + minutes * MINUTE)
   const alarms = (sign: number) =>
     alarmMinutesBefore === undefined ? undefined : [{ date: sign * alarmMinutesBefore }]

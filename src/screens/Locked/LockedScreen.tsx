@@ -1,9 +1,14 @@
 import { useEffect, useState } from 'react'
 import { BackHandler, Keyboard, Platform, StyleSheet } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
+import { appLock } from '@/entities/app-lock'
+import { EmergencyCard } from '@/features/call-team'
 import { useLockState } from '@/features/lock-app'
+import { SPACE } from '@/shared/appearance'
 import { t, useLanguage } from '@/shared/i18n'
-import { Banner, Button, EmptyState, Page } from '@/shared/ui'
+import { useSingle } from '@/shared/records'
+import { Banner, Button, EmptyState, IconButton, Page, Row, Stack, Text } from '@/shared/ui'
+import { TeamNumbers } from './TeamNumbers'
 
 /** Android's Back would otherwise close the hidden screens, one of which may hold a form. */
 function useBackButton(onBack: () => void) {
@@ -25,14 +30,30 @@ function useNoKeyboard() {
   }, [])
 }
 
+function CardPage({ onClose }: { onClose(): void }) {
+  return (
+    <Page>
+      <Row gap='xs'>
+        <IconButton icon='chevron-left' label={t('common.back')} color='text' onPress={onClose} />
+        <Text role='heading' variant='heading'>
+          {t('team.emergencyCard')}
+        </Text>
+      </Row>
+      <EmergencyCard />
+    </Page>
+  )
+}
+
 /** The system's prompt waits for a tap, so that it never stands between someone unwell and their team's number. */
 export function LockedScreen() {
   useLanguage()
   const { confirmOwner } = useLockState()
   const [refused, setRefused] = useState(false)
+  const [cardOpen, setCardOpen] = useState(false)
+  const { showsCard } = useSingle(appLock)
 
   useNoKeyboard()
-  useBackButton(() => undefined)
+  useBackButton(() => setCardOpen(false))
 
   const handleUnlock = async () => {
     setRefused(false)
@@ -41,13 +62,31 @@ export function LockedScreen() {
 
   return (
     <SafeAreaView edges={['top']} style={styles.fill}>
-      <Page>
-        <EmptyState icon='lock' title={t('lock.lockedTitle')} message={t('lock.lockedMessage')} />
-        {refused && <Banner urgent title={t('lock.stillLocked')} message={t('lock.stillLockedMessage')} />}
-        <Button icon='unlock' label={t('lock.unlock')} onPress={handleUnlock} />
-      </Page>
+      {cardOpen ? (
+        <CardPage onClose={() => setCardOpen(false)} />
+      ) : (
+        <Page>
+          <EmptyState icon='lock' title={t('lock.lockedTitle')} message={t('lock.lockedMessage')}>
+            <Stack style={styles.wide}>
+              {refused && <Banner urgent title={t('lock.stillLocked')} message={t('lock.stillLockedMessage')} />}
+              <Button icon='unlock' label={t('lock.unlock')} onPress={handleUnlock} />
+            </Stack>
+          </EmptyState>
+          <Stack gap='sm'>
+            <TeamNumbers />
+            {showsCard && (
+              <Button
+                look='outlined'
+                icon='credit-card'
+                label={t('team.emergencyCard')}
+                onPress={() => setCardOpen(true)}
+              />
+            )}
+          </Stack>
+        </Page>
+      )}
     </SafeAreaView>
   )
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } })
+const styles = StyleSheet.create({ fill: { flex: 1 }, wide: { alignSelf: 'stretch', marginHorizontal: -SPACE.sm } })

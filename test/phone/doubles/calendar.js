@@ -82,7 +82,7 @@ function saveEvent(title, details) {
   const id = IOS ? `EVENT-${++phone.lastEventId}` : String(++phone.lastEventId)
   const rule = details.recurrenceRule && ruleText(details.recurrenceRule)
   const fields = IOS ? readAsIos(details) : readAsAndroid(details)
-  phone.events.push({ id, title, start: instantOf(details.startDate), rule, ...fields })
+  phone.events.push({ id, title, start: instantOf(details.startDate), timeZone: details.timeZone, rule, ...fields })
   return id
 }
 

@@ -1,8 +1,9 @@
 import { medications } from '@/entities/medication'
-import { reconcileCalendar } from '@/features/calendar-link'
+import { checkCalendar } from '@/features/calendar-link'
 import { numbersFrom } from '@/shared/lib'
 import { addToCalendar, agendaOf, enterMedication, start } from '../../../../test/support/actions'
 import { fillEveryField, PHOTOS } from '../../../../test/support/everyField'
+import { twiceADay } from '../../../../test/support/reminders'
 import { createTestDevice } from '../../../../test/support/testDevice'
 import {
   backupState,
@@ -87,14 +88,14 @@ test('photos come along, and those of replaced medications go', async () => {
 
 test('on a new phone with the same synced calendar, no dose rings twice', async () => {
   const first = await start()
-  await enterMedication(first, 'tablet', { timesPerPeriod: '2', times: ['08:00', '20:00'] })
+  await enterMedication(first, 'tablet', twiceADay())
   await addToCalendar(first, 'tablet')
   const second = await start({ ...createTestDevice(), calendar: first.device.calendar })
-  await enterMedication(second, 'replaced', { times: ['12:00'] })
+  await enterMedication(second, 'replaced', { line: { times: ['12:00'] } })
   await addToCalendar(second, 'replaced')
 
   await restoreBackup(second, await read(await backUp(first), second))
-  await reconcileCalendar(second)
+  await checkCalendar(second)
   await addToCalendar(second, 'tablet')
 
   expect((await agendaOf(second.device)).map(({ startsAt }) => startsAt.slice(11, 16))).toEqual(['08:00', '20:00'])
@@ -102,7 +103,7 @@ test('on a new phone with the same synced calendar, no dose rings twice', async 
 
 test('reminders that the old phone added after its backup do not ring twice either', async () => {
   const first = await start()
-  await enterMedication(first, 'tablet', { times: ['08:00'] })
+  await enterMedication(first, 'tablet', { line: { times: ['08:00'] } })
   const archive = await backUp(first)
   await addToCalendar(first, 'tablet')
   const second = await start({ ...createTestDevice(), calendar: first.device.calendar })

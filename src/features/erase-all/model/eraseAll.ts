@@ -1,5 +1,6 @@
 import { appLock } from '@/entities/app-lock'
 import { calendarLinks, withdrawReminders, type CalendarLink } from '@/entities/calendar-event'
+import { unsavedFever } from '@/entities/measurement'
 import { settings } from '@/entities/settings'
 import { failureOf } from '@/shared/device'
 import { t } from '@/shared/i18n'
@@ -32,25 +33,22 @@ function keepRemains(change: Change, leftovers: CalendarLink[]) {
 async function erase(services: Services, onProgress: OnProgress): Promise<boolean> {
   const { records, device } = services
   await records.open()
-  const { damage } = records.status.getState()
-  const eventsUnknown =
-    damage.some(({ key, cause }) => key === calendarLinks.key || cause === 'missing') ||
-    (await device.storage.hasFlag('events-remain'))
-  await records.acceptLoss()
-
+  const lostBefore = await device.storage.hasFlag('events-remain')
   const leftovers = await withdrawReminders(services)
-  const eventsGone = !eventsUnknown && leftovers.length === 0
+  const eventsGone = !lostBefore && leftovers.length === 0
   await succeeds(device.storage.setFlag('events-remain', !eventsGone))
   onProgress(0.4)
 
+  await records.acceptLoss()
   await wipe(services)
+  unsavedFever.setState({ reading: undefined })
   await records.flush()
   onProgress(0.8)
   await Promise.all((await device.photos.list()).map(path => device.photos.remove(path)))
   await Promise.all([device.photos.clearTemporary(), device.documents.clearTemporary()])
 
   const leftoversKept = await succeeds(records.change(change => keepRemains(change, leftovers)))
-  await succeeds(device.storage.setFlag('events-remain', leftoversKept ? eventsUnknown : !eventsGone))
+  await succeeds(device.storage.setFlag('events-remain', leftoversKept ? lostBefore : !eventsGone))
   return eventsGone
 }
 
