@@ -13,13 +13,13 @@ import { newId, stampAt, stampDay, type Stamp } from '@/shared/lib'
 import type { Change, Services } from '@/shared/records'
 
 /** A logged dose as it was and as it is to be. Either may be missing. */
-export interface DoseEdit {
+interface DoseEdit {
   before?: LoggedDose
   after?: LoggedDose
 }
 
 /** What was taken, and when. */
-export interface Intake {
+interface Intake {
   amount: Amount
   taken: Stamp
 }
@@ -30,13 +30,15 @@ export function extraRow(plan: Plan, day: string): DoseRow {
   return { id: newId(), plan, day, slot: undefined, amount: line?.doses[0]?.amount as Amount }
 }
 
-export function asTaken({ id, plan, day, slot, logged }: DoseRow, { amount, taken }: Intake) {
-  const after = { id, medicationId: plan.id, day: slot ? day : stampDay(taken), answers: slot, amount, taken }
-  return { before: logged, after }
+const recordOf = ({ id, plan, day, slot, amount, logged }: DoseRow): LoggedDose =>
+  logged ?? { id, medicationId: plan.id, day, answers: slot, amount }
+
+export function asTaken(row: DoseRow, { amount, taken }: Intake) {
+  return { before: row.logged, after: { ...recordOf(row), day: row.slot ? row.day : stampDay(taken), amount, taken } }
 }
 
-export function asSkipped({ id, plan, day, slot, amount, logged }: DoseRow): DoseEdit {
-  return { before: logged, after: { id, medicationId: plan.id, day, answers: slot, amount } }
+export function asSkipped(row: DoseRow): DoseEdit {
+  return { before: row.logged, after: { ...recordOf(row), taken: undefined } }
 }
 
 export const asUnmarked = ({ logged }: DoseRow): DoseEdit => ({ before: logged })

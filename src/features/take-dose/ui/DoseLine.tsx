@@ -44,16 +44,6 @@ function Line({ row, standing, named, ruled }: DoseLineProps) {
       style={[styles.line, ruled && styles.ruled, logged && { minHeight }]}
       onLayout={instructions ? handleLayout : undefined}
     >
-      {/* At the right, the round add button would cover the last ticks on the screen. */}
-      <Touchable
-        aria-label={logged ? t('doses.changeNamed', { dose }) : t('doses.markNamed', { dose })}
-        style={styles.target}
-        onPress={() => tick(row)}
-      >
-        <View style={[styles.tick, due && styles.due, logged && (logged.taken ? styles.taken : styles.skipped)]}>
-          {logged && <Icon name={logged.taken ? 'check' : 'minus'} color={logged.taken ? 'onFill' : 'slate'} />}
-        </View>
-      </Touchable>
       <Touchable style={styles.words} onPress={() => open(row)}>
         <View style={styles.title}>
           {title && <Text variant='strong'>{title}</Text>}
@@ -68,6 +58,15 @@ function Line({ row, standing, named, ruled }: DoseLineProps) {
             {keptWhole(details)}
           </Note>
         )}
+      </Touchable>
+      <Touchable
+        aria-label={logged ? t('doses.changeNamed', { dose }) : t('doses.markNamed', { dose })}
+        style={styles.target}
+        onPress={() => tick(row)}
+      >
+        <View style={[styles.tick, due && styles.due, logged && (logged.taken ? styles.taken : styles.skipped)]}>
+          {logged && <Icon name={logged.taken ? 'check' : 'minus'} color={logged.taken ? 'onFill' : 'slate'} />}
+        </View>
       </Touchable>
     </View>
   )
@@ -84,7 +83,8 @@ export const DoseLine = memo(
 )
 
 const useStyles = themedStyles(palette => ({
-  line: { flexDirection: 'row', flexGrow: 1 },
+  // The tick is spoken after its dose, but drawn at the left, where the round add button never covers it.
+  line: { flexDirection: 'row-reverse', flexGrow: 1 },
   ruled: { borderTopWidth: 1, borderColor: palette.rule },
   words: { flex: 1, paddingRight: SPACE.xs, paddingVertical: 2 },
   title: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.sm },
