@@ -78,7 +78,8 @@ test('a ticked dose stays as it was when times are given, and through later new 
   await newDose('15')
 
   await app.tap('Edit')
-  await app.tap('08:00 and 20:00')
+  await app.tap('Schedule')
+  await app.tap('Use 08:00 and 20:00')
   await app.tap('Save')
   await app.confirm('It corrects a mistake')
   await app.see('Medication saved')

@@ -41,6 +41,13 @@ test('eight doses fit under the place in treatment, and a morning’s five take 
   expect(await app.stored('doses')).toHaveLength(5)
   await app.tap('Undo')
   await expect(app.card('dose', 'Due')).toHaveCount(5)
+
+  await app.tap('Mark all, 20:00')
+  await app.see('These doses are planned for 20:00')
+  await app.confirm('Cancel')
+  await app.tap('Mark Gabapentin 20:00 as taken')
+  await app.see('Which dose do you mean?')
+  await app.tap('Close')
   expect(await app.stored('doses')).toEqual([])
 
   await app.tap('As needed')

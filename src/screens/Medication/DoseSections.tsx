@@ -1,6 +1,6 @@
 import { isStopped, unscheduledLineOn, type Plan } from '@/entities/medication'
 import { useStock } from '@/entities/supply'
-import { UnscheduledCard } from '@/features/take-dose'
+import { UnreadDosesBanner, UnscheduledCard } from '@/features/take-dose'
 import { SupplyCard } from '@/features/track-supply'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
@@ -14,6 +14,7 @@ export function DoseSections({ plan }: { plan: Plan }) {
   const keptAtHome = !plan.medication.atClinic && !isStopped(plan, today)
   return (
     <>
+      <UnreadDosesBanner />
       {read && !read.stock && keptAtHome && (
         <ListRow
           icon='package'

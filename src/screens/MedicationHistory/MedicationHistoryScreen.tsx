@@ -9,7 +9,7 @@ import {
   usePlan,
   type Plan,
 } from '@/entities/medication'
-import { extraRow, useDoseActions } from '@/features/take-dose'
+import { extraRow, UnreadDosesBanner, useDoseActions } from '@/features/take-dose'
 import { useNow } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { addMonths, capitalised, dayOf, formatDay, monthAround } from '@/shared/lib'
@@ -47,6 +47,7 @@ function History({ plan, lastLogged = '' }: { plan: Plan; lastLogged?: string })
     <ListPage
       header={
         <>
+          <UnreadDosesBanner />
           <Stack gap='xs'>
             <Text role='heading' variant='title'>
               {plan.medication.name}

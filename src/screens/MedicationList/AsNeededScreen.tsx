@@ -1,4 +1,5 @@
 import { usePlans } from '@/entities/medication'
+import { UnreadDosesBanner } from '@/features/take-dose'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { EmptyState, ListPage } from '@/shared/ui'
@@ -8,6 +9,7 @@ export function AsNeededScreen() {
   const items = unscheduledItems(usePlans(), 'asNeeded', useToday())
   return (
     <ListPage
+      header={<UnreadDosesBanner />}
       groups={[{ title: t('doses.active'), aside: items.length, items }]}
       renderItem={renderItem}
       firstRows={4}

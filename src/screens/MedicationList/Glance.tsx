@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { APPOINTMENT_LOOKS, appointmentName, appointments, bookingsBetween, describeWhen } from '@/entities/appointment'
 import { CourseBar, courseStatus, describePlace, useTimelines, type Timeline } from '@/entities/course'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
-import { useToday } from '@/shared/device'
+import { useTextRoom, useToday } from '@/shared/device'
 import { addDays, capitalised, joinParts } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
@@ -24,6 +24,7 @@ export const Glance = memo(function Glance() {
   const today = useToday()
   const timelines = coursesToShow(useTimelines(), today)
   const bookings = bookingsBetween(useAll(appointments), { from: today, to: addDays(today, 1) })
+  const paired = !useTextRoom().cramped && bookings.length > 1
   if (timelines.length + bookings.length === 0) {
     return null
   }
@@ -46,18 +47,21 @@ export const Glance = memo(function Glance() {
           <CourseBar timeline={timeline} today={today} />
         </Touchable>
       ))}
-      {bookings.map(({ id, appointment, session }, index) => (
-        <GlanceRow
-          key={id}
-          testID='booking'
-          {...APPOINTMENT_LOOKS[appointment.kind]}
-          title={appointmentName(appointment)}
-          detail={joinParts([capitalised(describeWhen(session, today)), appointment.location])}
-          more={appointment.preparation}
-          style={index + timelines.length > 0 && styles.ruled}
-          onPress={() => router.navigate('Appointment', { id: appointment.id, sessionId: session.id })}
-        />
-      ))}
+      <View style={styles.bookings}>
+        {bookings.map(({ id, appointment, session }, index) => (
+          <GlanceRow
+            key={id}
+            testID='booking'
+            {...APPOINTMENT_LOOKS[appointment.kind]}
+            title={appointmentName(appointment)}
+            detail={joinParts([capitalised(describeWhen(session, today)), !paired && appointment.location])}
+            more={appointment.preparation}
+            narrow={paired}
+            style={[styles.booking, paired && styles.half, paired && index % 2 > 0 && styles.second]}
+            onPress={() => router.navigate('Appointment', { id: appointment.id, sessionId: session.id })}
+          />
+        ))}
+      </View>
     </View>
   )
 })
@@ -77,5 +81,8 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.brandTint,
   },
   apart: { justifyContent: 'space-between' },
-  ruled: { borderTopWidth: 1, borderColor: palette.rule },
+  bookings: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -1 },
+  booking: { flexBasis: '100%', flexGrow: 1, borderTopWidth: 1, borderColor: palette.rule },
+  half: { flexBasis: '50%' },
+  second: { borderLeftWidth: 1 },
 }))

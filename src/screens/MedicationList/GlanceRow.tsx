@@ -1,33 +1,38 @@
 import { StyleSheet, View, type ViewProps } from 'react-native'
 import { SPACE, type Hue, type Tone } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
-import { Disc, Icon, Note, Text, Touchable, type Action, type IconName } from '@/shared/ui'
+import { Disc, Icon, Note, Row, Text, Touchable, type Action, type IconName } from '@/shared/ui'
 
 interface GlanceRowProps extends Pick<ViewProps, 'style' | 'testID'> {
-  onPress: Action
   icon: IconName
   hue: Hue | Tone
   title: string
   detail: string | undefined
   /** The start of a longer text, which the row opens. */
   more?: string
+  /** For two side by side. */
+  narrow?: boolean
+  onPress: Action
 }
 
 /** As low as a dose's row, so that the day's doses stay in view below. */
-export function GlanceRow({ icon, hue, title, detail, more, style, testID, onPress }: GlanceRowProps) {
-  const { cramped } = useTextRoom()
+export function GlanceRow({ icon, hue, title, detail, more, narrow, onPress, ...frame }: GlanceRowProps) {
+  const roomy = !useTextRoom().cramped && !narrow
   return (
-    <View testID={testID} style={style}>
+    <View {...frame}>
       <Touchable style={styles.row} onPress={onPress}>
-        {!cramped && <Disc icon={icon} hue={hue} size={SPACE.xl} />}
+        {roomy && <Disc icon={icon} hue={hue} size={SPACE.xl} />}
         <View style={styles.words}>
-          <Text variant='strong'>{title}</Text>
+          <Row>
+            {narrow && <Icon name={icon} color={hue} size={16} />}
+            <Text variant='strong'>{title}</Text>
+          </Row>
           <Note>{detail}</Note>
           <Note color='text' numberOfLines={2}>
-            {more}
+            {!narrow && more}
           </Note>
         </View>
-        {!cramped && <Icon name='chevron-right' color='quiet' />}
+        {roomy && <Icon name='chevron-right' color='quiet' />}
       </Touchable>
     </View>
   )
@@ -35,11 +40,12 @@ export function GlanceRow({ icon, hue, title, detail, more, style, testID, onPre
 
 const styles = StyleSheet.create({
   row: {
+    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm + SPACE.xs,
     paddingHorizontal: SPACE.sm + SPACE.xs,
-    paddingVertical: 3,
+    paddingVertical: SPACE.xs + 2,
   },
   words: { flex: 1 },
 })

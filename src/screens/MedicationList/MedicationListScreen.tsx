@@ -1,8 +1,8 @@
-import { useMemo } from 'react'
+import { memo, useMemo } from 'react'
 import { isStopped, usePlans, type Plan } from '@/entities/medication'
 import { useStocks, type Stock } from '@/entities/supply'
 import { TimeZoneBanner } from '@/features/calendar-link'
-import { useTodaysDoses, type TodaysDoses } from '@/features/take-dose'
+import { UnreadDosesBanner, useTodaysDoses, type TodaysDoses } from '@/features/take-dose'
 import { useTextRoom, useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { useRouter } from '@/shared/routes'
@@ -17,7 +17,14 @@ import { useDoseGroups } from './useDoseGroups'
 /** Heights in dose rows: of an as-needed card, of what leaves the medications in view, and of a screen. */
 const ROWS = { card: 4, short: 4, screen: 9 }
 
-const BANNER = <TimeZoneBanner />
+const Banners = memo(function Banners() {
+  return (
+    <>
+      <UnreadDosesBanner />
+      <TimeZoneBanner />
+    </>
+  )
+})
 
 function Day({ plans, doses, stocks }: { plans: Plan[]; doses: TodaysDoses; stocks: Stock[] }) {
   const router = useRouter()
@@ -41,7 +48,7 @@ function Day({ plans, doses, stocks }: { plans: Plan[]; doses: TodaysDoses; stoc
       }}
       header={
         <Stack gap='sm'>
-          {BANNER}
+          <Banners />
           <Glance />
           {stocks.map(stock => stock.low && <RefillNotice key={stock.supply.id} stock={stock} today={today} />)}
           <Shortcuts long={(rows + cards * ROWS.card) * fontScale > ROWS.short} asNeeded={asNeeded.length > 0} />

@@ -13,13 +13,24 @@ const LATE_NEXT_DAY = 6
 const NEAR_DAYS = 3
 const POSSIBLE_DAYS = 14
 
+function isMuchNearer(other: DoseRow, row: DoseRow, taken: Stamp): boolean {
+  const distance = Math.abs(hoursLate(row, taken))
+  return Boolean(other.slot?.time) && distance > 1 && Math.abs(hoursLate(other, taken)) * 3 <= distance
+}
+
+/** True for a tick on the evening's dose while the morning's is due, or the other way round. */
+export async function mayBeStray(records: Records, row: DoseRow, taken: Stamp): Promise<boolean> {
+  const range = { from: row.day, to: row.day }
+  const rows = doseRows(row.plan, await records.readLog(doseLog, { parentIds: [row.plan.id], ...range }), range)
+  return rows.some(other => !other.logged && isMuchNearer(other, row, taken))
+}
+
 function isFar(row: DoseRow, taken: Stamp, others: readonly DoseRow[]): boolean {
   const [day, late] = [stampDay(taken), hoursLate(row, taken)]
   if (isInfrequent(row) && day > row.day) {
     return doseRows(row.plan, [], { from: addDays(row.day, 1), to: day }).length > 0
   }
-  const muchNearer = (other: DoseRow) => other.slot?.time && Math.abs(hoursLate(other, taken)) * 3 <= Math.abs(late)
-  if (Math.abs(late) > 1 && others.some(muchNearer)) {
+  if (others.some(other => isMuchNearer(other, row, taken))) {
     return true
   }
   return day === row.day ? late < -EARLY_SAME_DAY : late < -EARLY_DAY_BEFORE || late > LATE_NEXT_DAY

@@ -1,12 +1,13 @@
 import { formatAmount, type Amount, type DoseRow } from '@/entities/medication'
 import { t } from '@/shared/i18n'
-import { ExplainedError, formatDay, joinParts, listInWords, stampAt, type Stamp } from '@/shared/lib'
+import { ExplainedError, formatDay, joinParts, listInWords, stampAt } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { useDatePicker, useDialogs, useToast } from '@/shared/ui'
 import type { DoseGroup } from '../model/groups'
 import { asSkipped, asTaken, asUnmarked, logAsTaken, needsOnlyATick, saveDoses } from '../model/saveDoses'
 import { isCurrent, stampsMeant, type When } from '../model/takenTime'
+import { mayBeStray } from '../model/whichDose'
 import { DoseSheet, type SheetAnswer } from './DoseSheet'
 import { useDoseQuestions } from './useDoseQuestions'
 
@@ -16,17 +17,23 @@ export function useDoseActions() {
   const toast = useToast()
   const { present } = useDialogs()
   const { pickTime } = useDatePicker()
-  const { whichDose, whichStamp, howMuch, despiteLimits } = useDoseQuestions()
+  const { whichDose, whichStamp, howMuch, despiteBeingEarly, despiteLimits } = useDoseQuestions()
   const { clock } = services.device
   const stampOf = (when: When) => (typeof when === 'object' ? when : stampAt(clock.now()))
 
   const typeAmount = ({ plan, day, id }: DoseRow, when: When) =>
     router.navigate('DoseEdit', { medicationId: plan.id, day, id, when })
 
+  async function leavesNoDoubt(row: DoseRow, when: When) {
+    if (when !== 'now') {
+      return when?.at === row.logged?.taken?.at
+    }
+    return row.slot && isCurrent(row, clock.now()) && !(await mayBeStray(services.records, row, stampOf(when)))
+  }
+
   /** Logs a dose as taken, once every doubt is answered. Gives the logged dose, or nothing. */
   async function take(row: DoseRow, when: When, given: Amount = row.amount) {
-    const settled = when === 'now' ? row.slot && isCurrent(row, clock.now()) : when?.at === row.logged?.taken?.at
-    const meant = settled ? row : await whichDose(row, stampOf(when))
+    const meant = (await leavesNoDoubt(row, when)) ? row : await whichDose(row, stampOf(when))
     if (!meant) {
       return undefined
     }
@@ -65,7 +72,10 @@ export function useDoseActions() {
     }
   }
 
-  async function askTime(row: DoseRow): Promise<Stamp | undefined> {
+  async function whenOfGroup(row: DoseRow): Promise<When> {
+    if (isCurrent(row, clock.now())) {
+      return (await despiteBeingEarly(row)) ? 'now' : undefined
+    }
     const time = await pickTime(t('doses.timeOn', { day: formatDay(row.day, 'full') }), row.slot?.time)
     const stamp = time ? await whichStamp(stampsMeant(row, time, { now: clock.now() })) : undefined
     if (stamp && Date.parse(stamp.at) > clock.now()) {
@@ -75,7 +85,7 @@ export function useDoseActions() {
   }
 
   async function takeAll({ rows }: DoseGroup) {
-    const when = isCurrent(rows[0], clock.now()) ? 'now' : await askTime(rows[0])
+    const when = await whenOfGroup(rows[0])
     const agreed = []
     for (const row of when ? rows.filter(needsOnlyATick) : []) {
       if (await despiteLimits(row, asTaken(row, { amount: row.amount, taken: stampOf(when) }).after)) {

@@ -1,11 +1,25 @@
 import { formatAmount, type Amount, type DoseRow, type LoggedDose } from '@/entities/medication'
 import { limitsPassed } from '@/entities/recent-use'
 import { t } from '@/shared/i18n'
-import { capitalised, dayOf, formatStamp, formatTime, joinParts, stampDay, stampTime, type Stamp } from '@/shared/lib'
+import {
+  capitalised,
+  dayOf,
+  formatStamp,
+  formatTime,
+  joinParts,
+  stampAt,
+  stampDay,
+  stampTime,
+  type Stamp,
+} from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useDialogs, type Option } from '@/shared/ui'
+import { hoursLate } from '../model/takenTime'
 import { dosesMeant } from '../model/whichDose'
 import { describeAnswer, describeDue } from '../model/words'
+
+/** A whole group marked further ahead than this is questioned. */
+const HOURS_EARLY = 4
 
 function optionFor(meant: DoseRow, row: DoseRow, today: string): Option<DoseRow> {
   const leftOpen = meant !== row && row.slot && t('doses.leftUnmarked', { dose: describeDue(row, today) })
@@ -54,6 +68,13 @@ export function useDoseQuestions() {
       const ends = [least, { ...least, value: upTo }].map(value => ({ value, label: formatAmount(value) }))
       const other = { value: 'other', label: t('doses.anotherAmount') } as const
       return (await choose<Amount | 'other'>(t('doses.howMuch'), [...ends, other]))?.value
+    },
+
+    despiteBeingEarly(row: DoseRow) {
+      const title = t('doses.earlyTitle', { time: formatTime(row.slot?.time ?? '00:00') })
+      return hoursLate(row, stampAt(services.device.clock.now())) < -HOURS_EARLY
+        ? confirm({ title, message: t('doses.earlyMessage'), yes: t('doses.takenNow') })
+        : Promise.resolve(true)
     },
 
     /** True when the dose passes none of the user's limits, or the user logs it all the same. */

@@ -147,4 +147,9 @@ export const doses = {
   stopCounting: 'Stop counting this supply?',
   stopCountingMessage: 'The medication and its logged doses stay.',
   supplyDeleted: 'No longer counted',
+  unread: 'Some logged doses could not be read',
+  unreadMessage: 'A dose that is not marked here may have been taken, and totals may be too low.',
+  earlyTitle: 'These doses are planned for {{time}}',
+  earlyMessage: 'Were they taken just now?',
+  takenNow: 'Yes, taken now',
 } as const

@@ -149,4 +149,10 @@ export const doses: Translation<'doses'> = {
   stopCounting: '¿Dejar de llevar este recuento?',
   stopCountingMessage: 'La medicina y sus dosis anotadas se conservan.',
   supplyDeleted: 'Ya no se lleva el recuento',
+  unread: 'No se pudieron leer algunas dosis anotadas',
+  unreadMessage:
+    'Puede que ya haya tomado una dosis que aquí aparece sin marcar, y los totales pueden quedarse cortos.',
+  earlyTitle: 'Estas dosis están previstas para las {{time}}',
+  earlyMessage: '¿Las acaba de tomar?',
+  takenNow: 'Sí, ahora',
 }
