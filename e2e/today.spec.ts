@@ -83,6 +83,13 @@ test('one tap for a group guesses no amount, and leaves the clinic’s doses alo
   await expect(app.card('dose')).toHaveText([/Taken/, /Oxycodone7.5 mgTaken/, /Taken/, /Oxaliplatin.*Due/])
 })
 
+test('Today says so when logged doses cannot be read', async ({ app, page }) => {
+  await launchWith(app, at, { medications: [morning('Ramipril', 2.5)] })
+  await page.evaluate(() => window.fernway.shelves.storage.set('doses/ramipril/2027-03', '{"cut sh'))
+  await app.restart()
+  await app.see('A dose that is not marked here may have been taken')
+})
+
 test('one pill is one tick and one card', async ({ app }) => {
   await app.launch({ at })
   await beginMedication(app, 'Tamoxifen')
@@ -101,7 +108,7 @@ test('Thursday’s missed patch waits for its answer, and the next counts from i
   const days = { kind: 'interval', every: 3, fromLast: true }
   const patch = drug('Patch', 1, { days, times: ['09:00'], startDate: '2027-03-04' })
   await launchWith(app, '2027-03-05T15:00:00+01:00', { medications: [patch] })
-  await expect(app.card('doses')).toContainText(/Thu 4 Mar.*Not marked/)
+  await expect(app.card('doses')).toContainText(/Thu,? 4 Mar.*Not marked/)
 
   await app.tap('Mark Patch 09:00 as taken')
   await app.confirm('Mark as taken')

@@ -1,4 +1,3 @@
-import { withOfferAnswered } from './reminders'
 import { expect } from './test'
 
 const DAILY = { kind: 'interval', every: 1 }
@@ -27,7 +26,6 @@ export const CAPOX = {
 
 /** Starts the app on these records, with Medications as the tab last used. */
 export async function launchWith(app, at, { medications, courses = [], appointments = [] }) {
-  await withOfferAnswered(app)
   await app.launch({ at })
   await app.tab('Medications')
   await expect.poll(() => app.stored('lastTab')).toHaveLength(1)

@@ -7,13 +7,14 @@ export function MonthFigures({ plan, rows, now }: { plan: Plan; rows: readonly D
   const { taken, skipped, unmarked } = countDoses(rows, now)
   const takenRows = rows.filter(({ logged }) => logged?.taken)
   const total = describeTotal(takenRows.map(({ amount }) => amount))
+  const days = new Set(takenRows.map(({ day }) => day)).size
   const others = isScheduled(plan)
     ? [
         { label: t('doses.tileSkipped'), figure: skipped },
         { label: t('doses.notMarked'), figure: unmarked },
       ]
     : [
-        { label: t('doses.tileDays'), figure: new Set(takenRows.map(({ day }) => day)).size },
+        { label: t('doses.tileDays', { count: days }), figure: days },
         ...(total ? [{ label: t('doses.tileTotal'), figure: total }] : []),
       ]
   return (

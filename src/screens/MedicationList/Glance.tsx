@@ -4,6 +4,7 @@ import { APPOINTMENT_LOOKS, appointmentName, appointments, bookingsBetween, desc
 import { CourseBar, courseStatus, describePlace, useTimelines, type Timeline } from '@/entities/course'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
 import { useTextRoom, useToday } from '@/shared/device'
+import { t } from '@/shared/i18n'
 import { addDays, capitalised, joinParts } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
@@ -55,7 +56,7 @@ export const Glance = memo(function Glance() {
             {...APPOINTMENT_LOOKS[appointment.kind]}
             title={appointmentName(appointment)}
             detail={joinParts([capitalised(describeWhen(session, today)), !paired && appointment.location])}
-            more={appointment.preparation}
+            more={paired && appointment.preparation ? t('doses.seePreparation') : appointment.preparation}
             narrow={paired}
             style={[styles.booking, paired && styles.half, paired && index % 2 > 0 && styles.second]}
             onPress={() => router.navigate('Appointment', { id: appointment.id, sessionId: session.id })}

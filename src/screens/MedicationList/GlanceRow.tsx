@@ -29,7 +29,7 @@ export function GlanceRow({ icon, hue, title, detail, more, narrow, onPress, ...
           </Row>
           <Note>{detail}</Note>
           <Note color='text' numberOfLines={2}>
-            {!narrow && more}
+            {more}
           </Note>
         </View>
         {roomy && <Icon name='chevron-right' color='quiet' />}

@@ -2,7 +2,7 @@ import { View } from 'react-native'
 import type { DoseRow } from '@/entities/medication'
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
 import { currentRegion, t } from '@/shared/i18n'
-import { dayOf, formatBriefDay, formatDay, formatTime, joinParts } from '@/shared/lib'
+import { dayOf, formatBriefDay, formatTime, joinParts } from '@/shared/lib'
 import { Icon, Note, Text, Touchable, type IconName } from '@/shared/ui'
 import type { DoseGroup } from '../model/groups'
 import { needsOnlyATick } from '../model/saveDoses'
@@ -36,7 +36,7 @@ export function GroupCard({ group, now }: { group: DoseGroup; now: number }) {
   const { icon = 'pill', label } = lookOf(rows[0])
   const timeSize = currentRegion().uses24Hours ? 'strong' : 'label'
   const today = dayOf(now)
-  const date = day < today && formatBriefDay(day, today)
+  const date = day < today && formatBriefDay(day, today, 'full')
   const clinic = slot && plan.medication.atClinic && t('doses.clinic')
 
   return (
@@ -48,7 +48,7 @@ export function GroupCard({ group, now }: { group: DoseGroup; now: number }) {
         <>
           {date ? (
             <Note variant='caption' color={color} centered>
-              {joinParts([formatDay(day, 'shortWeekday'), date], ' ')}
+              {date}
             </Note>
           ) : (
             <View style={styles.kind}>

@@ -13,39 +13,28 @@ import {
   type Stamp,
 } from '@/shared/lib'
 import { useServices } from '@/shared/records'
-import { useDialogs, type Option } from '@/shared/ui'
+import { useDialogs } from '@/shared/ui'
 import { hoursLate } from '../model/takenTime'
 import { dosesMeant } from '../model/whichDose'
-import { describeAnswer, describeDue } from '../model/words'
+import { WhichDoseSheet } from './WhichDoseSheet'
 
 /** A whole group marked further ahead than this is questioned. */
 const HOURS_EARLY = 4
 
-function optionFor(meant: DoseRow, row: DoseRow, today: string): Option<DoseRow> {
-  const leftOpen = meant !== row && row.slot && t('doses.leftUnmarked', { dose: describeDue(row, today) })
-  if (!meant.slot) {
-    return { value: meant, icon: 'plus-circle', label: t('doses.anExtraDose'), detail: joinParts([leftOpen]) }
-  }
-  const replaces = meant !== row && meant.logged && t('doses.replaces', { answer: describeAnswer(meant) })
-  return {
-    value: meant,
-    icon: 'clock',
-    label: capitalised(describeDue(meant, today)),
-    detail: joinParts([meant === row ? t('doses.sameDose') : formatAmount(meant.amount), replaces, leftOpen], '\n'),
-  }
-}
-
 /** What is asked in place of a guess. Each gives nothing when the user backs out. */
 export function useDoseQuestions() {
   const services = useServices()
-  const { ask, choose, confirm } = useDialogs()
+  const { ask, choose, confirm, present } = useDialogs()
   const today = () => dayOf(services.device.clock.now())
 
   return {
     async whichDose(row: DoseRow, taken: Stamp) {
       const meant = await dosesMeant(services.records, row, taken)
-      const options = meant.map(each => optionFor(each, row, today()))
-      return meant.every(each => each === row) ? row : (await choose(t('doses.whichDose'), options))?.value
+      return meant.every(each => each === row)
+        ? row
+        : present<DoseRow>(t('doses.whichDose'), close => (
+            <WhichDoseSheet row={row} taken={taken} meant={meant} onClose={close} />
+          ))
     },
 
     whichStamp(stamps: readonly Stamp[]): Promise<Stamp | undefined> {
