@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react'
-import { countOf, DAY, formatInstant } from '@/shared/lib'
+import { DAY, formatInstant } from '@/shared/lib'
 import type { BrowserDevice } from '../browser/createBrowserDevice'
 
 const REFRESH_MS = 1500
@@ -24,7 +24,7 @@ export function Agenda({ calendar }: { calendar: Calendar }) {
         <b>{title}</b>
         {`, ${formatInstant(startsAt)}`}
         {repeat &&
-          `, every ${repeat.every > 1 ? countOf(repeat.every, repeat.unit) : repeat.unit}, ${repeat.count ? `${repeat.count} times` : 'with no end'}`}
+          `, every ${repeat.every > 1 ? `${repeat.every} ${repeat.unit}s` : repeat.unit}, ${repeat.count ? `${repeat.count} times` : 'with no end'}`}
       </summary>
       <button onClick={() => calendar.remove(id).catch(alert)}>Delete in the calendar app</button>
       <ol>

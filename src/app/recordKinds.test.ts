@@ -4,7 +4,7 @@ import * as z from 'zod'
 import { calendarLinks } from '@/entities/calendar-event'
 import { settings } from '@/entities/settings'
 import { pickBackup, readBackup, restoreBackup, writeBackup } from '@/features/back-up'
-import { reconcileCalendar } from '@/features/calendar-link'
+import { checkCalendar } from '@/features/calendar-link'
 import { blankValues, saveDraft } from '@/features/edit-medication'
 import { eraseAll } from '@/features/erase-all'
 import { addToCalendar, agendaOf, personalData, start } from '../../test/support/actions'
@@ -65,7 +65,7 @@ test('a backup carries every field to another phone, but for calendar ids', asyn
 
   await restoreBackup(
     second,
-    await readBackup(await pickBackup(first.device.archive), 'a long passphrase', RECORD_KINDS),
+    await readBackup(await pickBackup(first.device.archive), 'a long passphrase', second.records),
   )
 
   expect(await personalData((await start(second.device)).records)).toEqual(withoutCalendarIds(EVERY_FIELD))
@@ -114,7 +114,7 @@ describe('Delete all my data', () => {
     expect(records.all(calendarLinks).map(Object.keys)).toEqual(Array(4).fill(['id', 'eventIds']))
 
     device.switches.setState({ calendar: 'allowed' })
-    await reconcileCalendar(services)
+    await checkCalendar(services)
     expect([await agendaOf(device), records.all(calendarLinks)]).toEqual([[], []])
   })
 

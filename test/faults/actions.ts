@@ -7,12 +7,12 @@ import { closeDraft, deleteMedication } from '@/features/edit-medication'
 import { eraseAll } from '@/features/erase-all'
 import { saveAnswer } from '@/features/hold-visit'
 import { createCheckIn, mergeTypes, saveEntry } from '@/features/log-symptom'
-import { saveDoctor } from '@/features/manage-doctor'
-import { markDose, unscheduledRow } from '@/features/take-dose'
+import { deleteDoctor, saveDoctor } from '@/features/manage-doctor'
+import { extraRow, logAsTaken } from '@/features/take-dose'
 import { saveQuestion } from '@/features/write-question'
 import { DAY, dayOf, isoOf } from '@/shared/lib'
 import { storePhotos } from '@/shared/photos'
-import { enterMedication } from '../support/actions'
+import { enterMedication, planFor } from '../support/actions'
 
 const NAMES = ['Pain', 'Nausea', 'Fatigue']
 
@@ -31,9 +31,9 @@ export const ACTIONS = {
     apply: model => (model.doctors[`doctor${n % 2}`] = text),
   }),
 
-  deleteDoctor: ({ records, one }, doctor = one(doctors)) =>
+  deleteDoctor: ({ services, one }, doctor = one(doctors)) =>
     doctor && {
-      run: () => records.remove(doctors, doctor),
+      run: () => deleteDoctor(services, doctor.id),
       apply(model) {
         Reflect.deleteProperty(model.doctors, doctor.id)
         repoint({ ...model.medications, ...model.questions }, 'doctorId', [doctor.id])
@@ -65,9 +65,9 @@ export const ACTIONS = {
       },
     },
 
-  takeDose: ({ records, now, one }, medication = one(medications)) =>
+  takeDose: ({ services, now, one }, medication = one(medications)) =>
     medication && {
-      run: () => markDose(records, unscheduledRow(medication, dayOf(now)), { takenAt: isoOf(now) }),
+      run: () => logAsTaken(services, [extraRow(planFor(services, medication.id), dayOf(now))], now),
       apply: model => (model.doses[isoOf(now)] = medication.id),
     },
 
@@ -81,7 +81,13 @@ export const ACTIONS = {
     return {
       run: () => saveEntry(services, edited?.id ?? text, { ...entry, recordedAt }),
       apply(model) {
+        const former = model.entries[edited?.recordedAt]?.name
         Reflect.deleteProperty(model.entries, edited?.recordedAt)
+        // Renaming a symptom's only entry takes the empty symptom with it, unless a question is about it.
+        const users = [...Object.values(model.entries), ...Object.values(model.questions)]
+        if (!users.some(({ name, symptom = name }) => symptom === former)) {
+          Reflect.deleteProperty(model.symptoms, former)
+        }
         model.symptoms[entry.name] = true
         model.entries[recordedAt] = entry
       },
@@ -90,7 +96,7 @@ export const ACTIONS = {
 
   checkIn: ({ services, n, now, one }, type = one(symptomTypes)) =>
     type && {
-      run: () => createCheckIn(services).log(type.id, n % 11),
+      run: () => createCheckIn(services).log(type.id, n % 11, () => Promise.resolve('add')),
       apply: model => (model.entries[isoOf(now)] = { name: type.name, severity: n % 11 }),
     },
 
@@ -141,14 +147,14 @@ export const ACTIONS = {
   answerInVisit: ({ services, text, one }, doctor = one(doctors), id = one(questions)?.id) =>
     doctor &&
     id && {
-      run: () => saveAnswer(services, doctor, { id, text }),
+      run: () => saveAnswer(services, { id: `visit-${doctor.id}`, doctorId: doctor.id }, { id, text }),
       apply: model => (model.questions[id].answer = text),
     },
 
   restore: ({ services, records, backedUp }) =>
     backedUp && {
       run: async () =>
-        restoreBackup(services, await readBackup(await pickBackup(services.device.archive), '', records.kinds)),
+        restoreBackup(services, await readBackup(await pickBackup(services.device.archive), '', records)),
       apply: model => Object.assign(model, JSON.parse(backedUp)),
     },
 

@@ -62,7 +62,7 @@ async function play(sequence, outcomes) {
 
   for (const [index, { name, n, fault }] of sequence.entries()) {
     const { records } = services
-    const now = device.clock.now() + MINUTE
+    const now = device.clock.now() + 10 * MINUTE
     const one = kind => records.all(kind)[n % records.all(kind).length]
     device.clock.set(now)
     arm(name === 'backUp' ? undefined : fault)

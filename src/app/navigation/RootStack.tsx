@@ -2,11 +2,12 @@ import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation
 import { createNativeStackNavigator, type NativeStackHeaderProps } from '@react-navigation/native-stack'
 import { useMemo, type ComponentType } from 'react'
 import { medicationDrafts } from '@/features/edit-medication'
+import { reportDrafts } from '@/features/log-results'
 import { DamageNotice } from '@/features/report-damage'
 import { WelcomeScreen } from '@/screens/Welcome'
 import { DARK, usePalette, type Palette } from '@/shared/appearance'
 import { t, useLanguage } from '@/shared/i18n'
-import { useRecords } from '@/shared/records'
+import { Records, useRecords, type Stored } from '@/shared/records'
 import { rootNavigation, type StackParams } from '@/shared/routes'
 import { ScreenFrame } from '@/shared/ui'
 import { Header } from './Header'
@@ -46,18 +47,25 @@ function stackHeader({ options, navigation, route }: NativeStackHeaderProps) {
   )
 }
 
+const DRAFTED_FORMS = [
+  { drafts: medicationDrafts, tab: 'Medications', form: 'MedicationEdit' },
+  { drafts: reportDrafts, tab: 'Symptoms', form: 'ReportEdit' },
+] as const
+
 /** Opens again the form that the app was ended on. */
-function stateWithDraft(id: string) {
-  return {
-    routes: [
-      { name: 'Tabs', params: { screen: 'Medications' } },
-      { name: 'MedicationEdit', params: { id } },
-    ],
-  }
+function stateWithDraft(records: Records) {
+  return DRAFTED_FORMS.flatMap(({ drafts, tab, form }) =>
+    records.all<Stored>(drafts).map(({ id }) => ({
+      routes: [
+        { name: 'Tabs', params: { screen: tab } },
+        { name: form, params: { id } },
+      ],
+    })),
+  )[0]
 }
 
 export function RootStack() {
-  const [draft] = useRecords().all(medicationDrafts)
+  const records = useRecords()
   useLanguage()
   const palette = usePalette()
   const theme = useMemo(() => navigationTheme(palette), [palette])
@@ -66,7 +74,7 @@ export function RootStack() {
     <NavigationContainer
       ref={rootNavigation}
       theme={theme}
-      initialState={draft && accepted ? stateWithDraft(draft.id) : undefined}
+      initialState={accepted ? stateWithDraft(records) : undefined}
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator

@@ -16,10 +16,6 @@ export function capitalised(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
 
-export function countOf(count: number, one: string, many = `${one}s`): string {
-  return `${count} ${count === 1 ? one : many}`
-}
-
 /** "a, b and c" */
 export function listInWords(items: readonly string[]): string {
   const others = joinParts(items.slice(0, -1), ', ')

@@ -15,7 +15,7 @@ export { SegmentGrid } from './controls/SegmentGrid'
 export { Segments } from './controls/Segments'
 export { Stepper } from './controls/Stepper'
 export { SwitchRow } from './controls/SwitchRow'
-export { AppointmentField, DayField, InstantField, OptionalDayField, TimeField } from './fields/DateFields'
+export { DayField, InstantField, OptionalDayField, TimeField } from './fields/DateFields'
 
 export { FieldButton } from './fields/FieldButton'
 export { FieldFrame, type FieldProps } from './fields/FieldFrame'

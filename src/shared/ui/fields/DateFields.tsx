@@ -1,5 +1,5 @@
 import { t } from '@/shared/i18n'
-import { dayOf, formatDay, formatInstant, formatTime, instantAt, isoOf, timeOf } from '@/shared/lib'
+import { dayOf, formatDay, formatTime, instantAt, isoOf, timeOf } from '@/shared/lib'
 import { Columns } from '../basics/Columns'
 import type { Action } from '../basics/Touchable'
 import { FieldButton } from './FieldButton'
@@ -39,21 +39,5 @@ export function InstantField({ value, onChange, hint, error }: Omit<FieldProps<s
         <TimeField label={t('dates.time')} value={time} onChange={next => onChange(isoOf(instantAt(day, next)))} />
       </Columns>
     </FieldFrame>
-  )
-}
-
-/** One box for an instant that may be left out. It asks for the date, then the time. */
-export function AppointmentField({ value, onChange, ...field }: FieldProps<string | undefined>) {
-  const { pickDay, pickTime } = useDatePicker()
-
-  const handlePress = async () => {
-    const day = await pickDay(t('dates.appointmentDate'), value && dayOf(value))
-    const time = day && (await pickTime(t('dates.appointmentTime'), value && timeOf(value)))
-    return day && time && onChange(isoOf(instantAt(day, time)))
-  }
-
-  const shown = value && formatInstant(value, 'full')
-  return (
-    <FieldButton {...field} icon='calendar' shown={shown} onPress={handlePress} onClear={() => onChange(undefined)} />
   )
 }
