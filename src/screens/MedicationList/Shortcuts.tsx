@@ -34,7 +34,7 @@ export const Shortcuts = memo(function Shortcuts({ long, asNeeded }: { long: boo
   const hasCourse = useAll(courses).length > 0
   return long || hasSymptoms || hasCourse ? (
     <Columns fitted>
-      <Shortcut route='CheckIn' icon='activity' hue='blue' label={t('doses.checkIn')} />
+      <Shortcut route='CheckIn' icon='activity' hue='blue' label={t('symptoms.checkIn')} />
       {long && asNeeded && <Shortcut route='AsNeeded' icon='plus-circle' hue='violet' label={t('doses.asNeeded')} />}
       {long && <Shortcut route='AllMedications' icon='list' hue='teal' label={t('doses.fullList')} />}
     </Columns>

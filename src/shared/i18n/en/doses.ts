@@ -38,7 +38,6 @@ export const doses = {
   allMedications: 'All medications',
   fullList: 'Full list',
   asNeeded: 'As needed',
-  checkIn: 'Check in',
   earlier: 'Earlier doses',
   showEarlier_one: 'Show 1 more earlier dose',
   showEarlier_other: 'Show {{count}} more earlier doses',

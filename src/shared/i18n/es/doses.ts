@@ -40,7 +40,6 @@ export const doses: Translation<'doses'> = {
   allMedications: 'Todas las medicinas',
   fullList: 'Lista',
   asNeeded: 'Según necesidad',
-  checkIn: 'Chequeo',
   earlier: 'Dosis anteriores',
   showEarlier_one: 'Ver 1 dosis anterior más',
   showEarlier_other: 'Ver {{count}} dosis anteriores más',

@@ -10,15 +10,20 @@ import { Text } from '../basics/Text'
 import { Button } from '../controls/Button'
 import { useToast, type Toast } from './toasts'
 
+/** Narrower than this, Undo and the add button leave no room for both the icon and a whole word. */
+const ROOM_FOR_ICON = 360
+
 function ToastCard({ message, failed, undo }: Toast) {
   const styles = useStyles()
-  const { cramped } = useTextRoom()
+  const { width, fontScale, cramped } = useTextRoom()
   const { show, hide } = useToast()
 
   return (
     <View style={[styles.card, failed && styles.failed, !cramped && styles.row]}>
       <Row grow={!cramped} role={failed ? 'alert' : 'status'} style={styles.words}>
-        {!cramped && <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />}
+        {width / fontScale >= ROOM_FOR_ICON && (
+          <Icon name={failed ? 'alert-circle' : 'check-circle'} color={failed ? 'danger' : 'brand'} />
+        )}
         <Text variant='label'>{message}</Text>
       </Row>
       {undo && (
