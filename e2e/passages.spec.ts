@@ -77,6 +77,7 @@ test('names come first, shared text once, link labels last, and a pinned guide b
 test('a symptom offers no cancer type, and can be logged or asked about', async ({ app }) => {
   await app.fill('Search guides', 'hair loss')
   await app.see('No guide matches “hair loss”')
+  await expect(app.card('guide-symptom')).toContainText('Hair loss')
   await app.fill('Search guides', 'bone pain')
   await expect(app.card('guide-passage')).toHaveText([/Breast cancer · Side effects/])
   await expect(app.card('guide')).toHaveCount(0)
@@ -84,7 +85,7 @@ test('a symptom offers no cancer type, and can be logged or asked about', async 
   await app.fill('Search guides', 'mouth sores')
   await app.see('No guide matches “mouth sores”')
   await app.tap('Log this')
-  await expect(app.field('Symptom')).toHaveValue('Mouth sores')
+  await expect(app.field('Name')).toHaveValue('Mouth sores')
   await app.tap('Back')
   await app.tap('Ask about this')
   expect(await app.stored('symptomTypes')).toEqual([])
@@ -94,6 +95,10 @@ test('a symptom offers no cancer type, and can be logged or asked about', async 
   const [symptom] = await app.stored('symptomTypes')
   expect(symptom.name).toBe('Mouth sores')
   expect(await app.stored('questions')).toMatchObject([{ linkedSymptomTypeIds: [symptom.id] }])
+
+  await app.tap('Log this')
+  await app.tap('Save')
+  await expect.poll(() => app.stored('symptomEntries')).toMatchObject([{ symptomTypeId: symptom.id }])
 })
 
 test('the list shows at least eight guides at a time, and jumps to a letter', async ({ app, page, service }) => {

@@ -1,14 +1,12 @@
 import AxeBuilder from '@axe-core/playwright'
 import { expect, test } from './support/guides'
 import { layoutFaults } from './support/layout'
-import { withOfferAnswered } from './support/reminders'
 
 test('Start here leads a new user through four steps, shows each as done, and then goes', async ({
   app,
   page,
   reader,
 }) => {
-  await withOfferAnswered(app)
   await app.launch({ at: '2027-03-10T09:00:00Z' })
   await expect(app.card('start-here')).toContainText('0 of 4 done')
   await expect(page.getByTestId('guide').nth(3)).toBeInViewport({ ratio: 1 })

@@ -44,6 +44,7 @@ test('every title finds its own guide first', () => {
 
 test('a trial string misses only when its first word is in none of the guide’s names', () => {
   const missed = SEARCH_TRIAL.filter(([typed, wanted]) => !titlesFor(typed).slice(0, 3).includes(wanted))
+  console.log(`${SEARCH_TRIAL.length - missed.length} of ${SEARCH_TRIAL.length} names`)
   expect(SEARCH_TRIAL.length - missed.length).toBeGreaterThanOrEqual(25)
   for (const [typed, wanted] of missed) {
     const { title, synonyms } = INDEX.find(guide => guide.title === wanted)

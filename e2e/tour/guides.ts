@@ -19,7 +19,7 @@ export const GUIDE_LEGS = {
     await stop('guide search')
     await app.fill('Search guides', 'polyp')
     await app.openCard('guide-passage', 'polyp')
-    await app.see('Living with cancer')
+    await app.see('Cost of care')
     await stop('guide')
     await app.tap('Text size')
     await stop('text size picker')

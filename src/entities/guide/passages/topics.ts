@@ -3,7 +3,7 @@ import type { PassageIndex } from './passageIndex'
 import { splitWords, stemLine } from './stems'
 
 /** One way of writing a topic. */
-export interface Wording {
+interface Wording {
   stems: string[]
   /** Their `stemLine`. */
   line: string

@@ -21,6 +21,6 @@ export function useOwnGuides(): OwnGuide[] {
       return guide ? { ...guide, lastRead: section } : []
     })
     const all = [ofPlan, sortBy(pinned, ({ title }) => fold(title))].flat()
-    return [...new Map(all.map(guide => [guide.id, { ...guide }])).values()]
+    return [...new Map(all.map(guide => [guide.id, guide])).values()]
   }, [byId, guideId, pins])
 }

@@ -18,6 +18,7 @@ export class LanguageDownloads {
   readonly texts: TextQueue
   private indexRequest: Promise<void> | undefined
   private wantsEverything = false
+  private lastAskedAt = 0
 
   constructor(readonly line: ServiceLine) {
     this.texts = new TextQueue(line)
@@ -25,11 +26,7 @@ export class LanguageDownloads {
 
   /** Runs the daily refresh if it is due, and resumes any download that was cut short. */
   async catchUp() {
-    const { records, device, language } = this.line
-    const { listedAt = isoOf(0) } = records.get(guideServices, language) ?? {}
-    // A time far ahead means that the clock was wrong, and must not put refreshes off until then.
-    const age = Math.abs(device.clock.now() - Date.parse(listedAt))
-    if (age > DAY || records.all(guideIndex[language]).length === 0 || this.indexStatus.getState().setback) {
+    if (this.isIndexDue()) {
       await this.refreshIndex()
     }
     await this.downloadOutdated()
@@ -56,6 +53,17 @@ export class LanguageDownloads {
     return (await readGuideText(records, { id, language })) !== undefined
   }
 
+  /** Daily, and after a failure. A list that was too large is not fetched again at every return. */
+  private isIndexDue(): boolean {
+    const { records, device, language } = this.line
+    const { setback } = this.indexStatus.getState()
+    const { listedAt = isoOf(0) } = records.get(guideServices, language) ?? {}
+    const wasTooLarge = setback?.cause === 'tooLarge'
+    // A time far ahead means that the clock was wrong, and must not put refreshes off until then.
+    const age = Math.abs(device.clock.now() - (wasTooLarge ? this.lastAskedAt : Date.parse(listedAt)))
+    return age > DAY || records.all(guideIndex[language]).length === 0 || (setback !== undefined && !wasTooLarge)
+  }
+
   private downloadOutdated() {
     this.texts.add(outdatedGuides(this.line.records, this.line.language).map(({ id }) => id))
     return this.texts.finished()
@@ -73,6 +81,7 @@ export class LanguageDownloads {
   private async fetchIndex(): Promise<Setback | undefined> {
     const { records, device, language } = this.line
     const { reply, setback } = await this.line.ask(service => {
+      this.lastAskedAt = device.clock.now()
       this.indexStatus.setState({ fetching: true })
       return service.fetchIndex()
     })

@@ -88,6 +88,10 @@ test('an index over the limit is refused, and one that was kept gives way to the
   await records.change(change => long.forEach(entry => change.put(guideIndex.en, { ...entry, fetchedAt: isoOf(0) })))
   service.index = () => IDS.map(listingOf)
   expect((await visit(HOUR)).records.all(guideIndex.en)).toHaveLength(IDS.length)
+
+  service.index = () => long
+  await (await visit(2 * DAY)).downloads.catchUp()
+  expect(service.asked).toEqual(['index'])
 })
 
 test('"last updated" waits until every guide has arrived', async () => {
