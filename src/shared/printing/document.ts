@@ -21,6 +21,8 @@ export interface DocumentSection {
   note?: string
   /** `facts` lie side by side, `questions` are numbered with room to write, and a `panel` is one face of a wallet card. */
   layout: 'facts' | 'rows' | 'charts' | 'questions' | 'grid' | 'panel'
+  /** No page breaks inside it. */
+  together?: boolean
   columns?: readonly string[]
   /** A section with none is left out. */
   items: readonly DocumentItem[]
@@ -36,8 +38,8 @@ export interface PrintedDocument {
   footnote: string
 }
 
-export function rowsSection(heading: string, items: readonly DocumentItem[]): DocumentSection {
-  return { heading, layout: 'rows', items }
+export function rowsSection(heading: string, items: readonly DocumentItem[], together = false): DocumentSection {
+  return { heading, layout: 'rows', items, together }
 }
 
 /** A row for each label that has a value. */

@@ -5,9 +5,6 @@ import { escapeHtml, joinParts } from '@/shared/lib'
 import { linesOf, type DocumentItem, type DocumentSection, type GridCell, type PrintedDocument } from './document'
 import { pageStyle } from './pageStyle'
 
-/** A section with no more items than this stays on one page. */
-const KEPT_TOGETHER = 6
-
 // A line always runs left to right. One that took its direction from a drug's name would turn the dose round.
 const paragraph = (line: string) => `<p>${escapeHtml(isolate(line))}</p>`
 
@@ -29,23 +26,24 @@ function cellHtml(cell: GridCell): string {
   return `<td>${typeof cell === 'string' ? `<span class="${cell}"></span>` : escapeHtml(cell?.text ?? '–')}</td>`
 }
 
+/** Every row repeats its group, since a page may break anywhere. */
 function gridHtml({ columns = [], items }: DocumentSection): string {
+  const grouped = items.some(({ group }) => group)
   const rows = items.map((item, index) => {
     const { group, cells = [] } = item
-    const heading =
-      group && group !== items[index - 1]?.group
-        ? `<tr class="group"><th colspan="${columns.length + 1}">${escapeHtml(group)}</th></tr>`
-        : ''
-    return `${heading}<tr class="item"><th scope="row">${titleHtml(item)}${linesHtml(item)}</th>${cells.map(cellHtml).join('')}</tr>`
+    const lead = grouped ? `<th scope="row" class="group">${escapeHtml(group ?? '')}</th>` : ''
+    const look = group === items[index - 1]?.group ? '' : ' opening'
+    return `<tr class="item${look}">${lead}<th scope="row">${titleHtml(item)}${linesHtml(item)}</th>${cells.map(cellHtml).join('')}</tr>`
   })
+  const corner = grouped ? '<td style="width: 11%"></td><td style="width: 31%"></td>' : '<td style="width: 42%"></td>'
   const heads = columns.map(column => `<th scope="col">${escapeHtml(column)}</th>`)
-  return `<table><thead><tr><td></td>${heads.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`
+  return `<table><thead><tr>${corner}${heads.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`
 }
 
 function sectionHtml(section: DocumentSection): string {
-  const { heading, note, layout, items } = section
+  const { heading, note, layout, together } = section
   const top = `<h2>${escapeHtml(heading)}</h2>${note ? `<p class="note">${escapeHtml(note)}</p>` : ''}`
-  return `<section class="${layout}${items.length <= KEPT_TOGETHER ? ' short' : ''}">${top}${layout === 'grid' ? gridHtml(section) : listHtml(section)}</section>`
+  return `<section class="${layout}${together ? ' together' : ''}">${top}${layout === 'grid' ? gridHtml(section) : listHtml(section)}</section>`
 }
 
 /** A page that loads nothing and runs nothing. Call it in the language that the document was built in. */

@@ -6,16 +6,17 @@ const { brand, outline, quiet } = LIGHT
 const STYLE = `
 * { box-sizing: border-box }
 body { margin: 0; font: 9.5pt/1.3 Roboto, -apple-system, Helvetica, Arial, sans-serif; color: #000; background: #fff }
-header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: baseline; gap: 0 12pt;
+header { display: flex; flex-wrap: wrap; justify-content: space-between; align-items: flex-end; gap: 0 12pt;
   padding-bottom: 4pt; border-bottom: 2pt solid ${brand} }
+header p { text-align: right }
 h1 { margin: 0; font-size: 19pt }
 h2 { margin: 9pt 0 2pt; padding-bottom: 1pt; border-bottom: 0.75pt solid; color: ${brand}; font-size: 11pt }
-h2, .note, .group { break-after: avoid }
+h2, .note { break-after: avoid }
 p, b { margin: 0; white-space: pre-wrap; overflow-wrap: anywhere }
 .note, footer { color: ${quiet}; font-size: 8pt }
 footer { margin-top: 8pt; break-before: avoid }
 .item { padding: 2pt 0 }
-.item, .short { break-inside: avoid }
+.item, .together { break-inside: avoid }
 
 .facts { display: flex; flex-wrap: wrap; gap: 0 18pt; margin-top: 7pt; padding: 4pt 8pt; border: 0.75pt solid ${outline}; border-radius: 5pt }
 .facts h2 { display: none }
@@ -32,18 +33,19 @@ footer { margin-top: 8pt; break-before: avoid }
 .questions .starred b { font-weight: bold }
 .questions .item { padding-bottom: 19pt; border-bottom: 0.5pt dotted ${quiet} }
 
-.drawn { display: inline-block; width: 25%; padding-right: 7pt; vertical-align: top }
+.drawn { display: inline-block; width: 25%; padding: 2pt 7pt 4pt 0; vertical-align: top }
 .drawn p { font-size: 8pt }
 svg { display: block; width: 100%; overflow: visible }
 
 table { width: 100%; margin-top: 3pt; border-collapse: collapse; table-layout: fixed }
 th, td { padding: 3pt 4pt; border: 0.5pt solid ${outline}; font-weight: normal; text-align: center; overflow-wrap: anywhere }
 thead th { font-weight: bold }
-thead td { width: 36%; border: 0 }
+thead td { border: 0 }
 tbody th { text-align: left }
 tbody th b { font-size: 10.5pt }
-td { font-size: 8.5pt }
-.group th { padding-top: 5pt; border: 0; border-bottom: 1pt solid; font-size: 11pt; font-weight: bold }
+td, thead th { padding: 3pt 1pt; font-size: 8.5pt }
+.group { font-weight: bold }
+.opening { border-top: 1.5pt solid }
 .box { display: block; width: 15pt; height: 15pt; margin: auto; border: 1pt solid; border-radius: 2pt }
 .room { display: block; height: 54pt }
 

@@ -42,7 +42,7 @@ test('a dose that changes starts a new row, and one that is logged or given at t
     ['10:00', 'Infusion · 200 mg', '-', 'At the clinic', '-'],
     ['20:00', 'Pill · 10 mg', 'box', 'box', '-'],
     ['20:00', 'Pill · 5 mg', '-', '-', 'box'],
-    ['Extra doses already logged', 'Pill · 10 mg', 'Taken 11:00', '-', '-'],
+    ['Extra dose', 'Pill · 10 mg', 'Taken 11:00', '-', '-'],
   ])
 })
 

@@ -63,14 +63,24 @@ function appointmentItems({ appointments, doctors, range }: Sources): DocumentIt
   })
 }
 
+function callItems({ carePlan, doctors }: Sources): DocumentItem[] {
+  const { feverThreshold, instructions } = carePlan
+  return [
+    ...numberRows(carePlan, numbersOf(carePlan, doctors).first),
+    ...factsOf({
+      [t('team.field.instructions')]: instructions,
+      [t('team.teamThreshold')]: feverThreshold && t('team.orHigher', { reading: formatReading(feverThreshold) }),
+    }),
+  ]
+}
+
 export function doseChart(sources: Sources): PrintedDocument {
-  const { range, now, plans, logs, carePlan, doctors } = sources
+  const { range, now, plans, logs, carePlan } = sources
   const days = numbersFrom(0, daysBetween(range.from, range.to)).map(offset => addDays(range.from, offset))
   const weeks = [...groupBy(days, day => Math.floor(daysBetween(range.from, day) / DAYS_ACROSS)).values()]
   const rows = plans.flatMap(plan => doseRows(plan, logs, range)).filter(row => !isUnscheduled(row))
   const charted = new Set(rows.map(({ plan }) => plan))
   const resting = plans.filter(plan => !charted.has(plan) && !days.some(day => unscheduledLineOn(plan, day)))
-  const { feverThreshold, instructions } = carePlan
 
   const gridsOf = (week: string[]): DocumentSection[] => {
     const grid = (name: 'doses' | 'asNeeded' | 'perWeek', items: DocumentItem[]) => ({
@@ -91,34 +101,20 @@ export function doseChart(sources: Sources): PrintedDocument {
     ]
   }
 
+  const facts = factsOf({ ...identityFacts(carePlan), [t('team.field.allergies')]: describeAllergies(carePlan) })
+  const sections: DocumentSection[] = [
+    { heading: t('printouts.patient'), layout: 'facts', items: facts },
+    ...weeks.flatMap(gridsOf),
+    rowsSection(t('doseChart.noDose'), resting.map(plan => restingItem(plan, range))),
+    rowsSection(t('doseChart.appointments'), appointmentItems(sources)),
+    rowsSection(t('team.whoToCall'), callItems(sources), true),
+  ]
+
   return {
     title: t('doseChart.title'),
     owner: carePlan.patientName,
     subtitle: describeRange(days),
-    sections:
-      plans.length > 0
-        ? [
-            {
-              heading: t('printouts.patient'),
-              layout: 'facts',
-              items: factsOf({ ...identityFacts(carePlan), [t('team.field.allergies')]: describeAllergies(carePlan) }),
-            },
-            ...weeks.flatMap(gridsOf),
-            rowsSection(
-              t('doseChart.noDose'),
-              resting.map(plan => restingItem(plan, range)),
-            ),
-            rowsSection(t('doseChart.appointments'), appointmentItems(sources)),
-            rowsSection(t('team.whoToCall'), [
-              ...numberRows(carePlan, numbersOf(carePlan, doctors).first),
-              ...factsOf({
-                [t('team.field.instructions')]: instructions,
-                [t('team.teamThreshold')]:
-                  feverThreshold && t('team.orHigher', { reading: formatReading(feverThreshold) }),
-              }),
-            ]),
-          ]
-        : [],
+    sections: plans.length > 0 ? sections : [],
     footnote: t('doseChart.footnote', { when: formatInstant(now) }),
   }
 }

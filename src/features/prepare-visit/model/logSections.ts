@@ -35,22 +35,17 @@ export function cycleViewOf(timelines: readonly Timeline[], range: DayRange) {
   return view && { ...view, days: { from: from < range.from ? from : range.from, to: range.to } }
 }
 
-/** Charts come first. What their shapes mean is said once for them all. */
-function chartSection(heading: string, items: readonly DocumentItem[], legend?: string): DocumentSection {
-  const key = new Set(items.flatMap(({ chart }) => (chart ? keyOf(chart) : [])))
-  return {
-    heading,
-    note: joinParts([legend, ...key], ' '),
-    layout: 'charts',
-    items: sortBy(items, ({ chart }) => Number(!chart)),
-  }
+/** Charts come before lines. */
+function chartSection(heading: string, items: readonly DocumentItem[], note?: string): DocumentSection {
+  return { heading, note, layout: 'charts', items: sortBy(items, ({ chart }) => Number(!chart)) }
 }
 
 /** A single reading gets a line, not a chart. */
-function dateItem({ title, series, latest, remarks = [] }: Track, range: DayRange): DocumentItem {
+function dateItem({ title, series, latest, figures = [describeFigures(series)], remark }: Track, range: DayRange): DocumentItem {
+  const chart = chartByDate(series, range)
   return series.points.length > 1
-    ? { title, lines: [describeFigures(series), ...remarks], chart: chartByDate(series, range) }
-    : { title, lines: [joinParts([latest, ...remarks])] }
+    ? { title, chart, lines: [...figures, remark, ...keyOf(chart)] }
+    : { title, lines: [joinParts([latest, remark])] }
 }
 
 function notesItem({ title, latest, series, notes }: Track): DocumentItem[] {
@@ -77,7 +72,7 @@ function cycleSections(sources: LogSources, titles: ReadonlySet<string>): Docume
   const items = drawn.map(({ title, chart, cycles }) => ({
     title,
     chart,
-    lines: cycles.slice(0, 2).map(cycle => t('team.labelled', { label: cycle.title, value: cycle.text })),
+    lines: [...cycles.slice(0, 2).map(cycle => t('team.labelled', { label: cycle.title, value: cycle.text })), ...keyOf(chart)],
   }))
   return [
     chartSection(t('printouts.byCycle', view), items, joinParts([drawn[0]?.legend, t('printouts.cyclePoints')], ' ')),

@@ -21,7 +21,9 @@ export interface Track {
   series: Series
   /** Its latest value with the date, which is all that a single reading needs. */
   latest: string
-  remarks?: (string | undefined)[]
+  /** Under its chart, in place of the series' own figures. */
+  figures?: string[]
+  remark?: string
   /** The user's notes with their dates, oldest first. */
   notes?: () => string[]
 }
@@ -72,16 +74,9 @@ export function resultTracks(tests: readonly LabTest[], results: readonly LabRes
     const own = results.filter(({ testId }) => testId === test.id)
     return lineUnits(test, own).flatMap(unit => {
       const series = resultSeries(test, own, { unit, today })
-      const isChart = series.points.length > 1
-      return series
-        .daily()
-        .slice(-1)
-        .map(({ day, text }) => ({
-          title: testName(test),
-          series,
-          latest: joinParts([formatDay(day), text]),
-          remarks: [isChart ? t('printouts.latestOn', { day: formatDay(day) }) : undefined, describeRange(test, unit)],
-        }))
+      const figures = series.daily().slice(-2).reverse().map(({ day, text }) => joinParts([formatDay(day), text]))
+      const [latest] = figures
+      return latest ? { title: testName(test), series, latest, figures, remark: describeRange(test, unit) } : []
     })
   })
 }

@@ -58,7 +58,7 @@ export function visitSheet(sources: Sources): PrintedDocument {
     subtitle: joinParts([
       doctor && joinParts([doctor.name, booking && describeWhen(booking.session)], ', '),
       t('printouts.covers', { from: formatDay(range.from), to: formatDay(range.to) }),
-    ]),
+    ], '\n'),
     sections: [
       { heading: t('printouts.patient'), layout: 'facts', items: facts },
       {

@@ -7,13 +7,12 @@ import { Card, Detail, Fact, Note, Row, Stack, Text } from '@/shared/ui'
 function Cells({ item, section }: { item: DocumentItem; section: DocumentSection }) {
   const styles = useStyles()
   return (
-    <Row wrap gap='xs' style={styles.cells}>
+    <Row wrap gap='xs'>
       {item.cells?.map(
         (cell, index) =>
           cell && (
-            <Stack key={index} gap='xs' accessible style={styles.cell}>
-              <Text variant='label'>{section.columns?.[index]}</Text>
-              <Note color='text'>{typeof cell === 'object' && cell.text}</Note>
+            <Stack key={index} style={styles.cell}>
+              <Text variant='label'>{joinParts([section.columns?.[index], typeof cell === 'object' && cell.text])}</Text>
             </Stack>
           ),
       )}
@@ -48,18 +47,17 @@ export function ItemCard({ item, section }: { item?: DocumentItem; section: Docu
       ))}
       {item.cells && <Cells item={item} section={section} />}
       {item.chart && <LineChart data={item.chart} label={item.title} height={130} />}
+<Note>{item.chart && section.note}</Note>
     </Card>
   )
 }
 
 const useStyles = themedStyles(palette => ({
-  cells: { alignItems: 'stretch' },
   cell: {
     maxWidth: '100%',
-    justifyContent: 'center',
     paddingHorizontal: SPACE.sm,
     paddingVertical: SPACE.xs,
     borderRadius: CORNER.control,
-    backgroundColor: palette.brandTint,
+    backgroundColor: palette.slateTint,
   },
 }))

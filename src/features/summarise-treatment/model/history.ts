@@ -2,6 +2,7 @@ import {
   appointmentName,
   appointments,
   describeSeriesProgress,
+  followsAppointment,
   keptSessions,
   type Appointment,
 } from '@/entities/appointment'
@@ -65,43 +66,62 @@ function describeCourse(timeline: Timeline, today: string): string {
   ])
 }
 
-function courseEntry(timeline: Timeline, { plans, today }: HistorySources): HistoryEntry {
-  const { id, name } = timeline.course
-  const drugs = plans.filter(({ medication }) => medication.courseId === id)
+/** The drugs of a course or a series, and their changes among its own. */
+function withDrugs(drugs: readonly Plan[], events: readonly { day: string; text: string }[], today: string) {
   const ofDrugs = drugs.flatMap(plan =>
     milestonesOf(plan)
       .filter(({ kind, day }) => ['dose', 'pause', 'resume'].includes(kind) || day === plan.medication.stopDate)
       .map(milestone => ({ ...milestone, text: joinParts([plan.medication.name, milestone.text]) })),
   )
   return {
+    about: listInWords(drugs.map(({ medication }) => medication.name)),
+    changes: sortBy([...events, ...ofDrugs], ({ day }) => day).map(event => describeDated(event, today)),
+  }
+}
+
+function courseEntry(timeline: Timeline, { plans, today }: HistorySources): HistoryEntry {
+  const { id, name } = timeline.course
+  const drugs = plans.filter(({ medication }) => medication.courseId === id)
+  return {
     id,
     source: 'course',
     title: name,
     status: describeCourse(timeline, today),
-    about: listInWords(drugs.map(({ medication }) => medication.name)),
-    changes: sortBy([...courseEvents(timeline), ...ofDrugs], ({ day }) => day).map(event =>
-      describeDated(event, today),
-    ),
+    ...withDrugs(drugs, courseEvents(timeline), today),
     firstDay: courseDays(timeline).from,
   }
 }
 
-function seriesEntry(appointment: Appointment, today: string): HistoryEntry {
+function seriesEvents(appointment: Appointment) {
+  const cancelled = appointment.sessions.filter(session => session.cancelled)
+  const moved = keptSessions(appointment).flatMap(({ day, movedFrom }) => (movedFrom ? { day, movedFrom } : []))
+  return [
+    ...cancelled
+      .slice(0, 1)
+      .map(({ day }) => ({ day, text: t('printouts.sessionsCancelled', { count: cancelled.length }) })),
+    ...moved.slice(0, 1).map(({ day, movedFrom }) => ({
+      day: movedFrom,
+      text: t('printouts.sessionsMoved', { count: moved.length, day: formatDay(day) }),
+    })),
+  ]
+}
+
+function seriesEntry(appointment: Appointment, { plans, today }: HistorySources): HistoryEntry {
+  const { id, name, location } = appointment
   const kept = keptSessions(appointment)
   const days = { from: kept[0]?.day, to: kept.at(-1)?.day }
-  const cancelled = appointment.sessions.filter(session => session.cancelled)
-  const text = t('printouts.sessionsCancelled', { count: cancelled.length })
+  const drugs = plans.filter(({ medication }) => followsAppointment(medication, id))
   return {
-    id: appointment.id,
+    id,
     source: 'appointment',
     title: appointmentName(appointment),
     status: joinParts([
-      appointment.name && t('appointments.kind.radiation'),
+      name && t('appointments.kind.radiation'),
       describeSeriesProgress(appointment, today),
       describeDays(days, today),
-      appointment.location,
+      location,
     ]),
-    changes: cancelled.slice(0, 1).map(({ day }) => t('printouts.dated', { day: formatDay(day), text })),
+    ...withDrugs(drugs, seriesEvents(appointment), today),
     firstDay: days.from,
   }
 }
@@ -123,7 +143,7 @@ export function treatmentHistory(sources: HistorySources): HistoryEntry[] {
     [
       ...typed,
       ...sources.timelines.map(each => courseEntry(each, sources)),
-      ...series.map(each => seriesEntry(each, today)),
+      ...series.map(each => seriesEntry(each, sources)),
     ],
     ({ firstDay }) => firstDay ?? 'undated',
   )

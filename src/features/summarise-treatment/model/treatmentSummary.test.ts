@@ -52,11 +52,13 @@ test('a radiation series is counted as booked, without its cancelled sessions', 
   const radiation = booked('radiation', ['2027-03-05', '2027-03-08', '2027-03-09', '2027-03-11'], {
     name: 'Left breast',
   })
+  radiation.sessions[0].movedFrom = '2027-03-04'
   radiation.sessions[1].cancelled = 'byUser'
   expect(summaryOf({ appointments: [radiation, booked('scan', ['2027-03-01'])] })).toEqual({
     Treatments: {
       'Left breast': [
         'Radiation · 2 of 3 sessions so far, as booked · 5 Mar 2027 to 11 Mar 2027 (planned)',
+        '4 Mar 2027: Session moved to 5 Mar 2027',
         '8 Mar 2027: Session cancelled',
       ],
     },

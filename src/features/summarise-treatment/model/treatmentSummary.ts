@@ -96,7 +96,7 @@ export function treatmentSummary(sources: Sources): PrintedDocument {
     rowsSection(t('printouts.careTeam'), [
       ...sources.doctors.map(({ name, specialty, phone }) => ({ title: name, lines: [joinParts([specialty, phone])] })),
       ...numberRows(plan, numbersOf(plan, []).team),
-    ]),
+    ], true),
   ]
   const allergies = sources.plans.length > 0 && { [t('team.field.allergies')]: describeAllergies(plan) }
 

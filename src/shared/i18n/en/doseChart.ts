@@ -14,7 +14,7 @@ export const doseChart = {
   taken: 'Taken {{time}}',
   skipped: 'Skipped',
   atClinic: 'At the clinic',
-  extra: 'Extra doses already logged',
+  extra: 'Extra dose',
   asNeeded: 'Only if needed',
   asNeededNote: 'Write down the time and amount of each dose. The limits are as entered in Fernway.',
   perWeek: 'On no set day',

@@ -58,7 +58,8 @@ export const printouts = {
   besides: 'Besides those: {{use}}',
   results: 'Results',
   byCycle: 'By day of the cycle: {{course}}',
-  latestOn: 'Latest on {{day}}',
   cyclePoints: 'Each point is a day’s highest severity, or its total count.',
   notMade: 'The printout could not be made.',
+  sessionsMoved_one: 'Session moved to {{day}}',
+  sessionsMoved_other: '{{count}} sessions moved, the first to {{day}}',
 } as const

@@ -16,7 +16,7 @@ export const doseChart: Translation<'doseChart'> = {
   taken: 'Tomada: {{time}}',
   skipped: 'Omitida',
   atClinic: 'En la clínica',
-  extra: 'Dosis extra ya anotadas',
+  extra: 'Dosis extra',
   asNeeded: 'Solo si hace falta',
   asNeededNote: 'Apunte la hora y la cantidad de cada dosis. Los límites son los anotados en Fernway.',
   perWeek: 'Sin día fijo',

@@ -60,7 +60,8 @@ export const printouts: Translation<'printouts'> = {
   besides: 'Además: {{use}}',
   results: 'Resultados',
   byCycle: 'Por día del ciclo: {{course}}',
-  latestOn: 'Último: {{day}}',
   cyclePoints: 'Cada punto es la intensidad más alta de un día, o su recuento total.',
   notMade: 'No se pudo crear el documento.',
+  sessionsMoved_one: 'Sesión cambiada al {{day}}',
+  sessionsMoved_other: '{{count}} sesiones cambiadas, la primera al {{day}}',
 }
