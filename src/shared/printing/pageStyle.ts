@@ -34,6 +34,9 @@ footer { margin-top: 8pt; break-before: avoid }
 .questions .item { padding-bottom: 19pt; border-bottom: 0.5pt dotted ${quiet} }
 
 .drawn { display: inline-block; width: 25%; padding: 2pt 7pt 4pt 0; vertical-align: top }
+/* The last chart has its words beside it, where its row has room left. */
+.drawn:last-child:not(:nth-of-type(4n)) { display: inline-grid; grid-template-columns: calc(50% - 7pt) 50%; column-gap: 7pt; width: 50%; padding-right: 0 }
+.drawn b { grid-column: 1 / -1 }
 .drawn p { font-size: 8pt }
 svg { display: block; width: 100%; overflow: visible }
 

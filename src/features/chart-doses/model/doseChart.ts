@@ -105,7 +105,10 @@ export function doseChart(sources: Sources): PrintedDocument {
   const sections: DocumentSection[] = [
     { heading: t('printouts.patient'), layout: 'facts', items: facts },
     ...weeks.flatMap(gridsOf),
-    rowsSection(t('doseChart.noDose'), resting.map(plan => restingItem(plan, range))),
+    rowsSection(
+      t('doseChart.noDose'),
+      resting.map(plan => restingItem(plan, range)),
+    ),
     rowsSection(t('doseChart.appointments'), appointmentItems(sources)),
     rowsSection(t('team.whoToCall'), callItems(sources), true),
   ]

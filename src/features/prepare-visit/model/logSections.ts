@@ -41,7 +41,10 @@ function chartSection(heading: string, items: readonly DocumentItem[], note?: st
 }
 
 /** A single reading gets a line, not a chart. */
-function dateItem({ title, series, latest, figures = [describeFigures(series)], remark }: Track, range: DayRange): DocumentItem {
+function dateItem(
+  { title, series, latest, figures = [describeFigures(series)], remark }: Track,
+  range: DayRange,
+): DocumentItem {
   const chart = chartByDate(series, range)
   return series.points.length > 1
     ? { title, chart, lines: [...figures, remark, ...keyOf(chart)] }
@@ -72,7 +75,7 @@ function cycleSections(sources: LogSources, titles: ReadonlySet<string>): Docume
   const items = drawn.map(({ title, chart, cycles }) => ({
     title,
     chart,
-    lines: [...cycles.slice(0, 2).map(cycle => t('team.labelled', { label: cycle.title, value: cycle.text })), ...keyOf(chart)],
+    lines: cycles.slice(0, 2).map(cycle => t('team.labelled', { label: cycle.title, value: cycle.text })),
   }))
   return [
     chartSection(t('printouts.byCycle', view), items, joinParts([drawn[0]?.legend, t('printouts.cyclePoints')], ' ')),

@@ -52,18 +52,21 @@ export function medicationSections({ range, now, plans, doses }: MedicationSourc
     summary: describeDoses(doseRows(plan, byMedication.get(plan.id) ?? [], range), now),
   }))
 
-  const itemOf = ({ plan, summary }: (typeof all)[number]): DocumentItem => ({
-    title: plan.medication.name,
-    lines: [
-      joinParts([
-        describeDosing(plan, range.to),
-        isCurrent && !isStopped(plan, today) && describeProgress(plan, today),
-      ]),
-      summary,
-      // Up to today, so that an earlier period's dose is not read as the present one.
-      ...milestonesOf(plan, { from: range.from, to: today }).map(each => describeDated(each, today)),
-    ],
-  })
+  function itemOf({ plan, summary }: (typeof all)[number]): DocumentItem {
+    // Up to today, so that an earlier period's dose is not read as the present one.
+    const milestones = milestonesOf(plan, { from: range.from, to: today })
+    const dated = (isStart: boolean) =>
+      milestones.flatMap(each => ((each.kind === 'start') === isStart ? describeDated(each, today) : []))
+    const progress = isCurrent && !isStopped(plan, today) && describeProgress(plan, today)
+    return {
+      title: plan.medication.name,
+      lines: [
+        joinParts([describeDosing(plan, range.to), progress]),
+        joinParts([summary, ...dated(true)]),
+        ...dated(false),
+      ],
+    }
+  }
   const idle = all.filter(({ plan, summary }) => !summary && ['inUse', 'paused'].includes(statusOn(plan, today)))
 
   return [

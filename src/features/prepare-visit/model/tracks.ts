@@ -12,7 +12,6 @@ import { describeRange, lineUnits, resultSeries, testName, type LabResult, type 
 import { describeSeverity, severitySeries, symptomName, type SymptomEntry, type SymptomType } from '@/entities/symptom'
 import type { Series } from '@/shared/chart'
 import { stampOf, type Entry } from '@/shared/entries'
-import { t } from '@/shared/i18n'
 import { formatDay, formatStamp, groupBy, joinParts } from '@/shared/lib'
 
 /** One thing that was logged, in a form that any of them can be printed from. */
@@ -74,7 +73,11 @@ export function resultTracks(tests: readonly LabTest[], results: readonly LabRes
     const own = results.filter(({ testId }) => testId === test.id)
     return lineUnits(test, own).flatMap(unit => {
       const series = resultSeries(test, own, { unit, today })
-      const figures = series.daily().slice(-2).reverse().map(({ day, text }) => joinParts([formatDay(day), text]))
+      const figures = series
+        .daily()
+        .slice(-2)
+        .reverse()
+        .map(({ day, text }) => joinParts([formatDay(day), text]))
       const [latest] = figures
       return latest ? { title: testName(test), series, latest, figures, remark: describeRange(test, unit) } : []
     })

@@ -55,10 +55,13 @@ export function visitSheet(sources: Sources): PrintedDocument {
   return {
     title: t('printouts.visitSheet'),
     owner: carePlan.patientName,
-    subtitle: joinParts([
-      doctor && joinParts([doctor.name, booking && describeWhen(booking.session)], ', '),
-      t('printouts.covers', { from: formatDay(range.from), to: formatDay(range.to) }),
-    ], '\n'),
+    subtitle: joinParts(
+      [
+        doctor && joinParts([doctor.name, booking && describeWhen(booking.session)], ', '),
+        t('printouts.covers', { from: formatDay(range.from), to: formatDay(range.to) }),
+      ],
+      '\n',
+    ),
     sections: [
       { heading: t('printouts.patient'), layout: 'facts', items: facts },
       {

@@ -1,6 +1,7 @@
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
 import { LineChart } from '@/shared/chart'
 import { t } from '@/shared/i18n'
+import { joinParts } from '@/shared/lib'
 import { linesOf, type DocumentItem, type DocumentSection } from '@/shared/printing'
 import { Card, Detail, Fact, Note, Row, Stack, Text } from '@/shared/ui'
 
@@ -12,7 +13,9 @@ function Cells({ item, section }: { item: DocumentItem; section: DocumentSection
         (cell, index) =>
           cell && (
             <Stack key={index} style={styles.cell}>
-              <Text variant='label'>{joinParts([section.columns?.[index], typeof cell === 'object' && cell.text])}</Text>
+              <Text variant='label'>
+                {joinParts([section.columns?.[index], typeof cell === 'object' && cell.text])}
+              </Text>
             </Stack>
           ),
       )}
@@ -47,7 +50,7 @@ export function ItemCard({ item, section }: { item?: DocumentItem; section: Docu
       ))}
       {item.cells && <Cells item={item} section={section} />}
       {item.chart && <LineChart data={item.chart} label={item.title} height={130} />}
-<Note>{item.chart && section.note}</Note>
+      <Note>{item.chart && section.note}</Note>
     </Card>
   )
 }

@@ -93,10 +93,17 @@ export function treatmentSummary(sources: Sources): PrintedDocument {
       t('printouts.followUps'),
       inDueOrder(sources.followUps).map(each => followUpItem(each, sources)),
     ),
-    rowsSection(t('printouts.careTeam'), [
-      ...sources.doctors.map(({ name, specialty, phone }) => ({ title: name, lines: [joinParts([specialty, phone])] })),
-      ...numberRows(plan, numbersOf(plan, []).team),
-    ], true),
+    rowsSection(
+      t('printouts.careTeam'),
+      [
+        ...sources.doctors.map(({ name, specialty, phone }) => ({
+          title: name,
+          lines: [joinParts([specialty, phone])],
+        })),
+        ...numberRows(plan, numbersOf(plan, []).team),
+      ],
+      true,
+    ),
   ]
   const allergies = sources.plans.length > 0 && { [t('team.field.allergies')]: describeAllergies(plan) }
 
