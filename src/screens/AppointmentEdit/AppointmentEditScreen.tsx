@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { APPOINTMENT_KINDS, appointments } from '@/entities/appointment'
+import { appointments } from '@/entities/appointment'
 import { useTimelines } from '@/entities/course'
 import { DoctorField } from '@/entities/doctor'
 import { followUps } from '@/entities/follow-up'
@@ -19,8 +19,9 @@ import { SaveButton, useEdited, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
 import { useRecord, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { Fold, FormPage, Note, Segments, TextField } from '@/shared/ui'
+import { Fold, FormPage, Note, TextField } from '@/shared/ui'
 import { DateFields } from './DateFields'
+import { KindField } from './KindField'
 
 export function AppointmentEditScreen({ route: { params } }: ScreenProps<'AppointmentEdit'>) {
   const services = useServices()
@@ -55,12 +56,7 @@ export function AppointmentEditScreen({ route: { params } }: ScreenProps<'Appoin
 
   return (
     <FormPage failedChecks={form.failedChecks}>
-      <Segments
-        label={t('appointments.kindField')}
-        options={APPOINTMENT_KINDS.map(value => ({ value, label: t(`appointments.kind.${value}`) }))}
-        value={values.kind}
-        onChange={kind => form.set(before ? { kind } : withKind(values, kind))}
-      />
+      <KindField value={values.kind} onChange={kind => form.set(before ? { kind } : withKind(values, kind))} />
       {dated ? (
         <DateFields form={form} listed={initial.often === 'listed'} held={pastOf(before, now).held} />
       ) : (

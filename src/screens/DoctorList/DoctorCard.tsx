@@ -1,11 +1,11 @@
 import { View } from 'react-native'
-import { appointmentName, appointments, describeWhen, nextBookings } from '@/entities/appointment'
+import { appointmentName, appointments, bookingsBetween, describeWhen, nextBookings } from '@/entities/appointment'
 import { CallRow, type Doctor } from '@/entities/doctor'
 import { VisitLinks, type Visit } from '@/entities/visit'
 import { SPACE, themedStyles } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
-import { joinParts } from '@/shared/lib'
+import { formatDay, joinParts } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { Detail, Disc, Note, RecordCard, Text } from '@/shared/ui'
@@ -19,6 +19,7 @@ export function DoctorCard({ doctor, visits }: { doctor: Doctor; visits: readonl
   const [next, then] = nextBookings(theirs, today).map(({ appointment, session }) =>
     joinParts([describeWhen(session, today), appointment.kind !== 'visit' && appointmentName(appointment)]),
   )
+  const last = next ? undefined : bookingsBetween(theirs, { from: '', to: today }).at(-1)?.session
 
   const rows = (
     <View style={styles.rows}>
@@ -41,6 +42,9 @@ export function DoctorCard({ doctor, visits }: { doctor: Doctor; visits: readonl
       </Detail>
       <Detail icon='corner-down-right' iconLabel={t('doctors.alsoBooked')}>
         {then}
+      </Detail>
+      <Detail icon='clock'>
+        {last && !last.visitId ? t('doctors.last', { day: formatDay(last.day) }) : undefined}
       </Detail>
     </RecordCard>
   )

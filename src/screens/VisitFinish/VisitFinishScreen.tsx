@@ -2,14 +2,14 @@ import { appointments, describeWhen, WhenField, type When } from '@/entities/app
 import { doctors } from '@/entities/doctor'
 import { forVisitWith, questions } from '@/entities/question'
 import { visits } from '@/entities/visit'
-import { bookingsAround, finishRules, finishVisit } from '@/features/hold-visit'
+import { bookingsAround, finishRules, finishVisit, lastUnwrittenDay } from '@/features/hold-visit'
 import { useNow } from '@/shared/device'
 import { SaveButton, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
-import { dayOf, formatTime } from '@/shared/lib'
+import { dayOf, formatDay, formatTime } from '@/shared/lib'
 import { useAll, useRecord, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
-import { Card, DayField, Fact, FormPage, SwitchRow, Text } from '@/shared/ui'
+import { Card, Chip, DayField, Fact, FormPage, SwitchRow, Text } from '@/shared/ui'
 
 export function VisitFinishScreen({ route: { params: held }, navigation }: ScreenProps<'VisitFinish'>) {
   const services = useServices()
@@ -24,11 +24,20 @@ export function VisitFinishScreen({ route: { params: held }, navigation }: Scree
     rules: finishRules,
     save: clean => finishVisit(services, held, clean),
   })
-  const { later, next } = bookingsAround(useAll(appointments), { doctorId, ...form.values }, now)
+  const booked = useAll(appointments)
+  const { later, next } = bookingsAround(booked, { doctorId, ...form.values }, now)
+  const likelyDay = lastUnwrittenDay(booked, { doctorId, day }) ?? form.values.day
 
   return (
     <FormPage failedChecks={form.failedChecks}>
       <DayField label={t('visits.date')} {...form.field('day')} />
+      {likelyDay !== form.values.day && (
+        <Chip
+          icon='calendar'
+          label={t('visits.wasOn', { day: formatDay(likelyDay, 'full') })}
+          onPress={() => form.set({ day: likelyDay })}
+        />
+      )}
       {later?.session.time ? (
         <SwitchRow
           label={t('visits.seenEarly', { time: formatTime(later.session.time) })}

@@ -27,7 +27,7 @@ export function describeDates(appointment: Pick<Appointment, 'sessions'>): strin
   const kept = keptSessions(appointment)
   const [first, last] = [kept.at(0), kept.at(-1)]
   if (!first || !last) {
-    return t('appointments.cancelled')
+    return t('appointments.noneLeft')
   }
   return first === last
     ? describeWhen(first)

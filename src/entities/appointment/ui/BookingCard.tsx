@@ -8,6 +8,8 @@ import { Detail, Disc, Note, RecordCard, Text } from '@/shared/ui'
 import { APPOINTMENT_LOOKS, appointmentName, hasPassed, type Booking } from '../model/bookings'
 import { describeSession, describeWhen } from '../model/words'
 
+const CANCELLED = { icon: 'x', hue: 'slate' } as const
+
 interface BookingCardProps {
   booking: Booking
   /** For a list that has no heading for each day. */
@@ -18,9 +20,10 @@ export function BookingCard({ booking, dated }: BookingCardProps) {
   const router = useRouter()
   const today = useToday()
   const { appointment, session } = booking
-  const { icon, hue } = APPOINTMENT_LOOKS[appointment.kind]
+  const { icon, hue } = session.cancelled ? CANCELLED : APPOINTMENT_LOOKS[appointment.kind]
   const doctor = useRecord(doctors, appointment.doctorId)
   const when = dated ? describeWhen(session, today) : session.time && formatTime(session.time)
+  const seen = appointment.kind === 'visit' && !appointment.name && doctor
 
   return (
     <RecordCard
@@ -30,10 +33,12 @@ export function BookingCard({ booking, dated }: BookingCardProps) {
       onPress={() => router.push('Appointment', { id: appointment.id, sessionId: session.id })}
     >
       <Note variant='label' color={hue}>
-        {joinParts([when, describeSession(booking), session.cancelled && t('appointments.cancelled')])}
+        {joinParts([session.cancelled && t('appointments.cancelled'), when, describeSession(booking)])}
       </Note>
-      <Text variant='strong'>{appointmentName(appointment)}</Text>
-      <Note>{joinParts([doctor?.name, appointment.location])}</Note>
+      <Text variant='strong'>
+        {seen ? t('appointments.visitWith', { name: seen.name }) : appointmentName(appointment)}
+      </Text>
+      <Note>{joinParts([!seen && doctor?.name, appointment.location])}</Note>
       <Detail icon='info' iconLabel={t('appointments.preparation')} color='text'>
         {hasPassed(session, today) ? undefined : appointment.preparation}
       </Detail>

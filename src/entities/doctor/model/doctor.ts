@@ -12,7 +12,7 @@ const schema = z.object({
   createdAt: stored.instant,
 })
 
-export type Doctor = z.infer<typeof schema> & { nextAppointmentAt?: string }
+export type Doctor = z.infer<typeof schema>
 
 export const doctors = defineKind<Doctor>({
   key: 'doctors',

@@ -14,8 +14,10 @@ import {
 } from '@/entities/appointment'
 import { VISIT_NOTES_LIMIT, visitInProgress, visits, type HeldVisit, type Visit } from '@/entities/visit'
 import { t } from '@/shared/i18n'
-import { dayOf, timeOf, typed } from '@/shared/lib'
+import { dayOf, lastDays, timeOf, typed } from '@/shared/lib'
 import type { Change, Services } from '@/shared/records'
+
+const RECENT_DAYS = 14
 
 interface Occasion {
   doctorId?: string
@@ -46,6 +48,13 @@ export function bookingsAround(all: readonly Appointment[], occasion: Occasion, 
       : each,
   )
   return { held, later, next: nextBookingWith(left, occasion.doctorId, dayOf(now)) }
+}
+
+/** The day of a recent appointment with no visit yet. A visit that is typed later may well be about it. */
+export function lastUnwrittenDay(all: readonly Appointment[], { doctorId, day }: Occasion): string | undefined {
+  return bookingsBetween(all, lastDays(RECENT_DAYS, day)).findLast(
+    ({ appointment, session }) => appointment.doctorId === doctorId && appointment.kind === 'visit' && !session.visitId,
+  )?.session.day
 }
 
 function linkToAppointment(change: Change, visit: Visit & Occasion, now: number) {

@@ -32,7 +32,10 @@ export function saveDoctor(services: Services, id: string, { booked = [], ...fie
       .filter(({ doctorId, doctorName }) => doctorId === id && doctorName !== fields.name)
       .forEach(visit => change.put(visits, { ...visit, doctorName: fields.name }))
     for (const appointment of booked) {
-      change.put(appointments, appointment)
+      change.put(appointments, {
+        ...(change.get(appointments, appointment.id) ?? appointment),
+        sessions: appointment.sessions,
+      })
       keepPastDoses(services, change)
     }
     const createdAt = isoOf(services.device.clock.now())

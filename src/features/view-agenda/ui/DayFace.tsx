@@ -70,7 +70,7 @@ export function DayFace({ day, items, isToday }: DayFaceProps) {
 }
 
 const useStyles = themedStyles(palette => ({
-  day: { alignItems: 'center', gap: 3 },
+  day: { alignItems: 'center', gap: 2 },
   text: { fontFamily: TYPEFACE, fontWeight: TYPE.label.fontWeight, textAlign: 'center', color: palette.text },
   weekday: { color: palette.quiet },
   face: {

@@ -82,7 +82,7 @@ export function MonthCalendar({ month, items, picked, onPick }: MonthCalendarPro
 const useStyles = themedStyles(palette => ({
   grid: { marginHorizontal: -SPACE.sm },
   week: { flexDirection: 'row' },
-  cell: { flex: 1, paddingVertical: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: CORNER.card },
+  cell: { flex: 1, paddingVertical: 3, borderWidth: 2, borderColor: 'transparent', borderRadius: CORNER.card },
   picked: { borderColor: palette.brand },
   legend: { justifyContent: 'center', rowGap: SPACE.xs },
 }))

@@ -126,4 +126,6 @@ export const appointments = {
   nothingInMonth: 'Nothing is booked or due this month.',
   treatmentDay: 'Treatment day',
   followUpDue: 'Follow-up due',
+  visitWith: 'Visit with {{name}}',
+  noneLeft: 'No session left',
 } as const

@@ -19,4 +19,5 @@ export const doctors = {
   prompt: 'Add the doctors on your care team',
   mine: 'My doctors',
   former: 'Visits with former doctors',
+  last: 'Last booked for {{day}}',
 } as const

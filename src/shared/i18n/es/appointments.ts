@@ -128,4 +128,6 @@ export const appointments: Translation<'appointments'> = {
   nothingInMonth: 'No hay citas ni controles este mes.',
   treatmentDay: 'Día de tratamiento',
   followUpDue: 'Control pendiente',
+  visitWith: 'Consulta con {{name}}',
+  noneLeft: 'No queda ninguna sesión',
 }

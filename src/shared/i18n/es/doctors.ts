@@ -21,4 +21,5 @@ export const doctors: Translation<'doctors'> = {
   prompt: 'Añada a los médicos de su equipo',
   mine: 'Mis médicos',
   former: 'Consultas con médicos anteriores',
+  last: 'Última cita: {{day}}',
 }
