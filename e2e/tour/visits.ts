@@ -26,39 +26,78 @@ export const VISIT_LEGS = {
   },
 
   async visit(app, stop) {
+    await app.setClock('2027-03-21T10:00:00+01:00')
     await app.tab('Questions')
-    await app.tap('Visit sheet')
-    await stop('visit sheet')
-    await app.tap('Print or save as PDF')
-    await stop('print dialog')
-    await app.tap('Cancel')
-    await app.tap('Back')
     await app.tap('Start visit')
+    await app.fill('Answer 1', 'It often eases.')
     await stop('visit')
+    await app.tap('Discard visit')
+    await stop('discard dialog')
+    await app.confirm('Cancel')
     await app.tap('Finish visit')
     await stop('finish visit')
+    await app.tap('Finish')
+    await app.tab('Doctors')
+    await app.card('visit').click()
+    await stop('past visit')
   },
 
   async doctors(app, stop) {
     await app.tab('Doctors')
     await stop('doctors')
-    await app.tap(/^Visit on/)
-    await stop('past visit')
+    await app.openCard('booking', 'Okafor')
+    await stop('appointment')
+    await app.tap('Cancel appointment')
+    await stop('cancel dialog')
+    await app.confirm('Keep it')
     await app.tap('Back')
-    await app.openCard('doctor', 'Okafor')
+    await app.tap('See the month')
+    await stop('month')
+    await app.tap('Back')
+    await app.openCard('doctor', 'Lindqvist')
     await stop('doctor')
     await app.tap('Delete')
     await stop('delete dialog')
   },
 
+  async 'appointment series'(app, stop) {
+    await app.tab('Doctors')
+    await app.tap('Add appointment')
+    await app.choose('Radiation')
+    await app.pickDate('First date', '2027-03-08')
+    await app.fill('How many times', '6')
+    await stop('new series')
+    await app.tap('Save')
+    await stop('past date dialog')
+    await app.confirm('Yes, it is in the past')
+    await app.openCard('booking', 'Radiation')
+    await app.tap('Move')
+    await stop('move')
+    await app.tap('Back')
+    await app.tap('Cancel session')
+    await stop('cancel sheet')
+    await app.tap('Cancel it and add one at the end')
+    await app.tap('All sessions')
+    await stop('cancelled session')
+    await app.tap('Back')
+    await app.openCard('booking', 'Outpatients')
+    await app.tap('Edit')
+    await stop('series that follows a course')
+  },
+
   async 'care plan'(app, stop) {
     await app.tab('Doctors')
-    await app.tap(/^My care plan/)
+    await app.openCard('care-plan')
     await stop('care plan')
-    for (const name of ['Edit diagnosis and goals', 'Add treatment', 'Add follow-up', 'Treatment summary']) {
+    for (const name of ['Edit diagnosis and goals', 'Add follow-up']) {
       await app.tap(name)
       await stop(name.toLowerCase())
       await app.tap('Back')
     }
+    await app.openCard('treatment', 'Port taken out')
+    await app.pickDate('Start date', '2027-03-01')
+    await stop('treatment')
+    await app.tap('Save')
+    await stop('has it happened dialog')
   },
 }

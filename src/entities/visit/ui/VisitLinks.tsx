@@ -18,6 +18,7 @@ export function VisitLinks({ newestFirst }: { newestFirst: readonly Visit[] }) {
       {newestFirst.slice(0, listed).map(({ id, day, doctorId, doctorName, finished, answers, notes }) => (
         <ListRow
           key={id}
+          testID='visit'
           icon={finished ? 'file-text' : 'edit-3'}
           label={t('visits.visitOn', { day: formatDay(day) })}
           detail={joinParts([
