@@ -11,7 +11,7 @@ test('a whole visit: the sheet, three answers, a reload in mid-sentence, finishi
   await app.tap('Visit sheet')
   await expect(app.button('Print or save as PDF')).toBeVisible()
   await app.tap('Back')
-  await app.openCard('question', 'next scan')
+  await app.openCard('question', 'travel')
   await addToCalendar(app)
   await app.tap('Back')
 
@@ -24,18 +24,18 @@ test('a whole visit: the sheet, three answers, a reload in mid-sentence, finishi
   await app.fill('Notes', 'Bloods were taken.')
   // With timers stopped and the field still focused, only the keystrokes themselves can save.
   await app.page.clock.pauseAt('2027-03-21T11:30:00+01:00')
-  await app.field('Answer 3').pressSequentially('Yes, but take the ')
+  await app.field('Answer 4').pressSequentially('In June, and take the ')
   await expect
     .poll(() => app.stored('questions'))
-    .toContainEqual(expect.objectContaining({ answer: 'Yes, but take the ' }))
+    .toContainEqual(expect.objectContaining({ answer: 'In June, and take the ' }))
   await app.page.clock.resume()
   await app.restart()
 
   await app.tab('Questions')
   await app.tap('Continue visit')
-  await expect(app.field('Answer 3')).toHaveValue('Yes, but take the ')
+  await expect(app.field('Answer 4')).toHaveValue('In June, and take the ')
   await expect(app.field('Notes')).toHaveValue('Bloods were taken.')
-  await app.fill('Answer 3', 'Yes, but take the card.')
+  await app.fill('Answer 4', 'In June, and take the card.')
   await app.tap('Finish visit')
   await app.see('1 unanswered question will carry on')
   await app.pickDate('Next appointment', '2027-04-09', '09:30')
@@ -44,8 +44,8 @@ test('a whole visit: the sheet, three answers, a reload in mid-sentence, finishi
 
   await app.role('checkbox', 'For next appointment').click()
   await app.see('For Dr Okafor on Fri, 9 Apr 2027. 1 more question waits for other visits.')
-  await expect(app.card('question')).toHaveText([/^When is the next scan\?/])
-  expect(await app.events()).toMatchObject([{ startsAt: '2027-04-09T07:30:00.000Z' }])
+  await expect(app.card('question')).toHaveText([/^Can I travel/])
+  await expect.poll(() => app.events()).toMatchObject([{ startsAt: '2027-04-09T07:30:00.000Z' }])
 
   await app.tab('Doctors')
   await expect(app.card('doctor', 'Okafor')).toContainText(/Visit on 21 Mar 2027.*1 earlier visit/)
@@ -53,7 +53,7 @@ test('a whole visit: the sheet, three answers, a reload in mid-sentence, finishi
   await app.tap('Delete')
   await app.confirm('Delete')
   await app.tap(/^Visit on 21 Mar 2027, Dr Okafor · 3 answers/)
-  await app.see('Yes, but take the card.')
+  await app.see('In June, and take the card.')
 })
 
 test('suggested questions are added with one tap, then starred and searched', async ({ app }) => {
@@ -110,7 +110,7 @@ test('a care plan is filled in once and shared with Call my team, and a ticked f
   await app.tap('Mark Mammogram as done')
   await app.confirm('Update calendar')
   await app.see('Done. Next due 10 Sept 2027')
-  expect(await app.events()).toMatchObject([{ startsAt: '2027-09-10T07:00:00.000Z' }])
+  await expect.poll(() => app.events()).toMatchObject([{ startsAt: '2027-09-10T07:00:00.000Z' }])
 
   await app.restart()
   await app.tap('Call my team')

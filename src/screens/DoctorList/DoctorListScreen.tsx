@@ -1,4 +1,5 @@
-import { useMemo } from 'react'
+import { useIsFocused } from '@react-navigation/native'
+import { memo, useMemo } from 'react'
 import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
 import { doctors } from '@/entities/doctor'
@@ -14,10 +15,9 @@ import { DoctorCard } from './DoctorCard'
 
 const NO_VISITS: Visit[] = []
 
-export function DoctorListScreen() {
+function DoctorList({ allVisits }: { allVisits: readonly Visit[]; covered: boolean }) {
   const router = useRouter()
   const all = sortBy(useAll(doctors), ({ name }) => fold(name))
-  const allVisits = useAll(visits)
   const visitsByDoctor = useMemo(() => groupBy(newestFirst(allVisits), ({ doctorId }) => doctorId), [allVisits])
   const withFormerDoctors = visitsByDoctor.get(undefined)
   const dated = useAll(appointments).length + useAll(followUps).length
@@ -76,4 +76,11 @@ export function DoctorListScreen() {
       }
     />
   )
+}
+
+/** A visit saves at every keystroke. The list beneath it catches up when it is shown again. */
+const RestingList = memo(DoctorList, (_, { covered }) => covered)
+
+export function DoctorListScreen() {
+  return <RestingList allVisits={useAll(visits)} covered={!useIsFocused()} />
 }
