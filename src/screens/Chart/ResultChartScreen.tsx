@@ -32,7 +32,7 @@ export function ResultChartScreen({ route, navigation }: ScreenProps<'ResultChar
     () =>
       test && {
         name: testName(test),
-        hue: 'plum',
+        hue: 'teal',
         log: labResults,
         parentId: test.id,
         datedByDay: true,

@@ -9,7 +9,7 @@ import {
   type SymptomType,
 } from '@/entities/symptom'
 import { answerInReach, FeverOffer, type CheckIn } from '@/features/log-symptom'
-import { SIZE } from '@/shared/appearance'
+import { SIZE, SPACE } from '@/shared/appearance'
 import { useNow, useTextRoom } from '@/shared/device'
 import { dayOfEntry, happenedBy, stampOf } from '@/shared/entries'
 import { t } from '@/shared/i18n'
@@ -87,4 +87,6 @@ export const SeverityButtons = memo(function SeverityButtons({
   )
 })
 
-const styles = StyleSheet.create({ heading: { minHeight: SIZE.touch, justifyContent: 'space-between' } })
+const styles = StyleSheet.create({
+  heading: { minHeight: SIZE.touch, marginTop: -SPACE.sm, justifyContent: 'space-between' },
+})

@@ -42,10 +42,10 @@ export function ResultTable({ tests, reports, results }: ResultTableProps) {
               onPress={() => router.navigate('ReportEdit', { id })}
               style={styles.centered}
             >
-              <Text variant='label' color='plum' centered>
+              <Text variant='label' color='teal' centered>
                 {formatBriefDay(day, today)}
               </Text>
-              {photoUris.length > 0 && <Icon name='camera' size={14} color='plum' />}
+              {photoUris.length > 0 && <Icon name='camera' size={14} color='teal' />}
             </Touchable>
           </View>
         ))}
@@ -82,7 +82,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: CORNER.card,
     backgroundColor: palette.card,
   },
-  head: { backgroundColor: palette.plumTint },
+  head: { backgroundColor: palette.tealTint },
   row: { flexDirection: 'row' },
   ruled: { borderTopWidth: 1, borderColor: palette.rule },
   name: { width: 124, justifyContent: 'center' },

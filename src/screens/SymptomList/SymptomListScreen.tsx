@@ -4,15 +4,14 @@ import { reportDrafts } from '@/features/log-results'
 import { t } from '@/shared/i18n'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Banner, Button, Segments } from '@/shared/ui'
+import { Banner, Button } from '@/shared/ui'
 import { DailyList } from './DailyList'
 import { ResultList } from './ResultList'
-
-const VIEWS = ['daily', 'results'] as const
+import { ViewSwitch, type TabView } from './ViewSwitch'
 
 export function SymptomListScreen() {
   const router = useRouter()
-  const [view, setView] = useState<(typeof VIEWS)[number]>('daily')
+  const [view, setView] = useState<TabView>('daily')
   const [draft] = useAll(reportDrafts)
   const hasResults = useAll(labTests).length + useAll(labReports).length > 0 || draft !== undefined
 
@@ -23,17 +22,12 @@ export function SymptomListScreen() {
 
   const top = (
     <>
+      <ViewSwitch value={view} onChange={setView} />
       {draft && (
         <Banner title={t('results.unfinished')} icon='file-text'>
           <Button label={t('results.continue')} onPress={handleAddResults} />
         </Banner>
       )}
-      <Segments
-        label={t('symptoms.show')}
-        options={VIEWS.map(value => ({ value, label: t(`symptoms.view.${value}`) }))}
-        value={view}
-        onChange={setView}
-      />
     </>
   )
 

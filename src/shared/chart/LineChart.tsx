@@ -82,7 +82,16 @@ export function LineChart(props: LineChartProps) {
               <Line key={x} testID='chart-event' x1={x} x2={x} y2={height} stroke={warning} strokeDasharray='4 3' />
             ))}
             <ChartShapes plotted={plotted} hue={hue} />
-            {chosen && <Circle cx={chosen.x} cy={chosen.y} r={10} fill='none' stroke={text} strokeWidth={2} />}
+            {chosen && (
+              <Circle
+                cx={chosen.x}
+                cy={chosen.y}
+                r={plotted.bars ? 4 : 10}
+                fill={plotted.bars ? text : 'none'}
+                stroke={text}
+                strokeWidth={2}
+              />
+            )}
           </Svg>
         )}
         {plotted && onSelect && (

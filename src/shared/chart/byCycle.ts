@@ -30,8 +30,8 @@ function listDays(days: readonly number[]): string {
   )
 }
 
-function describeCycle(points: readonly CyclePoint[], { dailyMeaning }: Series): string {
-  const [peak] = sortBy(points, ({ value }) => -value)
+function describeCycle(points: readonly CyclePoint[], { dailyMeaning, extreme = 'highest' }: Series): string {
+  const [peak] = sortBy(points, ({ value }) => (extreme === 'highest' ? -value : value))
   if (!peak) {
     return t('chart.nothingLogged')
   }
@@ -41,10 +41,10 @@ function describeCycle(points: readonly CyclePoint[], { dailyMeaning }: Series):
   const days = points.filter(({ value }) => value === peak.value).map(({ at }) => at)
   return joinParts(
     [
-      t('chart.cyclePeak', { value: peak.text, days: listDays(days), count: days.length }),
+      t(`chart.peak.${extreme}`, { value: peak.text, days: listDays(days), count: days.length }),
       t('chart.daysLogged', { count: points.length }),
     ],
-    ' ',
+    '\n',
   )
 }
 

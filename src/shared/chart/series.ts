@@ -15,6 +15,8 @@ export interface Series extends Omit<ChartData, 'from' | 'to' | 'earlier'> {
   daily(): DayValue[]
   /** Says which of a day's entries stands for it. Without it, each value is drawn and listed. */
   dailyMeaning?: string
+  /** Which value sums up a cycle. Without it, the highest. */
+  extreme?: 'highest' | 'lowest'
 }
 
 /** Stands where nothing is known. */
@@ -40,11 +42,11 @@ export function endsOf({ from, to, earlier }: ChartData): string[] {
   return [...new Set([from, to].map(at => (earlier ? t('chart.cycleDay', { day: at }) : formatDay(dayOf(at)))))]
 }
 
-export function highestEachDay(values: readonly DayValue[]): DayValue[] {
+export function oneEachDay(values: readonly DayValue[], extreme: Series['extreme'] = 'highest'): DayValue[] {
   const byDay = new Map<string, DayValue>()
   for (const each of values) {
     const other = byDay.get(each.day)
-    byDay.set(each.day, !other || each.value > other.value ? each : other)
+    byDay.set(each.day, !other || each.value > other.value === (extreme === 'highest') ? each : other)
   }
   return [...byDay.values()]
 }

@@ -1,4 +1,4 @@
-import { evenScale, NO_FIGURE, highestEachDay, type Series } from '@/shared/chart'
+import { evenScale, NO_FIGURE, oneEachDay, type Series } from '@/shared/chart'
 import { dayOfEntry, happenedBy } from '@/shared/entries'
 import { t } from '@/shared/i18n'
 import { sortBy } from '@/shared/lib'
@@ -15,6 +15,7 @@ export function measurementSeries(all: readonly Measurement[], unit: Unit, now: 
   const entries = measuredIn(all, unit)
   const past = happenedBy(entries, now)
   const measure = entries[0]?.measure
+  const extreme = measure === 'oxygen' ? 'lowest' : 'highest'
   // Stones are drawn as pounds, so that the lines of the scale fall on whole ones.
   const valueOf = (entry: Measurement) => convert(entry, unit === 'st' ? 'lb' : unit).value
   const shown = (entry?: Measurement) => (entry ? formatReading(convert(entry, unit)) : NO_FIGURE)
@@ -30,9 +31,7 @@ export function measurementSeries(all: readonly Measurement[], unit: Unit, now: 
       return { label: t('chart.first'), figure: shown(past[0]) }
     }
     const ranked = sortBy(past, valueOf)
-    return measure === 'oxygen'
-      ? { label: t('chart.lowest'), figure: shown(ranked[0]) }
-      : { label: t('chart.highest'), figure: shown(ranked.at(-1)) }
+    return { label: t(`chart.${extreme}`), figure: shown(ranked.at(extreme === 'lowest' ? 0 : -1)) }
   }
 
   return {
@@ -45,8 +44,12 @@ export function measurementSeries(all: readonly Measurement[], unit: Unit, now: 
       secondFigure(),
       { label: t('chart.entries'), figure: entries.length },
     ],
-    dailyMeaning: t(measure === 'bloodPressure' ? 'measurements.dailyUpper' : 'chart.dailyHighest'),
+    dailyMeaning: t(measure === 'bloodPressure' ? 'measurements.dailyUpper' : `chart.daily.${extreme}`),
+    extreme,
     daily: () =>
-      highestEachDay(past.map(entry => ({ day: dayOfEntry(entry), value: valueOf(entry), text: shown(entry) }))),
+      oneEachDay(
+        past.map(entry => ({ day: dayOfEntry(entry), value: valueOf(entry), text: shown(entry) })),
+        extreme,
+      ),
   }
 }

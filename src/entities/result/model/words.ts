@@ -13,9 +13,12 @@ export function formatValue({ sign, digits = '', words }: ResultValue): string {
   return words ?? `${sign ? `${sign}\u00a0` : ''}${formatDigits(digits)}`
 }
 
+/** "1.8 × 10^9/L", since "1.8 10^9/L" reads as two numbers. */
+const withUnit = (value: string, unit = '') => joinParts([value, unit], /^10\D/.test(unit) ? ' ×\u00a0' : ' ')
+
 /** "< 0.01 ng/mL" */
 export function formatResult(result: ResultValue): string {
-  return joinParts([formatValue(result), !result.words && result.unit], ' ')
+  return withUnit(formatValue(result), result.words ? undefined : result.unit)
 }
 
 const LEAST_PRECISION = 3
@@ -46,5 +49,5 @@ export function describeRange(test: LabTest, unit = test.range?.unit): string | 
   const [low, high] = [range?.low, range?.high].map(digits => digits && formatDigits(digits))
   const oneEnd = high ? t('results.upTo', { high }) : t('results.from', { low: low ?? '' })
   const span = low && high ? t('results.between', { low, high }) : oneEnd
-  return range && t('results.yourRange', { range: joinParts([span, unit], ' ') })
+  return range && t('results.yourRange', { range: withUnit(span, unit) })
 }

@@ -21,7 +21,7 @@ export const TestRow = memo(function TestRow({ test }: { test: LabTest }) {
     <TrendCard
       testID='test'
       name={testName(test)}
-      hue='plum'
+      hue='teal'
       loading={!results}
       latest={latest && { reading: formatResult(latest), when: formatNearDay(latest.day, today, 'date') }}
       series={resultSeries({ ...test, range: undefined }, results ?? [], { unit, today })}

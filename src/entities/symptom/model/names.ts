@@ -16,5 +16,10 @@ export const findSymptomKey = symptomNames.search
 
 /** A score out of ten says too little about a fever or chills. */
 export function suggestsFever(name: string): boolean {
-  return [name, ...name.split(/\P{L}+/u)].map(findSymptomKey).some(key => key === 'fever' || key === 'chills')
+  const feverish = (['fever', 'chills'] as const).map(builtIn => ({ builtIn, name: builtInSymptomName(builtIn) }))
+  const meaning = symptomNames.meaningOf({ name })
+  return (
+    feverish.some(({ builtIn }) => builtIn === meaning) ||
+    name.split(/\P{L}+/u).some(word => symptomNames.find(feverish, word))
+  )
 }

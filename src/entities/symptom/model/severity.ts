@@ -1,4 +1,4 @@
-import { NO_FIGURE, highestEachDay, type Point, type Series } from '@/shared/chart'
+import { NO_FIGURE, oneEachDay, type Point, type Series } from '@/shared/chart'
 import { dayOfEntry, happenedBy } from '@/shared/entries'
 import { t } from '@/shared/i18n'
 import { MAX_SEVERITY, type SymptomEntry } from './symptom'
@@ -25,10 +25,8 @@ export function severitySeries(entries: readonly SymptomEntry[], now: number): S
       { label: t('symptoms.worst'), figure: past.length > 0 ? worst : NO_FIGURE },
       { label: t('chart.entries'), figure: entries.length },
     ],
-    dailyMeaning: t('chart.dailyHighest'),
+    dailyMeaning: t('chart.daily.highest'),
     daily: () =>
-      highestEachDay(
-        past.map(entry => ({ day: dayOfEntry(entry), value: entry.severity, text: String(entry.severity) })),
-      ),
+      oneEachDay(past.map(entry => ({ day: dayOfEntry(entry), value: entry.severity, text: String(entry.severity) }))),
   }
 }
