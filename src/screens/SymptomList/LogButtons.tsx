@@ -40,13 +40,16 @@ export function LogButtons({ quiet, onAddResults }: { quiet?: boolean; onAddResu
 
   return (
     <Stack gap='sm' style={styles.wide}>
-      <Button
-        icon='check-circle'
-        label={t('symptoms.checkIn')}
-        look={quiet ? 'plain' : 'filled'}
-        large={!quiet}
-        onPress={() => router.navigate('CheckIn')}
-      />
+      <Columns fitted>
+        <Button
+          icon='check-circle'
+          label={t('symptoms.checkIn')}
+          look={quiet ? 'plain' : 'filled'}
+          large={!quiet}
+          onPress={() => router.navigate('CheckIn')}
+        />
+        {quiet && <Button icon='file-text' label={t('results.add')} look='plain' onPress={onAddResults} />}
+      </Columns>
       <Columns>
         {[TEMPERATURE, WEIGHT].map(measure => (
           <LogTile
