@@ -15,5 +15,6 @@ export {
   usualUnit,
 } from './model/units'
 export type { Measure, Reading, Unit } from './model/units'
+export { typedUnitOf, unitWordOf } from './model/typedUnit'
 export { useLastUnit } from './model/useLastUnit'
 export { MeasurementRow } from './ui/MeasurementRow'

@@ -1,2 +1,2 @@
-export { measurementRules, measurementValues, typedUnitOf, withUnit } from './model/measurementForm'
+export { measurementRules, measurementValues, withUnit } from './model/measurementForm'
 export { useSaveMeasurement } from './ui/useSaveMeasurement'

@@ -1,12 +1,6 @@
-import { measurements, measureName, unitLabel, unitOptions, useLastUnit } from '@/entities/measurement'
+import { measurements, measureName, typedUnitOf, unitLabel, unitOptions, useLastUnit } from '@/entities/measurement'
 import { DeleteEntryButton, EntryFields } from '@/features/edit-entry'
-import {
-  measurementRules,
-  measurementValues,
-  typedUnitOf,
-  useSaveMeasurement,
-  withUnit,
-} from '@/features/log-measurement'
+import { measurementRules, measurementValues, useSaveMeasurement, withUnit } from '@/features/log-measurement'
 import { useEdited, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/routes'

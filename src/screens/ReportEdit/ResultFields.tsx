@@ -10,8 +10,9 @@ import { visibleNumber } from '@/shared/lib'
 import { useRouter } from '@/shared/routes'
 import { FieldButton, FieldFrame, NumberReadings, Stack, TextField, useDialogs } from '@/shared/ui'
 
-/** A longer name needs the whole width for its label. */
-const LONGEST_BESIDE_UNIT = 18
+const UNIT_WIDTH = 122
+const LETTER_WIDTH = 8
+const MARGINS = 64
 
 interface FieldActions {
   hold(testId: string, input: TextInput | null): void
@@ -35,9 +36,10 @@ const ResultField = memo(function ResultField(props: ResultFieldProps) {
   const { test, text, unit, error, autoFocus, isLast, actions } = props
   const router = useRouter()
   const { choose } = useDialogs()
-  const { cramped } = useTextRoom()
+  const { width, fontScale, cramped } = useTextRoom()
   const name = testName(test)
-  const beside = !cramped && name.length <= LONGEST_BESIDE_UNIT
+  // A long name needs the whole width for its label.
+  const beside = !cramped && name.length * LETTER_WIDTH * fontScale <= width - UNIT_WIDTH - MARGINS
   const handleType = (typed: string) => actions.type(test.id, typed)
 
   const handleUnit = async () => {
@@ -55,7 +57,7 @@ const ResultField = memo(function ResultField(props: ResultFieldProps) {
   return (
     <Stack gap='sm' testID='result-field'>
       <FieldFrame error={error}>
-        <View style={[styles.fields, beside && styles.row]}>
+        <View style={beside ? styles.row : styles.stacked}>
           <View style={beside && styles.value}>
             <TextField
               ref={input => actions.hold(test.id, input)}
@@ -132,8 +134,8 @@ export function ResultFields({ form, tests, startsTyping }: ResultFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  fields: { gap: SPACE.sm },
-  row: { flexDirection: 'row' },
+  stacked: { gap: SPACE.xs, marginVertical: SPACE.sm },
+  row: { flexDirection: 'row', gap: SPACE.sm },
   value: { flex: 1 },
-  unit: { width: 122 },
+  unit: { width: UNIT_WIDTH },
 })

@@ -27,7 +27,9 @@ interface LineChartProps {
 }
 
 export function LineChart(props: LineChartProps) {
-  const { data, label, height = 200, hue = 'brand', events = [], selected = -1, onSelect } = props
+  // Bounds and words alone have no scale to give room to.
+  const height = props.data.scale.length > 0 ? (props.height ?? 200) : 4 * INSET
+  const { data, label, hue = 'brand', events = [], selected = -1, onSelect } = props
   const { rule, quiet, warning, text, slate } = usePalette()
   const [fullWidth, setFullWidth] = useState(0)
   const { fontScale, cramped } = useTextRoom()
@@ -66,6 +68,7 @@ export function LineChart(props: LineChartProps) {
             {data.scale.map(plotted.yOf).map(y => (
               <Line key={y} x1={INSET / 2} x2={width} y1={y} y2={y} stroke={rule} />
             ))}
+            {data.scale.length === 0 && <Line x2={width} y1={height - INSET} y2={height - INSET} stroke={rule} />}
             <G fontFamily={TYPEFACE} fontSize={fontSize} fill={quiet}>
               {ticks.map(tick => (
                 <SvgText key={tick.value} y={plotted.yOf(tick.value) + fontSize / 3} textAnchor='end'>

@@ -40,7 +40,10 @@ export function resultSeries(
   const range = rangeIn(test, unit)
   const [low, high] = [range?.low, range?.high].map(digits => (digits ? Number(digits) : undefined))
   const drawn = [...values, ...[low, high].flatMap(end => end || [])]
-  const [latest, previous] = [past.at(-1), past.at(-2)].map(result => result && formatResult(result))
+  const lastTwo = [past.at(-1), past.at(-2)]
+  const [latest, previous] = lastTwo.map(result => result && formatResult(result))
+  // Side by side, two analysers' limits would read as a rise or a fall.
+  const canCompare = !lastTwo.some(result => result?.sign)
 
   return {
     points,
@@ -48,7 +51,7 @@ export function resultSeries(
     range: range && { low, high, label: describeRange(test, unit) },
     figures: [
       { label: t('chart.latest'), figure: latest ?? NO_FIGURE },
-      ...(previous ? [{ label: t('results.previous'), figure: previous }] : []),
+      ...(previous && canCompare ? [{ label: t('results.previous'), figure: previous }] : []),
     ],
     daily: () => past.map(result => ({ ...placeOf(result), day: result.day, text: formatResult(result) })),
   }

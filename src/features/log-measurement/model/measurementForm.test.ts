@@ -1,6 +1,13 @@
-import { convert, formatReading, isRecentFever, measurementSeries, reachedAs } from '@/entities/measurement'
+import {
+  convert,
+  formatReading,
+  isRecentFever,
+  measurementSeries,
+  reachedAs,
+  typedUnitOf,
+} from '@/entities/measurement'
 import { DAY, HOUR, isoOf, tidy } from '@/shared/lib'
-import { measurementRules, measurementValues, typedUnitOf } from './measurementForm'
+import { measurementRules, measurementValues } from './measurementForm'
 import { doubtWeight } from './weightDoubt'
 
 const NOW = Date.parse('2027-03-10T02:00:00Z')

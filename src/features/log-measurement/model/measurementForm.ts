@@ -1,10 +1,13 @@
 import * as z from 'zod'
 import {
   formatReading,
+  MEASURE_KEYS,
   MEASURES,
   POUNDS_PER_STONE,
   stonesAndPounds,
+  typedUnitOf,
   unitLabel,
+  unitWordOf,
   type Measure,
   type Measurement,
   type Reading,
@@ -12,8 +15,7 @@ import {
 } from '@/entities/measurement'
 import { entryRules, entryValues, stamped } from '@/shared/entries'
 import { t } from '@/shared/i18n'
-import { fold, formatNumber, numberToText, readNumber, splitUnit, typed } from '@/shared/lib'
-import { DEGREES, STONE, UNIT_WORDS } from './unitVocabulary'
+import { formatNumber, numberToText, readNumber, splitUnit, typed } from '@/shared/lib'
 
 /** What a thermometer, scales or a meter can show for a person. These catch slips; they say nothing about health. */
 const POSSIBLE: Record<Unit, [least: number, most: number]> = {
@@ -29,6 +31,8 @@ const POSSIBLE: Record<Unit, [least: number, most: number]> = {
   'mg/dL': [15, 900],
 }
 
+const STONE = /^st(ones?)?\.?\s*/i
+
 export const isPossible = ({ value, unit }: Reading) => value >= POSSIBLE[unit][0] && value <= POSSIBLE[unit][1]
 
 /** `second` holds the pounds after the stones, or the lower number of a blood pressure. */
@@ -41,13 +45,6 @@ export function measurementValues(saved: Measurement | undefined) {
 }
 
 type Values = ReturnType<typeof measurementValues>
-
-const unitWordOf = (text: string) => fold(splitUnit(text).unit.replace(DEGREES, '')).replace(/[\s.°]/g, '')
-
-/** The unit typed after the number. A bare degree sign names none. */
-export function typedUnitOf(measure: Measure, text: string): Unit | undefined {
-  return MEASURES[measure].units.find(unit => UNIT_WORDS[unit].test(unitWordOf(text)))
-}
 
 /** Picking a unit takes another out of the text, so that the form never shows two. */
 export function withUnit(measure: Measure, { value }: Values, unit: Unit): Partial<Values> {
@@ -68,13 +65,12 @@ function textsOf({ value, second }: Values, unit: Unit): [first: string, second:
 type Read = ReturnType<typeof readNumber>
 
 function readIn(text: string, unit: Unit, check: (value: number) => string | false): Read {
-  const word = unitWordOf(text)
   const { number, unit: typedUnit } = splitUnit(text)
   const read = readNumber(number)
   if ('problem' in read) {
     return read
   }
-  const isOdd = word && !UNIT_WORDS[unit].test(word)
+  const isOdd = unitWordOf(text) && !MEASURE_KEYS.some(measure => typedUnitOf(measure, text) === unit)
   const problem = isOdd ? t('measurements.unknownUnit', { typed: typedUnit.slice(0, 20) }) : check(read.value)
   return problem ? { problem } : read
 }

@@ -15,5 +15,3 @@ export const UNIT_WORDS: Record<Unit, RegExp> = {
 }
 
 export const DEGREES = /^([°˚º]|deg(rees?)?|grados?)/i
-
-export const STONE = /^st(ones?)?\.?\s*/i
