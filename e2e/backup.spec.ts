@@ -7,7 +7,7 @@ import { expect, test } from './support/test'
 const at = '2027-03-10T15:00:00+01:00'
 const PASSPHRASE = 'green fern by the river'
 const KINDS =
-  'doctors medications doseMarks symptomTypes symptomEntries measurements questions visits carePlan treatments followUps'.split(
+  'doctors appointments courses medications doses symptomTypes symptomEntries measurements questions visits carePlan treatments followUps'.split(
     ' ',
   )
 
@@ -59,7 +59,7 @@ test('a backup restores every record and photo into an empty profile, and offers
   await other.tap('Restore from a backup')
   await other.upload('Choose backup file', file)
   await unlock(other)
-  await other.see(/Medications: 6[^]*Photos: 3/)
+  await expect(other.role('group', /^(Medications: 6|Photos: 3)$/)).toHaveCount(2)
   await other.tap('Restore')
   await other.see('Add your reminders again?')
 
@@ -161,7 +161,7 @@ test('events that Delete all could not reach leave a warning that lasts until th
 }) => {
   await app.launch({ at })
   await page.evaluate(() => window.fernway.storage.write('calendarLinks', '{"cut sh'))
-  await app.restart()
+  await app.open({ storage: 'full', calendar: 'denied' })
   await app.tap('Settings')
   await app.tap('Delete all my data')
   await app.fill('Type DELETE to confirm', 'DELETE')

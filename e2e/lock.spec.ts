@@ -116,3 +116,23 @@ test('what a system dialog hands back while the app is locked is there once it i
   await app.tap('Unlock')
   await expect(app.button('Open backup')).toBeVisible()
 })
+
+test('the team can be called while it is locked, and the emergency card shows only once that is allowed', async ({
+  app,
+  page,
+}) => {
+  await launchWithLock(app, { sample: 'treatment' })
+  await leaveFor(app, 61)
+  await app.tap(/Day number/)
+  expect(await app.opened()).toEqual(['tel:02079460110'])
+  await expect(app.button('Emergency card')).toBeHidden()
+
+  await app.tap('Unlock')
+  await flip(app, 'Show emergency card while locked')
+  await leaveFor(app, 61)
+  await expect(app.text('Capecitabine')).toHaveCount(0)
+  await app.tap('Emergency card')
+  await app.see('Capecitabine')
+  await app.tap('Back')
+  await app.see(LOCKED)
+})

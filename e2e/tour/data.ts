@@ -35,6 +35,9 @@ export const DATA_LEGS = {
     await app.restart()
     await app.see('Fernway is locked')
     await stop('locked')
+    await app.tap('Emergency card')
+    await stop('locked emergency card')
+    await app.tap('Back')
     await app.tap('Unlock')
   },
 
@@ -42,7 +45,7 @@ export const DATA_LEGS = {
     await app.open({ ...app.options, storage: 'unreadable' })
     await app.see('Welcome to Fernway')
     await stop('welcome')
-    await app.tap('Some records could not be read. Details')
+    await app.text('Details').click()
     await stop('damage dialog')
   },
 }

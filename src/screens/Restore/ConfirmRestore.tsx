@@ -1,33 +1,21 @@
-import { restoreBackup, type Backup, type Contents, type RecordsOfKind } from '@/features/back-up'
+import { restoreBackup } from '@/features/back-up'
 import { t } from '@/shared/i18n'
-import { capitalised, formatInstant, formatNumber, listInWords } from '@/shared/lib'
+import { formatInstant, listInWords } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { TaskPage, useUnbrokenTask } from '@/shared/tasks'
 import { Banner, Button, Card, Note, Page, Text, useToast } from '@/shared/ui'
-
-export interface Checked {
-  backup: Backup
-  onPhone: Contents
-}
-
-const countLine = (label: string, count: number) =>
-  count > 0 ? [t('backup.countLine', { records: capitalised(label), number: formatNumber(count) })] : []
-
-const countLines = (sets: readonly RecordsOfKind[], photos: readonly unknown[]) =>
-  [
-    ...sets.flatMap(({ kind, records }) => countLine(t(kind.label), records.length)),
-    ...countLine(t('backup.photos'), photos.length),
-  ].join('\n')
+import { countsOf, CountTable, type Checked } from './CountTable'
 
 export function ConfirmRestore({ backup, onPhone }: Checked) {
   const services = useServices()
   const router = useRouter()
   const toast = useToast()
   const task = useUnbrokenTask()
-  const readable = countLines(onPhone.sets, onPhone.photoPaths)
+  const counts = countsOf({ backup, onPhone })
   const unreadable = listInWords(onPhone.unsound.map(label => t(label)))
-  const replaces = Boolean(readable || unreadable)
+  const replaces = Boolean(unreadable) || counts.some(({ here }) => here > 0)
+  const losesSome = counts.some(({ inFile, here }) => here > inFile)
 
   // Not back to the screen beneath: the welcome is gone once the phone's settings turn out to be readable.
   const startOver = () =>
@@ -49,15 +37,18 @@ export function ConfirmRestore({ backup, onPhone }: Checked) {
   }
   return (
     <Page>
-      <Card accent>
+      <Card>
         <Text role='heading' variant='heading'>
           {t('backup.madeAt', { when: formatInstant(backup.madeAt) })}
         </Text>
-        <Text>{countLines(backup.sets, backup.photos) || t('backup.holdsNothing')}</Text>
+        {counts.length > 0 ? <CountTable counts={counts} /> : <Text>{t('backup.holdsNothing')}</Text>}
       </Card>
       {backup.incomplete && <Banner title={t('backup.incomplete')} message={t('backup.wasIncomplete')} />}
       {replaces ? (
-        <Banner title={t('backup.replacesAll')} message={readable}>
+        <Banner
+          title={t('backup.replacesAll')}
+          message={t(losesSome ? 'backup.phoneHoldsMore' : 'common.cannotBeUndone')}
+        >
           {unreadable ? <Text variant='strong'>{t('backup.replacesUnreadable', { records: unreadable })}</Text> : null}
         </Banner>
       ) : (

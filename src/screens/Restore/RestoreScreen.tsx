@@ -3,7 +3,8 @@ import { pickBackup } from '@/features/back-up'
 import { failureOf, useDevice, type PickedArchive } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { Banner, Button, HeroCard, Page } from '@/shared/ui'
-import { ConfirmRestore, type Checked } from './ConfirmRestore'
+import { ConfirmRestore } from './ConfirmRestore'
+import type { Checked } from './CountTable'
 import { UnlockForm } from './UnlockForm'
 
 export function RestoreScreen() {

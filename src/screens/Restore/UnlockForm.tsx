@@ -4,7 +4,7 @@ import type { PickedArchive } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { useServices } from '@/shared/records'
 import { Button, FormPage, Text } from '@/shared/ui'
-import type { Checked } from './ConfirmRestore'
+import type { Checked } from './CountTable'
 
 interface UnlockFormProps {
   file: PickedArchive

@@ -11,7 +11,8 @@ export class Collection<T extends Stored = Stored> {
   private pageKeys = new Map<string, readonly string[]>()
   private readonly parts = new Map<string, Part<T>>()
   private readonly byId = new Map<string, T>()
-  private firstId = ''
+  /** For a log: an id made before anything was read. */
+  private firstId: string | undefined
   private list: readonly T[] | undefined
   private partKeysByParent: Map<string, string[]> | undefined
 
@@ -22,7 +23,7 @@ export class Collection<T extends Stored = Stored> {
 
   reset(pageKeys: Map<string, readonly string[]>) {
     this.pageKeys = pageKeys
-    this.firstId = this.kind.parentOf ? newId() : ''
+    this.firstId = 'timeOf' in this.kind ? newId() : undefined
     this.partKeysByParent = undefined
     for (const partKey of [...this.parts.keys()]) {
       this.hold(partKey, undefined)
@@ -52,7 +53,7 @@ export class Collection<T extends Stored = Stored> {
 
   /** Whether a month of this log that has not been read could hold the id. One made since could not have got there. */
   mayHideId(id: string): boolean {
-    return this.kind.parentOf !== undefined && !this.byId.has(id) && !isMadeAfter(id, this.firstId)
+    return this.firstId !== undefined && !this.byId.has(id) && !isMadeAfter(id, this.firstId)
   }
 
   all(): readonly T[] {

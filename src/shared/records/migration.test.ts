@@ -100,6 +100,16 @@ test('an old key that cannot be parsed holds the migration back until it is set 
   expect([...device.values].filter(([key]) => key.startsWith('damaged/')).map(([, text]) => text)).toEqual(['cut sh'])
 })
 
+test('a kind that is only looked at still counts after it was saved in its own new version', async () => {
+  const upgraded = { ...notes, version: 2, upgrades: { 1: note => note } }
+  const run = jest.fn(migration.run)
+  device.values.set('notes', '{"version":2,"records":[{"id":"n"}]}')
+  await new Records(device.storage, [pills, takings, upgraded], {
+    migrations: [{ reads: ['pills', 'ticks', 'notes'], run }],
+  }).open()
+  expect([run.mock.calls[0][0].notes, keys()[0]]).toEqual([[{ id: 'n' }], 'notes'])
+})
+
 test('a migration that throws leaves the old records as they are', async () => {
   const records = await open([{ ...migration, run: () => JSON.parse('') }])
   await expect(addPill(records)).rejects.toThrow('Not saved')

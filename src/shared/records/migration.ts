@@ -8,7 +8,10 @@ export type RawRecords = Record<string, unknown[]>
 
 /** Takes format 1 records to today's format, where one record alone does not say enough. */
 export interface Migration {
-  /** Format 1 kind keys. One that is no longer registered is removed; one that `run` does not return is left as it is. */
+  /**
+   * Format 1 kind keys. One that is no longer registered is removed; one that `run` does not return is left as it is.
+   * A kind with `upgrades` of its own may have been saved again since, so its records can also be of a later version.
+   */
   reads: readonly string[]
   /** Pure. Passes a record that it cannot understand through unchanged, so that it is kept as a reject. */
   run(old: RawRecords): RawRecords
@@ -96,10 +99,11 @@ export async function planMigration(
   const keys = new Set(await journal.listKeys())
   const sourceKeys = [...keys].filter(key => reads.has(kindKeyOf(key))).sort(byPageOrder)
   const sources = await readTexts(journal, sourceKeys, share => onProgress(share / 2))
-  const oldPages = groupBy(
-    sources.filter(({ page }) => page?.version === 1),
-    ({ key }) => kindKeyOf(key),
-  )
+  const isInput = ({ key, page }: (typeof sources)[number]) =>
+    page &&
+    (page.version === 1 ||
+      registered.some(kind => kind.key === kindKeyOf(key) && kind.upgrades && page.version <= kind.version))
+  const oldPages = groupBy(sources.filter(isInput), ({ key }) => kindKeyOf(key))
   const migrated = runMigrations(
     migrations,
     Object.fromEntries([...oldPages].map(([key, pages]) => [key, pages.flatMap(({ page }) => page?.records ?? [])])),
@@ -115,7 +119,7 @@ export async function planMigration(
     if (retired && text && page?.version !== 1) {
       writes.set(asideKeyOf(key), text)
     }
-    if (retired || (page?.version === 1 && kindKeyOf(key) in migrated)) {
+    if (retired || (isInput({ key, text, page }) && kindKeyOf(key) in migrated)) {
       writes.set(key, null)
       keys.delete(key)
     }

@@ -38,7 +38,7 @@ export const backup = {
   open: 'Open backup',
   wrongPassphrase: 'Wrong passphrase. Check capitals and spelling. Nothing was changed.',
   madeAt: 'Backup from {{when}}',
-  countLine: '{{records}}: {{number}}',
+  countLine: '{{records}}: {{inFile}}',
   photos: 'photos',
   holdsNothing: 'It holds no records.',
   replacesAll: 'It replaces everything now on this phone',
@@ -65,4 +65,8 @@ export const backup = {
   fileHoldsNoRecords: 'This backup is damaged. Part of it holds something other than records.',
   fileKindUnreadable: 'This backup is damaged. Some of its {{records}} cannot be read.',
   fileKindMisfits: 'This backup is damaged. Some of its {{records}} do not fit with the rest.',
+  countsLine: '{{records}}: {{inFile}} in the backup, {{here}} on this phone',
+  inFile: 'Backup',
+  onPhone: 'Now',
+  phoneHoldsMore: 'This phone holds records that the backup does not. To keep a copy of them, back up first.',
 } as const

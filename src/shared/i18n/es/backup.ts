@@ -40,7 +40,7 @@ export const backup: Translation<'backup'> = {
   open: 'Abrir copia',
   wrongPassphrase: 'Contraseña incorrecta. Revise las mayúsculas y la ortografía. No se cambió nada.',
   madeAt: 'Copia del {{when}}',
-  countLine: '{{records}}: {{number}}',
+  countLine: '{{records}}: {{inFile}}',
   photos: 'fotos',
   holdsNothing: 'No contiene registros.',
   replacesAll: 'Reemplaza todo lo que hay en este teléfono',
@@ -68,4 +68,9 @@ export const backup: Translation<'backup'> = {
   fileHoldsNoRecords: 'Esta copia está dañada. Una parte contiene algo que no son registros.',
   fileKindUnreadable: 'Esta copia está dañada. No se pueden leer algunos datos: {{records}}.',
   fileKindMisfits: 'Esta copia está dañada. Algunos datos no encajan con el resto: {{records}}.',
+  countsLine: '{{records}}: {{inFile}} en la copia, {{here}} en este teléfono',
+  inFile: 'Copia',
+  onPhone: 'Ahora',
+  phoneHoldsMore:
+    'Este teléfono tiene registros que no están en la copia. Para conservarlos, haga antes otra copia de seguridad.',
 }
