@@ -70,7 +70,7 @@ test('a backup restores every record and photo into an empty profile, and offers
   await other.confirm('Add reminders')
   await other.tap('Add')
   await other.tap('I understand')
-  expect(await other.events()).toEqual(await app.events())
+  await expect.poll(() => other.events()).toEqual(await app.events())
   await other.tab('Medications')
   await expect(other.card('photo')).toHaveCount(2)
   expect(other.faults).toEqual([])
