@@ -6,6 +6,7 @@ import { loadFonts } from './browser/fonts'
 import { readOptions } from './browser/options'
 import { addSampleOnce } from './browser/sampleLoader'
 import { scaleText } from './browser/textScale'
+import { showNotifications } from './panel/Notifications'
 import { showPanel } from './panel/Panel'
 
 async function start() {
@@ -15,6 +16,7 @@ async function start() {
   scaleText(options.textScale)
   await (options.sample && addSampleOnce(device, options.sample))
   showPanel(device)
+  showNotifications(device)
   // Keeps the controls of hidden tabs out of the focus order.
   enableScreens(true)
   // Browser tests read the stand-ins and turn their switches through this.

@@ -1,37 +1,36 @@
-import { useEffect, useState } from 'react'
+import type { Repeat } from '@/shared/device'
 import { DAY, formatInstant } from '@/shared/lib'
 import type { BrowserDevice } from '../browser/createBrowserDevice'
+import { usePolled } from './usePolled'
 
-const REFRESH_MS = 1500
 const REACH = 400 * DAY
 
-type Calendar = BrowserDevice['calendar']
+const describeRepeat = ({ every, unit, count }: Repeat) =>
+  `, every ${every > 1 ? `${every} ${unit}s` : unit}, ${count ? `${count} times` : 'with no end'}`
 
-export function Agenda({ calendar }: { calendar: Calendar }) {
-  const [events, setEvents] = useState<Awaited<ReturnType<Calendar['agenda']>>>([])
-
-  useEffect(() => {
-    const timer = setInterval(() => calendar.agenda(Date.now() + REACH).then(setEvents), REFRESH_MS)
-    return () => clearInterval(timer)
-  }, [calendar])
-
+export function Agenda({ calendar }: Pick<BrowserDevice, 'calendar'>) {
+  const events = usePolled(() => calendar.agenda(Date.now() + REACH))
   if (events.length === 0) {
     return <p>None yet.</p>
   }
-  return events.map(({ id, title, startsAt, repeat, occurrences }) => (
-    <details key={id}>
-      <summary>
-        <b>{title}</b>
-        {`, ${formatInstant(startsAt)}`}
-        {repeat &&
-          `, every ${repeat.every > 1 ? `${repeat.every} ${repeat.unit}s` : repeat.unit}, ${repeat.count ? `${repeat.count} times` : 'with no end'}`}
-      </summary>
-      <button onClick={() => calendar.remove(id).catch(alert)}>Delete in the calendar app</button>
-      <ol>
-        {occurrences.map(instant => (
-          <li key={instant}>{formatInstant(instant, 'full')}</li>
-        ))}
-      </ol>
-    </details>
-  ))
+  return (
+    <>
+      <button onClick={() => calendar.renumber()}>Give them new ids, as a full sync does</button>
+      {events.map(({ id, title, startsAt, repeat, occurrences }) => (
+        <details key={id}>
+          <summary>
+            <b>{title}</b>
+            {`, ${formatInstant(startsAt)}`}
+            {repeat && describeRepeat(repeat)}
+          </summary>
+          <button onClick={() => calendar.remove(id).catch(alert)}>Delete in the calendar app</button>
+          <ol>
+            {occurrences.map(instant => (
+              <li key={instant}>{formatInstant(instant, 'full')}</li>
+            ))}
+          </ol>
+        </details>
+      ))}
+    </>
+  )
 }

@@ -4,6 +4,7 @@ import type { BrowserDevice } from '../browser/createBrowserDevice'
 import { addSample, reinstall } from '../browser/sampleLoader'
 import { SWITCH_POSITIONS, type SwitchName } from '../standIns/switches'
 import { Agenda } from './Agenda'
+import { PendingNotifications } from './Notifications'
 
 const LABELS: Record<SwitchName, string> = {
   guides: 'Guide service',
@@ -64,6 +65,8 @@ function Panel({ device }: { device: BrowserDevice }) {
           ))}
         </select>
       </label>
+      <h2>Notifications</h2>
+      <PendingNotifications notifications={device.notifications} />
       <h2>Calendar events</h2>
       <Agenda calendar={device.calendar} />
     </>

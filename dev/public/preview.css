@@ -73,3 +73,39 @@ body {
 #panel summary {
   padding: 4px 0;
 }
+
+#notification {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10000;
+  overflow: hidden;
+  border-radius: 20px;
+  background: light-dark(#f1f3f1, #363a37);
+  box-shadow: 0 6px 24px #0006;
+  font:
+    15px/1.4 Roboto,
+    sans-serif;
+}
+#notification div {
+  display: flex;
+  border-top: 1px solid #8884;
+}
+#notification button {
+  flex: 1;
+  min-height: 48px;
+  border: 0;
+  background: none;
+  color: light-dark(#256133, #8fd694);
+  font: inherit;
+  font-weight: 700;
+  cursor: pointer;
+}
+#notification .text {
+  display: grid;
+  width: 100%;
+  padding: 12px 16px;
+  color: inherit;
+  font-weight: 400;
+  text-align: left;
+  white-space: pre-line;
+}

@@ -1,17 +1,21 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react'
 import { inDialogTurn, useCalendarOffers, useLocalTimeOffer } from '@/features/calendar-link'
+import { NotifierContext, useNotificationOffer, useOpenTopics } from '@/features/notify'
 import type { Services } from '@/shared/records'
 import { useToast } from '@/shared/ui'
 import { useLayers } from '@/shared/ui/overlays/layers'
-import { reconcile } from '../reminders/reconcile'
+import { createReconciler } from '../reminders/reconcile'
 import { watchForReasons } from '../reminders/watchForReasons'
 
 /** Made before anything is drawn, since a notification's action may start the app without a screen. */
 export function createReminders(services: Services) {
-  return function Reminders({ children }: { children: ReactNode }) {
+  const { notifier, reconcile } = createReconciler(services)
+
+  function Reconciler() {
     const { store: overlays } = useLayers()
     const toast = useToast()
-    const offers = [useLocalTimeOffer(), useCalendarOffers()]
+    const offers = [useLocalTimeOffer(), useCalendarOffers(), useNotificationOffer()]
+    useOpenTopics()
 
     const makeOffers = useEffectEvent(() =>
       inDialogTurn(services.records, async () => {
@@ -33,7 +37,7 @@ export function createReminders(services: Services) {
       const stops = [
         overlays.subscribe(() => offersDue && setTimeout(offerWhenClear)),
         watchForReasons(services, async afterAbsence => {
-          await reconcile(services, afterAbsence)
+          await reconcile(afterAbsence)
           offersDue = true
           offerWhenClear()
         }),
@@ -41,6 +45,15 @@ export function createReminders(services: Services) {
       return () => stops.forEach(stop => stop())
     }, [overlays])
 
-    return children
+    return null
+  }
+
+  return function Reminders({ children }: { children: ReactNode }) {
+    return (
+      <NotifierContext value={notifier}>
+        {children}
+        <Reconciler />
+      </NotifierContext>
+    )
   }
 }

@@ -13,7 +13,7 @@ import { dayOf } from '@/shared/lib'
 import type { Records, Services } from '@/shared/records'
 import { offsetIn } from '@/shared/zones'
 import { ITEM_SOURCES, itemOf, type CalendarItem } from './items'
-import { ringAlike, ringsAgain } from './rings'
+import { nextStart, ringAlike } from './rings'
 import { startOf, wantedEvents, writtenNow } from './wantedEvents'
 
 /** Every kind that the state of a link depends on. */
@@ -52,7 +52,7 @@ function compare(services: Services, item: CalendarItem, link: CalendarLink): Li
   }
   if (link.events.length === 0) {
     const missing = link.written ? 'outdated' : 'waiting'
-    return lacksTimes || ringsAgain(wanted, timeZone, now) ? missing : 'none'
+    return lacksTimes || nextStart(wanted, timeZone, now) ? missing : 'none'
   }
   // An entry's event is a note of the past. Every other event matters only until it has rung.
   const since = item.kindKey === symptomEntries.key ? 0 : now
@@ -82,7 +82,7 @@ export function linksInState(services: Services, ...states: LinkState[]): Calend
 }
 
 export function stillRings({ events, written }: CalendarLink, now: number): boolean {
-  return events && written ? ringsAgain(events, written.timeZone, now) : !events
+  return events && written ? nextStart(events, written.timeZone, now) !== undefined : !events
 }
 
 /** Names an offer. It stays the same as days pass, and changes with the record's events. */

@@ -22,12 +22,16 @@ function stillToCome(events: readonly EventOutline[], zone: string, now: number)
   return events.map(({ startsAt, repeat, titleHash }) => {
     const { day, time } = wallClockIn(zone, Date.parse(startsAt))
     const from = dayNumberOf(present.day) + Number(time <= present.time)
-    return { name: `${time} ${titleHash}`, runs: within(runsOf(dayNumberOf(day), repeat), { from, until: Infinity }) }
+    return { time, titleHash, runs: within(runsOf(dayNumberOf(day), repeat), { from, until: Infinity }) }
   })
 }
 
-export function ringsAgain(events: readonly EventOutline[], zone: string, now: number): boolean {
-  return stillToCome(events, zone, now).some(({ runs }) => runs.length > 0)
+/** Nothing when every event is past. */
+export function nextStart(events: readonly EventOutline[], zone: string, now: number): number | undefined {
+  const starts = stillToCome(events, zone, now)
+    .filter(({ runs }) => runs.length > 0)
+    .map(({ time, runs }) => instantIn(zone, { day: dayOfNumber(firstDayOf(runs)), time }))
+  return starts.length > 0 ? Math.min(...starts) : undefined
 }
 
 /** True when two sets of events ring at the same times from now on, however they are cut into series. */
@@ -39,7 +43,7 @@ export function ringAlike(sets: [EventOutline[], EventOutline[]], zone: string, 
     .reduce((latest, { first, step, last }) => Math.max(latest, (last === Infinity ? first : last) + 2 * step + 1), 0)
   const [one, other] = coming.map(events =>
     events
-      .flatMap(({ name, runs }) => daysOf(within(runs, { from: -Infinity, until })).map(day => `${day} ${name}`))
+      .flatMap(({ time, titleHash, runs }) => daysOf(within(runs, { from: -Infinity, until })).map(day => `${day} ${time} ${titleHash}`))
       .sort()
       .join(),
   )

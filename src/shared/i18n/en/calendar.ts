@@ -88,4 +88,11 @@ export const calendar = {
   keepHomeTime: 'Keep home time',
   chooseClock: 'Choose home or local time',
   moved: 'Reminders now follow local time',
+  next: 'Next: {{when}}',
+  ringsAsBefore: 'Your calendar still rings as it did before the change.',
+  outdatedHeading: 'Out of date',
+  currentHeading: 'In your calendar',
+  removeOneTitle: 'Remove it from your calendar?',
+  ringsBothWays: 'Rings twice: from here and from Fernway',
+  howToAdd: 'To put something there, open a medication, an appointment or a question and tap Add to calendar.',
 } as const

@@ -90,4 +90,11 @@ export const calendar: Translation<'calendar'> = {
   keepHomeTime: 'Mantener la hora de casa',
   chooseClock: 'Elegir hora de casa o local',
   moved: 'Los recordatorios ya siguen la hora local',
+  next: 'Próximo: {{when}}',
+  ringsAsBefore: 'Su calendario sigue sonando como antes del cambio.',
+  outdatedHeading: 'Sin actualizar',
+  currentHeading: 'En su calendario',
+  removeOneTitle: '¿Quitarlo de su calendario?',
+  ringsBothWays: 'Suena dos veces: desde aquí y desde Fernway',
+  howToAdd: 'Para poner algo allí, abra una medicina, una cita o una pregunta y toque Añadir al calendario.',
 }

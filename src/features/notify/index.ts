@@ -1,0 +1,8 @@
+export { createNotifier, NotifierContext, useNotifierState } from './model/notifier'
+export { NOTIFICATION_SOURCES } from './model/wanted'
+export { AccessBanner } from './ui/AccessBanner'
+export { ComingUp } from './ui/ComingUp'
+export { NotificationOptions } from './ui/NotificationOptions'
+export { NotificationSwitch } from './ui/NotificationSwitch'
+export { useNotificationOffer } from './ui/useNotificationOffer'
+export { useOpenTopics } from './ui/useOpenTopics'

@@ -1,0 +1,1 @@
+export { DueDosesScreen } from './DueDosesScreen'
