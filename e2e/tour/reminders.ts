@@ -1,1 +1,59 @@
-export const REMINDER_LEGS = {}
+import { openMedication } from '../support/steps'
+
+async function putInCalendar(app, name) {
+  await openMedication(app, name)
+  await app.tap('Add to calendar')
+  await app.confirm('Add')
+  await app.see('In your calendar. Adding it again updates it.')
+}
+
+async function openReminders(app) {
+  await app.tap('Settings')
+  await app.tap('Reminders')
+}
+
+export const REMINDER_LEGS = {
+  async notifications(app, stop) {
+    await putInCalendar(app, 'Capecitabine')
+    await app.tap('Back')
+    await openReminders(app)
+    await stop('reminders off')
+    await app.turn({ notifications: 'denied' })
+    await app.role('switch', 'Reminders from Fernway').click()
+    await app.see('Each dose would ring twice')
+    await stop('rings twice dialog')
+    await app.confirm('Turn on reminders')
+    await app.see('Reminders cannot ring')
+    await stop('reminders refused')
+    await app.tap('Open settings')
+    await app.role('switch', 'Repeat once').click()
+    await app.role('switch', 'Daily check-in').click()
+    await app.see('Coming up')
+    await stop('reminders on')
+    await app.page.evaluate(async () => {
+      const { notifications } = window.fernway
+      const notification = (await notifications.pending()).find(({ id }) => id.startsWith('doses'))
+      await notifications.answer({ action: 'open', notification })
+    })
+    await app.see('See all of today')
+    await stop('doses of a reminder')
+  },
+
+  async 'calendar offers'(app, stop) {
+    await putInCalendar(app, 'Ramipril')
+    await app.tap('Pause or change')
+    await app.tap('Save')
+    await app.see('Update your calendar too?')
+    await stop('update offer')
+    await app.confirm('Not now')
+    await app.tap('Back')
+    await putInCalendar(app, 'Dexamethasone')
+    await app.tap('Delete')
+    await app.confirm('Delete')
+    await app.see('Remove it from your calendar too?')
+    await stop('removal offer')
+    await app.confirm('Not now')
+    await openReminders(app)
+    await stop('reminders out of date')
+  },
+}

@@ -1,7 +1,7 @@
 import type { EventOutline } from '@/entities/calendar-event'
-import { dayNumberOf } from '@/shared/lib'
-import { daysOf, firstDays, runsFrom, singleDay, within, type Run } from '@/shared/recurrence'
-import { wallClockIn } from '@/shared/zones'
+import { dayNumberOf, dayOfNumber } from '@/shared/lib'
+import { daysOf, firstDayOf, firstDays, runsFrom, singleDay, within, type Run } from '@/shared/recurrence'
+import { instantIn, wallClockIn } from '@/shared/zones'
 
 function runsOf(first: number, repeat: EventOutline['repeat']): Run[] {
   if (!repeat) {
@@ -43,7 +43,9 @@ export function ringAlike(sets: [EventOutline[], EventOutline[]], zone: string, 
     .reduce((latest, { first, step, last }) => Math.max(latest, (last === Infinity ? first : last) + 2 * step + 1), 0)
   const [one, other] = coming.map(events =>
     events
-      .flatMap(({ time, titleHash, runs }) => daysOf(within(runs, { from: -Infinity, until })).map(day => `${day} ${time} ${titleHash}`))
+      .flatMap(({ time, titleHash, runs }) =>
+        daysOf(within(runs, { from: -Infinity, until })).map(day => `${day} ${time} ${titleHash}`),
+      )
       .sort()
       .join(),
   )

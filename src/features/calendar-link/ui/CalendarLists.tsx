@@ -3,7 +3,20 @@ import { useTextRoom } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { dayOf, formatNearInstant, sortBy } from '@/shared/lib'
 import { useRecords, type Services } from '@/shared/records'
-import { Button, Card, Columns, Detail, Disc, IconButton, Note, Row, Section, Stack, Text, useDialogs } from '@/shared/ui'
+import {
+  Button,
+  Card,
+  Columns,
+  Detail,
+  Disc,
+  IconButton,
+  Note,
+  Row,
+  Section,
+  Stack,
+  Text,
+  useDialogs,
+} from '@/shared/ui'
 import { itemOf } from '../model/items'
 import { linksInState, stillRings, type LinkState } from '../model/linkState'
 import { nextStart } from '../model/rings'

@@ -33,7 +33,9 @@ async function logNamed(services: Services, { day, time, named = [] }: DoseTopic
 async function snooze({ device: { notifications, clock } }: Services, notification: LocalNotification) {
   const { id } = notification
   await notifications.cancel([firstIdOf(id), sequelId(id, 'again'), sequelId(id, 'snoozed')])
-  await notifications.schedule([{ ...notification, id: sequelId(id, 'snoozed'), at: clock.now() + SNOOZE_MINUTES * MINUTE }])
+  await notifications.schedule([
+    { ...notification, id: sequelId(id, 'snoozed'), at: clock.now() + SNOOZE_MINUTES * MINUTE },
+  ])
 }
 
 /** Does what the user asked. Gives what the app should now show, if anything. */

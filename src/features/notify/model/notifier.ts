@@ -78,7 +78,11 @@ export function createNotifier(services: Services, logDoses: LogDoses) {
     refresh,
     /** It goes the way of a real one, and late enough for the user to lock the phone first. */
     sendTest() {
-      const wording = { topic: { kind: 'test' }, title: t('reminders.testTitle'), body: t('reminders.testBody') } as const
+      const wording = {
+        topic: { kind: 'test' },
+        title: t('reminders.testTitle'),
+        body: t('reminders.testBody'),
+      } as const
       return notifications.schedule([notificationOf('test', clock.now() + TEST_SECONDS * 1000, wording)])
     },
   }

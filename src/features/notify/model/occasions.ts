@@ -23,7 +23,12 @@ function wordDoses(rows: readonly DoseRow[], when: { day: string; time: string }
   const topic = { kind: 'doses', ...when } as const
   const time = formatTime(when.time)
   if (!details) {
-    return { topic, title: t('reminders.neutralTitle'), body: t('reminders.neutralDoses', { time }), actions: ['snooze'] }
+    return {
+      topic,
+      title: t('reminders.neutralTitle'),
+      body: t('reminders.neutralDoses', { time }),
+      actions: ['snooze'],
+    }
   }
   const named = rows.slice(0, MOST_NAMED)
   const unnamed = rows.length - named.length

@@ -1,21 +1,11 @@
-import { appointments, bookingsBetween, keptSessions } from '@/entities/appointment'
+import { appointments, bookingsBetween, hasPassed, keptSessions } from '@/entities/appointment'
 import { courses } from '@/entities/course'
 import { doctors } from '@/entities/doctor'
 import { allPlans, doseLog, doseRows, isStopped, medications, nextDoseDay, type DoseRow } from '@/entities/medication'
 import { doseZoneOf, reminderSettings } from '@/entities/reminder'
 import { refillNotices, supplies } from '@/entities/supply'
 import { symptomEntries } from '@/entities/symptom'
-import {
-  addDays,
-  DAY,
-  dayOf,
-  daysBetween,
-  instantAt,
-  isoOf,
-  numbersFrom,
-  sortBy,
-  type DayRange,
-} from '@/shared/lib'
+import { addDays, DAY, dayOf, daysBetween, instantAt, isoOf, numbersFrom, sortBy, type DayRange } from '@/shared/lib'
 import type { RecordKind, Records, Services } from '@/shared/records'
 import { bookingOccasions, checkInOccasion, doseOccasions, refillOccasions, type Occasion } from './occasions'
 
@@ -59,9 +49,9 @@ async function occasionsIn(services: Services, range: DayRange): Promise<Occasio
   const booked = records.single(reminderSettings).forAppointments ? records.all(appointments) : []
   return [
     ...doseOccasions(unanswered, doseZoneOf(services)),
-    ...bookingsBetween(booked, range).flatMap(booking =>
-      bookingOccasions(booking, records.get(doctors, booking.appointment.doctorId)?.name),
-    ),
+    ...bookingsBetween(booked, range)
+      .filter(({ session }) => !hasPassed(session, range.from))
+      .flatMap(booking => bookingOccasions(booking, records.get(doctors, booking.appointment.doctorId)?.name)),
     ...(await checkIns(services, range.to)),
   ]
 }

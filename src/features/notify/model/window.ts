@@ -27,7 +27,11 @@ function withSequels(occasions: Occasion[], existing: readonly LocalNotification
 
 /** It rings in place of the first reminder that found no room, so that reminders never end in silence. */
 const lastOne = (at: number) =>
-  notificationOf('last', at, { topic: { kind: 'last' }, title: t('reminders.lastTitle'), body: t('reminders.lastBody') })
+  notificationOf('last', at, {
+    topic: { kind: 'last' },
+    title: t('reminders.lastTitle'),
+    body: t('reminders.lastBody'),
+  })
 
 interface FillOptions {
   /** Without permission nothing can be added, but what is wrong still goes. */
@@ -65,7 +69,9 @@ export async function fillWindow(services: Services, { allowed, afresh }: FillOp
   }
 
   const staleIds = existing.filter(notification => !stays(notification)).map(({ id }) => id)
-  const inPlace = new Set(existing.filter(({ id }) => !afresh && !staleIds.includes(id)).map(each => JSON.stringify(each)))
+  const inPlace = new Set(
+    existing.filter(({ id }) => !afresh && !staleIds.includes(id)).map(each => JSON.stringify(each)),
+  )
   const missing = allowed ? wanted.filter(each => !inPlace.has(JSON.stringify(each))) : []
   await notifications.cancel(staleIds)
   if (missing.length > 0) {

@@ -1,4 +1,4 @@
-import { useTextRoom, useToday } from '@/shared/device'
+import { useNow, useTextRoom, useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { dayOf, formatDay, formatNearInstant } from '@/shared/lib'
 import { Card, Disc, Note, Row, Section, Stack, Text } from '@/shared/ui'

@@ -36,7 +36,10 @@ export function NotificationOptions() {
             {repeatAfter !== undefined && (
               <PickerField
                 label={t('reminders.repeatAfter')}
-                options={REPEAT_MINUTES.map(minutes => ({ value: minutes, label: t('reminders.minutes', { minutes }) }))}
+                options={REPEAT_MINUTES.map(minutes => ({
+                  value: minutes,
+                  label: t('reminders.minutes', { minutes }),
+                }))}
                 value={repeatAfter}
                 onChange={minutes => save({ repeatAfter: minutes })}
               />
@@ -66,7 +69,11 @@ export function NotificationOptions() {
               onChange={on => save({ checkInAt: on ? USUAL_CHECK_IN : undefined })}
             />
             {checkInAt !== undefined && (
-              <TimeField label={t('reminders.checkInAt')} value={checkInAt} onChange={time => save({ checkInAt: time })} />
+              <TimeField
+                label={t('reminders.checkInAt')}
+                value={checkInAt}
+                onChange={time => save({ checkInAt: time })}
+              />
             )}
           </Stack>
         </Card>

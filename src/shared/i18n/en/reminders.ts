@@ -25,14 +25,17 @@ export const reminders = {
   noDosesAt: 'No dose is planned for {{time}} on this day.',
   allOfToday: 'See all of today',
   offerTitle: 'Let Fernway remind you?',
-  offerMessage: 'It can ring for doses, appointments and refills, and follows every change by itself. Reminders name nothing until you turn on details in Settings.',
+  offerMessage:
+    'It can ring for doses, appointments and refills, and follows every change by itself. Reminders name nothing until you turn on details in Settings.',
   turnOn: 'Turn on reminders',
   turnedOn: 'Reminders are on',
-  ringsTwice: 'Your calendar already rings for {{names}}. Those doses would ring twice, until you remove them from the calendar.',
+  ringsTwice:
+    'Your calendar already rings for {{names}}. Those doses would ring twice, until you remove them from the calendar.',
   'trouble.denied': 'Reminders cannot ring',
   'remedy.denied': 'Your phone does not let Fernway show notifications. Allow them in your phone’s settings.',
   'trouble.inexact': 'Reminders may come late',
-  'remedy.inexact': 'Your phone may hold them back to save power. Allow “Alarms and reminders” for Fernway in your phone’s settings.',
+  'remedy.inexact':
+    'Your phone may hold them back to save power. Allow “Alarms and reminders” for Fernway in your phone’s settings.',
   'trouble.failed': 'Some reminders could not be set',
   'remedy.failed': 'They may not match your plan. Try again, or restart your phone.',
   fromFernway: 'Reminders from Fernway',

@@ -27,14 +27,17 @@ export const reminders: Translation<'reminders'> = {
   noDosesAt: 'No hay ninguna dosis prevista a las {{time}} ese día.',
   allOfToday: 'Ver todo lo de hoy',
   offerTitle: '¿Quiere que Fernway le avise?',
-  offerMessage: 'Puede avisarle de dosis, citas y reposiciones, y sigue cada cambio por sí solo. Los recordatorios no nombran nada hasta que active los detalles en Ajustes.',
+  offerMessage:
+    'Puede avisarle de dosis, citas y reposiciones, y sigue cada cambio por sí solo. Los recordatorios no nombran nada hasta que active los detalles en Ajustes.',
   turnOn: 'Activar recordatorios',
   turnedOn: 'Recordatorios activados',
-  ringsTwice: 'Su calendario ya suena por {{names}}. Esas dosis sonarían dos veces, hasta que las quite del calendario.',
+  ringsTwice:
+    'Su calendario ya suena por {{names}}. Esas dosis sonarían dos veces, hasta que las quite del calendario.',
   'trouble.denied': 'Los recordatorios no pueden sonar',
   'remedy.denied': 'Su teléfono no deja que Fernway muestre notificaciones. Permítalas en los ajustes del teléfono.',
   'trouble.inexact': 'Los recordatorios pueden llegar tarde',
-  'remedy.inexact': 'Su teléfono puede retrasarlos para ahorrar batería. Permita «Alarmas y recordatorios» para Fernway en los ajustes del teléfono.',
+  'remedy.inexact':
+    'Su teléfono puede retrasarlos para ahorrar batería. Permita «Alarmas y recordatorios» para Fernway en los ajustes del teléfono.',
   'trouble.failed': 'No se pudieron programar algunos recordatorios',
   'remedy.failed': 'Puede que no coincidan con su plan. Vuelva a intentarlo o reinicie el teléfono.',
   fromFernway: 'Recordatorios de Fernway',
