@@ -81,6 +81,7 @@ const STEPS = {
     }),
   spaceOut: (app, n) =>
     enterMedication(app, drug(n), {
+      startDate: '2027-03-01',
       line: { often: 'days', every: String(2 + (n % 3)), count: '1', times: ['12:00'] },
     }),
   stop: (app, n) => planFor(app, drug(n)) && enterMedication(app, drug(n), { stopDate: dayFrom(app, n % 3) }),

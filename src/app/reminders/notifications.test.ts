@@ -151,7 +151,10 @@ test('the window keeps inside the limit, ends by asking for the app, and rolls o
 test('a plan that ends inside the window needs no last notification, and a sparse endless one has it', async () => {
   await enterMedication(services, 'Capecitabine', { stopDate: '2027-03-12' })
   expect((await pending()).map(({ title }) => title)).toEqual(['Reminder', 'Reminder', 'Reminder'])
-  await enterMedication(services, 'Depot', once('09:00', { often: 'months', every: '6' }))
+  await enterMedication(services, 'Depot', {
+    ...once('09:00', { often: 'months', every: '6' }),
+    startDate: '2027-03-10',
+  })
   expect((await pending()).slice(3).map(({ id }) => id.slice(0, 13))).toEqual([
     'doses/2027-09',
     'doses/2028-03',
@@ -167,8 +170,9 @@ test('appointments, refills and the check-in ring too, each while it is wanted',
     )
   const now = isoOf(device.clock.now())
   await book(services, 'visit', ['2027-03-12 10:30', '2027-03-14'])
+  // 22 doses last from the 10th to the 20th.
   await records.change(change =>
-    change.put(supplies, { id: 'Capecitabine', unit: 'dose', count: 21, since: now, noticeDays: 5 }),
+    change.put(supplies, { id: 'Capecitabine', unit: 'dose', count: 22, since: now, noticeDays: 5 }),
   )
   expect(await others()).toEqual([
     ...['11T18:00', '12T08:30', '13T18:00', '14T07:00'].map(time => `appointment ${time}`),

@@ -1,19 +1,22 @@
-import { appointments, keptSessions } from '@/entities/appointment'
+import { appointments, hasPassed, keptSessions } from '@/entities/appointment'
 import { medications, nextDoseDay, planContextOf, planOf, type Medication } from '@/entities/medication'
 import { dayOf } from '@/shared/lib'
 import type { RecordKind, Records, Services, Stored } from '@/shared/records'
 
-/** Gives a function that lists the records in which a part is new or changed since now. */
+/** Gives a function that lists the records in which a part is new or changed since it was last called. */
 function watchPart<T extends Stored>(records: Records, kind: RecordKind<T>, part: keyof T) {
-  const atFirst = new Map(records.all(kind).map(record => [record.id, record]))
-  return () =>
-    records.all(kind).filter(record => {
-      const before = atFirst.get(record.id)
+  let known = records.all(kind)
+  return () => {
+    const earlier = new Map(known.map(record => [record.id, record]))
+    known = records.all(kind)
+    return known.filter(record => {
+      const before = earlier.get(record.id)
       return record !== before && JSON.stringify(record[part]) !== JSON.stringify(before?.[part])
     })
+  }
 }
 
-/** Gives a function that says whether something that could ring has been saved since now. */
+/** Gives a function that says whether something that could ring has been saved since it was last called. */
 export function watchForTimedSave({ records, device }: Services) {
   const savedMedications = watchPart(records, medications, 'prescriptions')
   const savedAppointments = watchPart(records, appointments, 'sessions')
@@ -25,9 +28,7 @@ export function watchForTimedSave({ records, device }: Services) {
       const timed = plan.lines.filter(({ line }) => line.doses[0]?.time)
       return !medication.atClinic && nextDoseDay({ ...plan, lines: timed }, today) !== undefined
     }
-    return (
-      savedMedications().some(couldRing) ||
-      savedAppointments().some(appointment => keptSessions(appointment).some(({ day }) => day >= today))
-    )
+    const sessions = savedAppointments().flatMap(keptSessions)
+    return savedMedications().some(couldRing) || sessions.some(session => !hasPassed(session, today))
   }
 }

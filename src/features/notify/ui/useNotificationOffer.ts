@@ -14,7 +14,7 @@ export function useNotificationOffer() {
   const { confirm } = useDialogs()
   const toast = useToast()
   const { ringsTwiceWarning, turnOn } = useTurnOn()
-  const [saves] = useState(() => ({ anyTimed: watchForTimedSave(services) }))
+  const [wasTimedSaved] = useState(() => watchForTimedSave(services))
 
   async function accept() {
     const { allowed, exact } = await turnOn()
@@ -30,9 +30,7 @@ export function useNotificationOffer() {
   }
 
   return async function offerNotifications() {
-    if (records.single(reminderSettings).notifies === undefined && saves.anyTimed()) {
-      // If the answer cannot be stored, the offer waits for another save.
-      saves.anyTimed = watchForTimedSave(services)
+    if (wasTimedSaved() && records.single(reminderSettings).notifies === undefined) {
       const accepted = await confirm({
         title: t('reminders.offerTitle'),
         message: joinParts([t('reminders.offerMessage'), ringsTwiceWarning()], '\n\n'),
