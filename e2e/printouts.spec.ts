@@ -121,6 +121,7 @@ test('the sheet opens without a doctor, prints text as typed, and has each of 14
 test('the dose chart has the chosen days, and a week of the sample fits one page', async ({ app }) => {
   await app.launch({ sample: 'treatment', at })
   await app.tab('Medications')
+  await app.tap('Full list')
   await app.tap('Dose chart')
   const week = await print(app)
 
@@ -176,7 +177,7 @@ test('the summary prints what was typed once, keeps ended drugs in the past, and
     medications: [
       drug('Regorafenib', raised, { startDate: '2026-09-01', stopDate: '2026-09-15' }),
       drug('Oxaliplatin', lowered, { courseId: 'capox' }),
-      drug('باراسيتامول', prescribed(500, DAILY), { id: 'arabic' }),
+      drug('باراسيتامول', prescribed(500, DAILY, ['06:00', '10:00', '14:00', '18:00', '22:00']), { id: 'arabic' }),
     ],
   })
   await app.tab('Doctors')
@@ -200,10 +201,11 @@ test('the summary prints what was typed once, keeps ended drugs in the past, and
 
   await app.restart()
   await app.tab('Medications')
+  await app.tap('Full list')
   await app.tap('Dose chart')
   const chart = await print(app)
   await expectToHold(chart, 1)
-  const lefts = await chart.locator('tbody b').evaluate(({ firstChild: text }) =>
+  const lefts = await chart.locator('tbody b').first().evaluate(({ firstChild: text }) =>
     ['ب', '500', 'mg'].map(part => {
       const range = new Range()
       range.setStart(text, text.data.indexOf(part))

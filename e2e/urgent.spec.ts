@@ -97,7 +97,7 @@ test('a fever logged from the foot of the page shows the warning and numbers, th
   await addSymptom(app, 'Diarrhea', { severity: 8 })
   await page.setViewportSize({ width: 390, height: 568 })
   await app.tap('Call my team')
-  await app.button('Edit these details').scrollIntoViewIfNeeded()
+  await app.text('Doctors’ numbers').scrollIntoViewIfNeeded()
   await expect(app.button('Call Day number')).not.toBeInViewport()
 
   await logTemperature(app, '103.5')

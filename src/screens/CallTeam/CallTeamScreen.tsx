@@ -28,8 +28,6 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
   const ready = sources && temperatures
   const handleEdit = () => navigation.navigate('TeamEdit')
 
-  useEditButton(handleEdit)
-
   const handleLog = () => {
     // The page starts afresh at its top, so that any warning and the numbers are in view on return.
     setReadings(readings + 1)
@@ -46,7 +44,7 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
           <Stack gap='sm'>
             <SectionHeading title={t('team.nurseWillAsk')} />
             <KeyFacts facts={glanceFacts(sources, temperatures)} />
-            <Columns fitted>
+            
               <Button look='outlined' icon='thermometer' label={t('team.logTemperature')} onPress={handleLog} />
               <Button
                 look='outlined'
@@ -54,7 +52,7 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
                 label={t('team.emergencyCard')}
                 onPress={() => navigation.navigate('EmergencyCard')}
               />
-            </Columns>
+            <Button look='plain' icon='edit-2' label={t('team.editDetails')} onPress={handleEdit} />
           </Stack>
           <WhenToCall />
         </>
@@ -62,17 +60,12 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
     </>
   )
 
-  const footer = (
-    <Stack>
-      {others.length > 0 && (
-        <Section title={t('team.doctorsNumbers')}>
-          {others.map((number, index) => (
-            <CallButton key={index} outlined {...number} />
-          ))}
-        </Section>
-      )}
-      <Button look='outlined' icon='edit-2' label={t('team.editDetails')} onPress={handleEdit} />
-    </Stack>
+  const doctorsNumbers = (
+    <Section title={t('team.doctorsNumbers')}>
+      {others.map((number, index) => (
+        <CallButton key={index} outlined {...number} />
+      ))}
+    </Section>
   )
 
   return (
@@ -80,7 +73,7 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
       key={readings}
       header={header}
       groups={ready ? [...logs, ...medicationGroups(sources)] : []}
-      footer={ready && footer}
+      footer={ready && others.length > 0 ? doctorsNumbers : undefined}
       firstRows={2}
       renderItem={row => <ReportCard row={row} />}
     />

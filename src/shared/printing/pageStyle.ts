@@ -33,6 +33,7 @@ footer { margin-top: 8pt; break-before: avoid }
 .questions .starred b { font-weight: bold }
 .questions .item { padding-bottom: 19pt; border-bottom: 0.5pt dotted ${quiet} }
 
+.charts { orphans: 1; widows: 1 }
 .drawn { display: inline-block; width: 25%; padding: 2pt 7pt 4pt 0; vertical-align: top }
 /* The last chart has its words beside it, where its row has room left. */
 .drawn:last-child:not(:nth-of-type(4n)) { display: inline-grid; grid-template-columns: calc(50% - 7pt) 50%; column-gap: 7pt; width: 50%; padding-right: 0 }
