@@ -137,7 +137,7 @@ test('the dose chart has the chosen days, and a week of the sample fits one page
   await app.pick('Days', 'This weekend')
   await app.pick('Language of the printout', 'Español')
   const weekend = await print(app)
-  await expect(weekend.locator('thead').first()).toHaveText(/^sáb,? 13 mardom,? 14 mar$/)
+  await expect(weekend.locator('thead').first()).toHaveText('sáb 13 mardom 14 mar')
   await expect(weekend.locator('.box')).toHaveCount(6)
 
   await app.pick('Days', 'Choose dates')
@@ -205,13 +205,16 @@ test('the summary prints what was typed once, keeps ended drugs in the past, and
   await app.tap('Dose chart')
   const chart = await print(app)
   await expectToHold(chart, 1)
-  const lefts = await chart.locator('tbody b').first().evaluate(({ firstChild: text }) =>
-    ['ب', '500', 'mg'].map(part => {
-      const range = new Range()
-      range.setStart(text, text.data.indexOf(part))
-      range.setEnd(text, text.data.indexOf(part) + 1)
-      return range.getBoundingClientRect().left
-    }),
-  )
+  const lefts = await chart
+    .locator('tbody b')
+    .first()
+    .evaluate(({ firstChild: text }) =>
+      ['ب', '500', 'mg'].map(part => {
+        const range = new Range()
+        range.setStart(text, text.data.indexOf(part))
+        range.setEnd(text, text.data.indexOf(part) + 1)
+        return range.getBoundingClientRect().left
+      }),
+    )
   expect(lefts).toEqual(lefts.toSorted((a, b) => a - b))
 })

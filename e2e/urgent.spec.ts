@@ -69,7 +69,7 @@ test('the last treatment is the weekly drug of 9 March, and future drugs and rec
   await expect(fact(app, 'Latest temperature')).toContainText('98.6 °F')
   await expect(warning(app)).toHaveCount(0)
   await expect(app.page.locator('body')).toContainText(
-    /Latest blood countMon, 8 Mar 2027ANC: 0.8 10\^9\/LCurrent medicationsCarboplatin.*Paclitaxel.*Not started yetLetrozole/s,
+    /Latest blood countMon, 8 Mar 2027ANC: 0.8 ×\s10\^9\/LCurrent medicationsCarboplatin.*Paclitaxel.*Not started yetLetrozole/s,
   )
 })
 

@@ -1,5 +1,5 @@
 import { useTemperatures } from '@/entities/measurement'
-import { useState } from 'react'
+import { useDeferredValue, useState } from 'react'
 import {
   CallButton,
   FeverBanner,
@@ -12,10 +12,9 @@ import {
   useTreatmentSources,
   WhenToCall,
 } from '@/features/call-team'
-import { useEditButton } from '@/shared/forms'
 import { t } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/routes'
-import { Button, Columns, ListPage, Section, SectionHeading, Stack } from '@/shared/ui'
+import { Button, ListPage, Section, SectionHeading, Stack } from '@/shared/ui'
 import { MissingNumber } from './MissingNumber'
 import { ReportCard } from './ReportCard'
 
@@ -23,9 +22,10 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
   const { others } = useTeamNumbers()
   const sources = useTreatmentSources()
   const temperatures = useTemperatures()
-  const logs = useRecentLogs()
   const [readings, setReadings] = useState(0)
   const ready = sources && temperatures
+  const topIsShown = useDeferredValue(Boolean(ready), false)
+  const logs = useRecentLogs(topIsShown)
   const handleEdit = () => navigation.navigate('TeamEdit')
 
   const handleLog = () => {
@@ -44,14 +44,14 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
           <Stack gap='sm'>
             <SectionHeading title={t('team.nurseWillAsk')} />
             <KeyFacts facts={glanceFacts(sources, temperatures)} />
-            
-              <Button look='outlined' icon='thermometer' label={t('team.logTemperature')} onPress={handleLog} />
-              <Button
-                look='outlined'
-                icon='credit-card'
-                label={t('team.emergencyCard')}
-                onPress={() => navigation.navigate('EmergencyCard')}
-              />
+
+            <Button look='outlined' icon='thermometer' label={t('team.logTemperature')} onPress={handleLog} />
+            <Button
+              look='outlined'
+              icon='credit-card'
+              label={t('team.emergencyCard')}
+              onPress={() => navigation.navigate('EmergencyCard')}
+            />
             <Button look='plain' icon='edit-2' label={t('team.editDetails')} onPress={handleEdit} />
           </Stack>
           <WhenToCall />
@@ -72,8 +72,8 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
     <ListPage
       key={readings}
       header={header}
-      groups={ready ? [...logs, ...medicationGroups(sources)] : []}
-      footer={ready && others.length > 0 ? doctorsNumbers : undefined}
+      groups={sources && topIsShown ? [...logs, ...medicationGroups(sources)] : []}
+      footer={topIsShown && others.length > 0 ? doctorsNumbers : undefined}
       firstRows={2}
       renderItem={row => <ReportCard row={row} />}
     />

@@ -6,7 +6,7 @@ export function VisitSheetScreen({ route }: ScreenProps<'VisitSheet'>) {
   const doctorId = route.params?.doctorId
   const { range, fields } = usePeriod(doctorId)
   return (
-    <DocumentPage build={useVisitSheet(doctorId, range)}>
+    <DocumentPage {...useVisitSheet(doctorId, range)}>
       <PeriodFields {...fields} />
     </DocumentPage>
   )

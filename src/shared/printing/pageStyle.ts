@@ -43,7 +43,7 @@ svg { display: block; width: 100%; overflow: visible }
 
 table { width: 100%; margin-top: 3pt; border-collapse: collapse; table-layout: fixed }
 th, td { padding: 3pt 4pt; border: 0.5pt solid ${outline}; font-weight: normal; text-align: center; overflow-wrap: anywhere }
-thead th { font-weight: bold }
+thead th { font-weight: bold; white-space: pre-line }
 thead td { border: 0 }
 tbody th { text-align: left }
 tbody th b { font-size: 10.5pt }

@@ -31,11 +31,11 @@ export interface ReportRow {
   unscheduled?: Plan
 }
 
-const recentInstants = (now: number) => instantsOf(lastDays(3, dayOf(now)))
+type LogQuery = Parameters<typeof useLog>[1]
 
 /** The worst first. One that stayed at 0 is left out. */
-function useSymptomRows(now: number): ReportRow[] {
-  const entries = happenedBy(useLog(symptomEntries, recentInstants(now)) ?? [], now)
+function useSymptomRows(query: LogQuery, now: number): ReportRow[] {
+  const entries = happenedBy(useLog(symptomEntries, query) ?? [], now)
   const byType = groupBy(entries, ({ symptomTypeId }) => symptomTypeId)
   const when = (entry: SymptomEntry) => formatStamp(stampOf(entry), dayOf(now))
   const rows = useSymptomTypes().flatMap(type => {
@@ -57,8 +57,8 @@ function useSymptomRows(now: number): ReportRow[] {
   return sortBy(rows, ({ worst }) => -worst)
 }
 
-function useCountRows(now: number): ReportRow[] {
-  const entries = happenedBy(useLog(countEntries, recentInstants(now)) ?? [], now)
+function useCountRows(query: LogQuery, now: number): ReportRow[] {
+  const entries = happenedBy(useLog(countEntries, query) ?? [], now)
   return useAll(counters).flatMap(counter => {
     const own = entries.filter(({ counterId }) => counterId === counter.id)
     const last = own.findLast(({ times }) => times > 0)
@@ -91,12 +91,14 @@ function useBloodCountRows(): ReportRow[] {
   }))
 }
 
-export function useRecentLogs(): ListGroup<ReportRow>[] {
+/** The logs are read only once they are `wanted`, so that they never hold up the top of the page. */
+export function useRecentLogs(wanted: boolean): ListGroup<ReportRow>[] {
   const now = useNow()
+  const query = { ...instantsOf(lastDays(3, dayOf(now))), parentIds: wanted ? undefined : [] }
   const aside = t('team.lastThreeDays')
   return [
-    { title: t('team.recentSymptoms'), aside, items: useSymptomRows(now) },
-    { title: t('team.recentCounts'), aside, items: useCountRows(now) },
+    { title: t('team.recentSymptoms'), aside, items: useSymptomRows(query, now) },
+    { title: t('team.recentCounts'), aside, items: useCountRows(query, now) },
     { title: t('team.bloodCount'), items: useBloodCountRows() },
   ]
 }

@@ -108,5 +108,5 @@ test('a long chart has a grid for each week, and a day in another year shows its
   })
   const grids = sections.filter(({ layout, items }) => layout === 'grid' && items.length)
   expect(grids.map(({ columns }) => columns.length)).toEqual([7, 2])
-  expect(grids[1].columns).toEqual(['Fri 31 Dec', 'Sat, 1 Jan 2028'])
+  expect(grids[1].columns).toEqual(['Fri\n31 Dec', 'Sat\n1 Jan 2028'])
 })

@@ -87,7 +87,7 @@ export function doseChart(sources: Sources): PrintedDocument {
       heading: joinParts([t(`doseChart.${name}`), weeks.length > 1 && describeRange(week)]),
       note: t(`doseChart.${name}Note`),
       layout: 'grid' as const,
-      columns: week.map(day => formatBriefDay(day, dayOf(now), 'full')),
+      columns: week.map(day => joinParts([formatDay(day, 'shortWeekday'), formatBriefDay(day, dayOf(now))], '\n')),
       items,
     })
     return [

@@ -1,18 +1,15 @@
 import type { CarePlan } from '@/entities/care-plan'
-import { convert, formatReading } from '@/entities/measurement'
+import { convert, formatReading, typedUnitOf, unitWordOf } from '@/entities/measurement'
 import { t } from '@/shared/i18n'
-import { fold, readNumber, splitUnit } from '@/shared/lib'
+import { readNumber, splitUnit } from '@/shared/lib'
 
 type Threshold = NonNullable<CarePlan['feverThreshold']>
 
 export const THRESHOLD_UNITS = ['°C', '°F'] as const
 
-const UNIT_WORDS = { '°C': /^(c|celsius|centigrad(e|os))$/, '°F': /^(f|fahrenheit)$/ }
-
 /** A unit typed after the number stands above the chosen one. Nothing for a word that is neither unit. */
 export function unitOfThreshold(typed: string, chosen: Threshold['unit']): Threshold['unit'] | undefined {
-  const word = fold(splitUnit(typed).unit.replace(/[˚º]/g, '')).replace(/°|deg(rees?)?|^grados?|[\s.]/g, '')
-  return word ? THRESHOLD_UNITS.find(unit => UNIT_WORDS[unit].test(word)) : chosen
+  return unitWordOf(typed) ? THRESHOLD_UNITS.find(unit => unit === typedUnitOf('temperature', typed)) : chosen
 }
 
 export function readThreshold(typed: string, chosen: Threshold['unit']): { value?: Threshold; problem?: string } {

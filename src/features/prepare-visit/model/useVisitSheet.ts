@@ -1,4 +1,4 @@
-import { useMemo } from 'react'
+import { useDeferredValue, useMemo } from 'react'
 import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
 import { countEntries, counters } from '@/entities/count'
@@ -11,13 +11,13 @@ import { labResults, labTests } from '@/entities/result'
 import { symptomEntries, useSymptomTypes } from '@/entities/symptom'
 import { useNow } from '@/shared/device'
 import { instantsOf, type DayRange } from '@/shared/lib'
-import type { PrintedDocument } from '@/shared/printing'
 import { useAll, useLog, useRecord, useSingle } from '@/shared/records'
 import { cycleViewOf } from './logSections'
-import { visitSheet } from './visitSheet'
+import { sheetTop, visitSheet } from './visitSheet'
 
-/** Gives the builder once the logs are read. With no doctor, the sheet has every question that is waiting. */
-export function useVisitSheet(doctorId: string | undefined, range: DayRange): (() => PrintedDocument) | undefined {
+/** With no doctor, the sheet has every question that is waiting. Its top is shown without waiting for the logs. */
+export function useVisitSheet(doctorId: string | undefined, range: DayRange) {
+  const isShown = useDeferredValue(true, false)
   const allQuestions = useAll(questions)
   const timelines = useTimelines()
   const withCycles = instantsOf(cycleViewOf(timelines, range)?.days ?? range)
@@ -42,6 +42,8 @@ export function useVisitSheet(doctorId: string | undefined, range: DayRange): ((
       [allQuestions, doctorId],
     ),
   }
-  const logs = entries && counts && results && readings && doses && { entries, counts, results, readings, doses }
-  return logs && (() => visitSheet({ ...sources, ...logs }))
+  const logs = isShown
+    ? entries && counts && results && readings && doses && { entries, counts, results, readings, doses }
+    : undefined
+  return { reading: !logs, build: () => (logs ? visitSheet({ ...sources, ...logs }) : sheetTop(sources)) }
 }

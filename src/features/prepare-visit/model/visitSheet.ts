@@ -11,12 +11,14 @@ import { courseStatus, describePlace, type Timeline } from '@/entities/course'
 import type { Doctor } from '@/entities/doctor'
 import type { Question } from '@/entities/question'
 import { t } from '@/shared/i18n'
-import { dayOf, formatDay, joinParts } from '@/shared/lib'
+import { dayOf, formatDay, joinParts, type DayRange } from '@/shared/lib'
 import { factsOf, type PrintedDocument } from '@/shared/printing'
 import { logSections, type LogSources } from './logSections'
 import { medicationSections, type MedicationSources } from './medicationSections'
 
-interface Sources extends MedicationSources, LogSources {
+interface Sources {
+  range: DayRange
+  now: number
   doctor: Doctor | undefined
   carePlan: CarePlan
   questions: readonly Question[]
@@ -41,7 +43,8 @@ function describePlaceInTreatment({ timelines, appointments }: Sources, today: s
     .join('\n')
 }
 
-export function visitSheet(sources: Sources): PrintedDocument {
+/** The part that needs no log. */
+export function sheetTop(sources: Sources): PrintedDocument {
   const { range, now, doctor, carePlan, questions, appointments } = sources
   const today = dayOf(now)
   const booking = nextBookingWith(appointments, doctor?.id, today)
@@ -69,9 +72,12 @@ export function visitSheet(sources: Sources): PrintedDocument {
         layout: 'questions',
         items: questions.map(({ text, starred }) => ({ title: text, starred, lines: [] })),
       },
-      ...logSections(sources),
-      ...medicationSections(sources),
     ],
     footnote: t('printouts.sheetFootnote'),
   }
+}
+
+export function visitSheet(sources: Sources & LogSources & MedicationSources): PrintedDocument {
+  const top = sheetTop(sources)
+  return { ...top, sections: [...top.sections, ...logSections(sources), ...medicationSections(sources)] }
 }

@@ -14,6 +14,8 @@ import { ItemCard } from './ItemCard'
 interface DocumentPageProps {
   /** Absent while the records are being read. */
   build: (() => PrintedDocument) | undefined
+  /** The document is not whole yet, so it cannot be printed. */
+  reading?: boolean
   children?: ReactNode
 }
 
@@ -29,12 +31,13 @@ function groupOf(section: DocumentSection): ListGroup<{ id: string; section: Doc
 }
 
 /** A document on the phone, in either language, with the way to print it. */
-export function DocumentPage({ build, children }: DocumentPageProps) {
+export function DocumentPage({ build, reading, children }: DocumentPageProps) {
   const print = usePrint()
   const [language, setLanguage] = useState(currentLanguage)
   const document = build && inLanguage(language, build)
   const printable = document && !isEmpty(document)
   const nothing = <EmptyState icon='file-text' title={t('printouts.nothingYet')} message={t('printouts.fillsIn')} />
+  const loading = <Loading label={t('printouts.reading')} />
 
   return (
     <ListPage
@@ -49,7 +52,12 @@ export function DocumentPage({ build, children }: DocumentPageProps) {
                 value={language}
                 onChange={setLanguage}
               />
-              <Button icon='printer' label={t('printouts.printOrSave')} onPress={() => print(build, language)} />
+              <Button
+                disabled={reading}
+                icon='printer'
+                label={t('printouts.printOrSave')}
+                onPress={() => print(build, language)}
+              />
               <Note variant='body'>{document.subtitle}</Note>
             </>
           )}
@@ -58,8 +66,8 @@ export function DocumentPage({ build, children }: DocumentPageProps) {
       groups={document?.sections.map(groupOf) ?? []}
       firstRows={5}
       renderItem={({ item, section }) => <ItemCard item={item} section={section} />}
-      empty={document ? nothing : <Loading label={t('printouts.reading')} />}
-      footer={printable ? <Note>{document.footnote}</Note> : undefined}
+      empty={document ? nothing : loading}
+      footer={reading ? loading : <Note>{printable && document.footnote}</Note>}
     />
   )
 }

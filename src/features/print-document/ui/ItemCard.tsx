@@ -14,7 +14,7 @@ function Cells({ item, section }: { item: DocumentItem; section: DocumentSection
           cell && (
             <Stack key={index} style={styles.cell}>
               <Text variant='label'>
-                {joinParts([section.columns?.[index], typeof cell === 'object' && cell.text])}
+                {joinParts([section.columns?.[index]?.replace('\n', ' '), typeof cell === 'object' && cell.text])}
               </Text>
             </Stack>
           ),
