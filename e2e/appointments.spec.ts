@@ -161,3 +161,26 @@ test('one doctor has two bookings, the soonest is the next appointment, and a pa
   await save(app)
   await expect(app.card('doctor')).toContainText(/No appointment ahead.*Last booked for 23 Mar 2027/)
 })
+
+test('the doctor’s field never moves a treatment session unasked', async ({ app }) => {
+  await app.launch({ sample: 'treatment', at })
+  await app.tab('Doctors')
+  await app.openCard('booking', 'Blood test')
+  await app.tap('Edit')
+  await app.pick('Doctor', 'Dr Moreau')
+  await save(app)
+  await app.tap('Back')
+  const before = await app.stored('appointments')
+
+  await app.openCard('doctor', 'Moreau')
+  await app.pickDate('Next appointment, Sun, 21 Mar 2027 at 08:30', '2027-03-11', '16:00')
+  await app.tap('Save')
+  await app.confirm('Add another')
+
+  await expect(app.card('booking').first()).toContainText('Tomorrow at 16:00Visit with Dr Moreau')
+  expect(await app.stored('appointments')).toEqual(expect.arrayContaining(before))
+  await app.openCard('booking', 'Visit with Dr Moreau')
+  await app.tap('Delete')
+  await app.confirm('Delete')
+  await expect.poll(() => app.stored('appointments')).toEqual(before)
+})

@@ -6,9 +6,10 @@ const ONE_OFFS_A_YEAR = 36
 
 type Details = Omit<Appointment, 'sessions' | 'createdAt'>
 
-function book({ change }: Seeding, details: Details, dates: When[]) {
+function book({ change, day }: Seeding, details: Details, dates: When[]) {
   const sessions = dates.map((date, index) => ({ id: index + 1, ...date }))
-  change.put(appointments, { ...details, sessions, createdAt: `${dates[0]?.day}T00:00:00.000Z` })
+  const [bookedOn] = [dates[0]?.day, day(-10)].sort()
+  change.put(appointments, { ...details, sessions, createdAt: `${bookedOn}T00:00:00.000Z` })
 }
 
 export function addAppointments(seeding: Seeding) {
@@ -64,7 +65,7 @@ export function addPastAppointments(seeding: Seeding, years: number) {
       book(
         seeding,
         { id: id(), ...details },
-        daysByRule(details.repeat, day(offset - 60), count).map(each => ({ day: each, time: '09:00' })),
+        daysByRule(details.repeat, { start: day(offset - 60), count }).map(each => ({ day: each, time: '09:00' })),
       ),
     ),
   )

@@ -69,7 +69,8 @@ test('a visit keeps the day on which it was typed, and the next one is another v
   await app.fill('Notes', 'April notes')
   await finishVisit(app)
 
-  await app.tab('Questions')
+  await expect(app.card('doctor', 'Okafor')).toContainText(/Visit on 16 Apr 2027.*2 earlier visits/)
+  await app.openCard('doctor', 'Okafor')
   await app.tap('Continue visit')
   await finishVisit(app)
   const dated = async () => (await app.stored('visits')).map(({ day, notes }) => `${day} ${notes}`).slice(1)

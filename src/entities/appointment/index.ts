@@ -30,6 +30,7 @@ export {
   lastSessionId,
   moveSessions,
   newVisitWith,
+  restoreSessions,
   sessionsReached,
   withSession,
   type Reach,

@@ -2,12 +2,14 @@ import { useState } from 'react'
 import { View } from 'react-native'
 import { appointmentName, appointments, nextBookingWith, WhenField } from '@/entities/appointment'
 import { doctors } from '@/entities/doctor'
+import { newestFirst, visits } from '@/entities/visit'
 import { deleteDoctor, doctorRules, doctorValues, saveDoctor } from '@/features/manage-doctor'
 import { useNextAppointment } from '@/features/plan-appointment'
 import { useToday } from '@/shared/device'
 import { DeleteButton, SaveButton, useEdited, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
-import { useServices } from '@/shared/records'
+import { formatDay } from '@/shared/lib'
+import { useAll, useServices } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
 import { FormPage, ListRow, TextField } from '@/shared/ui'
 
@@ -16,6 +18,7 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
   const today = useToday()
   const [id, doctor] = useEdited(doctors, route.params.id, [t('doctors.new'), t('doctors.edit')])
   const [soonest] = useState(() => nextBookingWith(services.records.all(appointments), id, today))
+  const [unfinished] = newestFirst(useAll(visits).filter(({ doctorId, finished }) => doctorId === id && !finished))
   const bookNext = useNextAppointment(id, soonest)
   const form = useForm({
     initial: doctorValues(doctor, soonest),
@@ -29,9 +32,10 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
     soonest && soonest.appointment.kind !== 'visit' && !form.dirty ? appointmentName(soonest.appointment) : undefined
 
   // These can change the next appointment, so this form must not stay open beneath them.
-  const saveThenOpen = (screen: 'VisitSheet' | 'VisitMode' | 'AppointmentEdit') => async () => {
+  const saveThenOpen = (screen: 'VisitSheet' | 'VisitMode' | 'AppointmentEdit', day?: string) => async () => {
+    const params = { doctorId: id, day }
     if (await form.store()) {
-      form.leave(() => navigation.replace(screen, { doctorId: id }))
+      form.leave(() => navigation.replace(screen, params))
     }
   }
 
@@ -52,7 +56,17 @@ export function DoctorEditScreen({ route, navigation }: ScreenProps<'DoctorEdit'
           <View>
             <ListRow icon='calendar' label={t('appointments.add')} onPress={saveThenOpen('AppointmentEdit')} />
             <ListRow icon='printer' label={t('visits.sheet')} onPress={saveThenOpen('VisitSheet')} />
-            <ListRow icon='edit-3' label={t('visits.start')} onPress={saveThenOpen('VisitMode')} />
+            {unfinished && (
+              <ListRow
+                icon='edit-3'
+                label={t('visits.continue')}
+                detail={formatDay(unfinished.day, 'full')}
+                onPress={saveThenOpen('VisitMode', unfinished.day)}
+              />
+            )}
+            {unfinished?.day !== today && (
+              <ListRow icon='edit-3' label={t('visits.start')} onPress={saveThenOpen('VisitMode')} />
+            )}
           </View>
           <DeleteButton
             form={form}

@@ -34,7 +34,7 @@ export function VisitFinishScreen({ route: { params: held }, navigation }: Scree
       {likelyDay !== form.values.day && (
         <Chip
           icon='calendar'
-          label={t('visits.wasOn', { day: formatDay(likelyDay, 'full') })}
+          label={t('visits.wasOn', { day: formatDay(likelyDay) })}
           onPress={() => form.set({ day: likelyDay })}
         />
       )}

@@ -1,10 +1,10 @@
 import { bookingOn, datesOf } from '../../../../test/support/appointments'
 import { nextBookingWith, nextDoctorBookings } from './bookings'
-import { addSessions, cancelSessions, daysByRule, moveSessions, newVisitWith } from './sessions'
+import { addSessions, cancelSessions, daysByRule, moveSessions, newVisitWith, restoreSessions } from './sessions'
 
 const series = (repeat, start, count) => ({
   repeat,
-  sessions: daysByRule(repeat, start, count).map((day, index) => ({ id: index + 1, day, time: '09:00' })),
+  sessions: daysByRule(repeat, { start, count }).map((day, index) => ({ id: index + 1, day, time: '09:00' })),
 })
 
 const DAILY = series({ kind: 'weekdays', weekdays: [1, 2, 3, 4, 5] }, '2027-05-26', 5)
@@ -54,8 +54,11 @@ test('a session added at the end comes after a cancelled last one, and keeps a 3
   ])
 })
 
-test('cancelling one and all after it leaves the earlier ones', () => {
-  expect(datesOf(cancelSessions(bookingOn(DAILY, '05-28'), 'rest'))).toEqual(['05-26', '05-27'])
+test('cancelling one and all after it leaves the earlier ones, and they can be put back together', () => {
+  const cancelled = cancelSessions(bookingOn(DAILY, '05-28'), 'rest')
+
+  expect(datesOf(cancelled)).toEqual(['05-26', '05-27'])
+  expect(restoreSessions(bookingOn(cancelled, '05-28'), 'rest')).toEqual(DAILY)
 })
 
 test('a doctor’s next appointment is the soonest that is not past, cancelled or already held', () => {

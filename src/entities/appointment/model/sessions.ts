@@ -26,17 +26,21 @@ export function newVisitWith(doctorId: string, when: When, now: number): Appoint
 }
 
 /** The first days of a rule from a start, leaving some out. */
-export function daysByRule(repeat: CalendarRecurrence, start: string, count: number, skipped: readonly string[] = []) {
+export function daysByRule(
+  repeat: CalendarRecurrence,
+  { start, count }: { start: string; count: number },
+  skipped: readonly string[] = [],
+) {
   return firstDays(runsFrom(dayNumberOf(start), repeat), count + skipped.length)
     .map(dayOfNumber)
     .filter(day => !skipped.includes(day))
     .slice(0, count)
 }
 
-/** The booking's session, and for `rest` those not cancelled that come after it. */
+/** The booking's session, and for `rest` the later ones that are booked, or cancelled, as it is. */
 export function sessionsReached({ appointment, session }: Booking, reach: Reach): Session[] {
-  const kept = keptSessions(appointment)
-  return reach === 'one' || session.cancelled ? [session] : kept.slice(kept.findIndex(({ id }) => id === session.id))
+  const alike = appointment.sessions.filter(({ cancelled }) => cancelled === session.cancelled)
+  return reach === 'one' ? [session] : alike.slice(alike.findIndex(({ id }) => id === session.id))
 }
 
 /** Later sessions keep their distance, or on set weekdays take the next days that are not cancelled. */
@@ -49,7 +53,7 @@ export function moveSessions(booking: Booking, to: When, reach: Reach): Appointm
   const closed = appointment.sessions.flatMap(({ cancelled, day }) => (cancelled ? day : []))
   const days =
     shift && (repeat?.kind === 'weekdays' || repeat?.kind === 'months')
-      ? [to.day, ...daysByRule(repeat, to.day, moving.length - 1, [to.day, ...closed])]
+      ? [to.day, ...daysByRule(repeat, { start: to.day, count: moving.length - 1 }, [to.day, ...closed])]
       : []
 
   const moved = moving.map((session, index): Session => {
@@ -67,6 +71,11 @@ export function cancelSessions(booking: Booking, reach: Reach): Appointment {
     .filter(({ visitId }) => !visitId)
     .map((session): Session => ({ ...session, cancelled: 'byUser' }))
   return replaced(booking.appointment, cancelled)
+}
+
+export function restoreSessions(booking: Booking, reach: Reach): Appointment {
+  const restored = sessionsReached(booking, reach).map(session => ({ ...session, cancelled: undefined }))
+  return replaced(booking.appointment, restored)
 }
 
 /** Nothing when no rule gives further days, or the series is full. */

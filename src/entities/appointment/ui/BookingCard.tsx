@@ -4,7 +4,7 @@ import { t } from '@/shared/i18n'
 import { formatTime, joinParts } from '@/shared/lib'
 import { useRecord } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Detail, Disc, Note, RecordCard, Text } from '@/shared/ui'
+import { Disc, Icon, Note, RecordCard, Row, Text } from '@/shared/ui'
 import { APPOINTMENT_LOOKS, appointmentName, hasPassed, type Booking } from '../model/bookings'
 import { describeSession, describeWhen } from '../model/words'
 
@@ -39,9 +39,14 @@ export function BookingCard({ booking, dated }: BookingCardProps) {
         {seen ? t('appointments.visitWith', { name: seen.name }) : appointmentName(appointment)}
       </Text>
       <Note>{joinParts([!seen && doctor?.name, appointment.location])}</Note>
-      <Detail icon='info' iconLabel={t('appointments.preparation')} color='text'>
-        {hasPassed(session, today) ? undefined : appointment.preparation}
-      </Detail>
+      {appointment.preparation && !session.cancelled && !hasPassed(session, today) ? (
+        <Row>
+          <Icon name='info' size={16} color='text' />
+          <Note color='text' numberOfLines={3}>
+            {appointment.preparation}
+          </Note>
+        </Row>
+      ) : null}
     </RecordCard>
   )
 }

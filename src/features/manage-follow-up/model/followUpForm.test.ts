@@ -7,7 +7,11 @@ import { followUpRules, followUpValues, saveFollowUp, tickFollowUp } from './fol
 async function enter(services, typed) {
   const before = services.records.get(followUps, 'f')
   const values = { ...followUpValues(before ?? { name: 'Scan' }), ...typed }
-  return saveFollowUp(services, 'f', followUpRules(before, { values, now: services.device.clock.now() }).parse(values))
+  return await saveFollowUp(
+    services,
+    'f',
+    followUpRules(before, { values, now: services.device.clock.now() }).parse(values),
+  )
 }
 
 test('the due day is counted from Last done, unless a later one was chosen', async () => {

@@ -46,7 +46,7 @@ export function bookedAfresh(before: Appointment | undefined, timing: Timing, no
     dates = cycles?.count === Infinity ? places.slice(0, APPOINTMENT_LIMITS.sessions - held) : places
   } else if (repeat) {
     const skipped = gaps.map(gap => gap.day)
-    dates = daysByRule(repeat, day, count - held, skipped).map(each => ({ day: each }))
+    dates = daysByRule(repeat, { start: day, count: count - held }, skipped).map(each => ({ day: each }))
   }
 
   const lastId = lastSessionId(before?.sessions ?? [])

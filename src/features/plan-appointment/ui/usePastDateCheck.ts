@@ -10,10 +10,10 @@ export function usePastDateCheck() {
   return async (day: string | undefined) =>
     !day ||
     day >= dayOf(clock.now()) ||
-    confirm({
+    (await confirm({
       title: t('appointments.pastTitle'),
       message: t('appointments.pastMessage', { day: formatDay(day, 'long') }),
       yes: t('appointments.keepPastDate'),
       no: t('appointments.changeDate'),
-    })
+    }))
 }

@@ -4,17 +4,25 @@ import {
   cancelSessions,
   describeDates,
   describeWhen,
+  restoreSessions,
   sessionsReached,
-  withSession,
   type Appointment,
   type Booking,
 } from '@/entities/appointment'
 import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { useServices } from '@/shared/records'
-import { ListRow, Note, Sheet, Text, useDialogs, useToast } from '@/shared/ui'
+import { ListRow, Note, Sheet, Text, useDialogs, useToast, type IconName } from '@/shared/ui'
 import { saveSessions } from '../model/actions'
 import { describeFollowers } from '../model/followers'
+
+interface Way {
+  /** Missing when this way is not open. */
+  edited: Appointment | undefined
+  icon: IconName
+  label: string
+  done: string
+}
 
 /** Cancelling, restoring and adding sessions. Each says first what becomes of the series and its medications. */
 export function useSessionActions(booking: Booking) {
@@ -47,16 +55,8 @@ export function useSessionActions(booking: Booking) {
     }
   }
 
-  async function cancelInSeries() {
-    const one = cancelSessions(booking, 'one')
-    const rest = sessionsReached(booking, 'rest').length
-    const ways = [
-      { key: 'makeUp', icon: 'corner-down-right', count: 1, edited: addSessions(one) },
-      { key: 'one', icon: 'x', count: 1, edited: one },
-      { key: 'rest', icon: 'x-circle', count: rest, edited: rest > 1 ? cancelSessions(booking, 'rest') : undefined },
-    ] as const
-    const title = t('appointments.cancelSession')
-    const way = await present<(typeof ways)[number]>(title, close => (
+  async function chooseWay(title: string, ways: readonly Way[]) {
+    const way = await present<Way>(title, close => (
       <Sheet title={title} onClose={close}>
         <Text>{describeWhen(session)}</Text>
         <View>
@@ -64,9 +64,9 @@ export function useSessionActions(booking: Booking) {
             each =>
               each.edited && (
                 <ListRow
-                  key={each.key}
+                  key={each.label}
                   icon={each.icon}
-                  label={t(`appointments.cancel.${each.key}`)}
+                  label={each.label}
                   detail={outcomeOf(each.edited)}
                   trailing={null}
                   onPress={() => close(each)}
@@ -78,15 +78,48 @@ export function useSessionActions(booking: Booking) {
       </Sheet>
     ))
     if (way?.edited) {
-      await save(way.edited, way.key === 'makeUp' ? t('appointments.madeUp') : t('appointments.sessionsCancelled', way))
+      await save(way.edited, way.done)
     }
   }
 
+  function cancelInSeries() {
+    const one = cancelSessions(booking, 'one')
+    const count = sessionsReached(booking, 'rest').length
+    return chooseWay(t('appointments.cancelSession'), [
+      {
+        edited: addSessions(one),
+        icon: 'corner-down-right',
+        label: t('appointments.cancel.makeUp'),
+        done: t('appointments.madeUp'),
+      },
+      {
+        edited: one,
+        icon: 'x',
+        label: t('appointments.cancel.one'),
+        done: t('appointments.sessionsCancelled', { count: 1 }),
+      },
+      {
+        edited: count > 1 ? cancelSessions(booking, 'rest') : undefined,
+        icon: 'x-circle',
+        label: t('appointments.cancel.rest'),
+        done: t('appointments.sessionsCancelled', { count }),
+      },
+    ])
+  }
+
   async function restore() {
-    const edited = withSession(booking, { cancelled: undefined })
-    if (await agrees(edited, { title: t('appointments.restoreTitle'), yes: t('appointments.restore') })) {
-      await save(edited, t('appointments.restored'))
-    }
+    const [one, rest] = [restoreSessions(booking, 'one'), restoreSessions(booking, 'rest')]
+    const ways =
+      sessionsReached(booking, 'rest').length > 1
+        ? ([
+            { edited: one, icon: 'rotate-ccw', label: t('appointments.reach.one') },
+            { edited: rest, icon: 'corner-down-right', label: t('appointments.reach.rest') },
+          ] as const)
+        : ([{ edited: one, icon: 'rotate-ccw', label: t('appointments.restore') }] as const)
+    await chooseWay(
+      t('appointments.restoreTitle'),
+      ways.map(way => ({ ...way, done: t('appointments.restored') })),
+    )
   }
 
   async function addAtEnd(edited: Appointment) {

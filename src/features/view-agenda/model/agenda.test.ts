@@ -32,7 +32,7 @@ test('treatment days are a course’s, not those of a daily tablet or of a hold'
   expect(week()).toEqual([])
 })
 
-test('the short agenda holds a series once, and follow-ups that are overdue or near but not booked', async () => {
+test('the short agenda holds a series once, and follow-ups that are overdue, near, or past their booking', async () => {
   const services = await start()
   await enterAppointment(services, 'daily', { day: '2027-03-11', often: 'workingDays', count: '28' })
   await enterAppointment(services, 'scan', { day: '2027-06-01' })
@@ -49,4 +49,7 @@ test('the short agenda holds a series once, and follow-ups that are overdue or n
     '04-01 followUp',
     '06-01 booking',
   ])
+  expect(shortAgenda(sources, [], '2027-06-02')).toContainEqual(
+    expect.objectContaining({ id: 'booked', awaitsTick: true }),
+  )
 })

@@ -22,7 +22,7 @@ export interface TreatmentDay {
 export type AgendaItem = { id: string; day: string } & (
   | { type: 'booking'; booking: Booking }
   | ({ type: 'treatment' } & TreatmentDay)
-  | { type: 'followUp'; followUp: FollowUp }
+  | { type: 'followUp'; followUp: FollowUp; awaitsTick?: boolean }
 )
 
 const SHORT_AGENDA = 3
@@ -77,6 +77,14 @@ function followUpsDue({ followUps, appointments }: AgendaSources): AgendaItem[] 
   })
 }
 
+/** Their booking has passed. Until they are ticked, the next one cannot fall due. */
+function followUpsToTick({ followUps, appointments }: AgendaSources, today: string): AgendaItem[] {
+  return followUps.flatMap(followUp => {
+    const day = bookingFor(followUp, appointments)?.session.day ?? today
+    return day < today ? { type: 'followUp', id: followUp.id, day, followUp, awaitsTick: true } : []
+  })
+}
+
 /** Everything in a range of days, in order, cancelled sessions included. */
 export function agendaBetween(sources: AgendaSources, range: DayRange): AgendaItem[] {
   const inRange = ({ day }: { day: string }) => day >= range.from && day <= range.to
@@ -93,7 +101,7 @@ export function isEvent(item: AgendaItem): boolean {
   )
 }
 
-/** The next few things, a series by its next session, and all of today's. Then the follow-ups most in need of booking. */
+/** The next few things, a series by its next session, and all of today's. Also the follow-ups that need seeing to. */
 export function shortAgenda(sources: AgendaSources, week: readonly AgendaItem[], today: string): AgendaItem[] {
   const booked = nextBookings(sources.appointments, today)
   const isBooked = (day: string) =>
@@ -102,6 +110,9 @@ export function shortAgenda(sources: AgendaSources, week: readonly AgendaItem[],
   const next = inOrder([...treatment, ...booked.map(ofBooking)]).filter(
     ({ day }, index) => index < SHORT_AGENDA || day === today,
   )
-  const due = inOrder(followUpsDue(sources).filter(({ day }) => isDueSoon(day, today)))
+  const due = inOrder([
+    ...followUpsToTick(sources, today),
+    ...followUpsDue(sources).filter(({ day }) => isDueSoon(day, today)),
+  ])
   return inOrder([...next, ...due.slice(0, SHORT_AGENDA)])
 }

@@ -58,6 +58,21 @@ function DueCard({ followUp: { id, name }, day }: { followUp: FollowUp; day: str
   )
 }
 
+function ToTickCard({ followUp, day }: { followUp: FollowUp; day: string }) {
+  const router = useRouter()
+  return (
+    <RecordCard
+      testID='due'
+      bar='slate'
+      leading={<Disc icon='check-square' hue='slate' size={40} />}
+      onPress={() => router.navigate('CarePlan')}
+    >
+      <Text variant='strong'>{followUp.name}</Text>
+      <Note>{t('followUps.wasBooked', { when: formatDay(day) })}</Note>
+    </RecordCard>
+  )
+}
+
 /** `dated` is for a list that has no heading for each day. */
 export function AgendaCard({ item, dated }: { item: AgendaItem; dated?: boolean }) {
   const today = useToday()
@@ -67,6 +82,6 @@ export function AgendaCard({ item, dated }: { item: AgendaItem; dated?: boolean 
     case 'treatment':
       return <TreatmentCard item={item} when={dated ? formatNearDay(item.day, today) : undefined} />
     case 'followUp':
-      return <DueCard followUp={item.followUp} day={item.day} />
+      return item.awaitsTick ? <ToTickCard {...item} /> : <DueCard {...item} />
   }
 }

@@ -103,7 +103,7 @@ export const appointments = {
   cancelledByCourse: 'Its course is on hold or has finished.',
   restore: 'Put it back',
   restoreTitle: 'Put this date back?',
-  restored: 'The date is back',
+  restored: 'Put back',
   addSession: 'Add a session at the end',
   addSessionTitle: 'Add a session on {{when}}?',
   sessionAdded: 'Session added',

@@ -49,5 +49,5 @@ export const visits = {
   deleteQuestion: 'Delete this visit?',
   deleteMessage: 'Its notes and its copy of each answer are deleted. Your list of questions stays as it is.',
   deleted: 'Visit deleted',
-  wasOn: 'It was the appointment on {{day}}',
+  wasOn: 'It was on {{day}}, as booked',
 } as const

@@ -105,7 +105,7 @@ export const appointments: Translation<'appointments'> = {
   cancelledByCourse: 'Su tratamiento está suspendido o terminó.',
   restore: 'Recuperarla',
   restoreTitle: '¿Recuperar esta fecha?',
-  restored: 'Fecha recuperada',
+  restored: 'Recuperada',
   addSession: 'Añadir una sesión al final',
   addSessionTitle: '¿Añadir una sesión el {{when}}?',
   sessionAdded: 'Sesión añadida',

@@ -51,5 +51,5 @@ export const visits: Translation<'visits'> = {
   deleteQuestion: '¿Eliminar esta consulta?',
   deleteMessage: 'Se eliminan sus notas y su copia de cada respuesta. Su lista de preguntas no cambia.',
   deleted: 'Consulta eliminada',
-  wasOn: 'Fue la cita del {{day}}',
+  wasOn: 'Fue el {{day}}, según la cita',
 }
