@@ -51,7 +51,7 @@ const factOf = ({ plan, day, slot, logged }, amount, at) => ({
   taken: at && [new Date(at).toISOString(), dayOf(at), timeOf(at)],
 })
 
-/** These answer doses, so the days that they answer may change. Each gives its undo. */
+/** Each gives its undo. */
 const LOGS = {
   async tick({ services, facts, rows, now, today }) {
     const open = rows.filter(({ day, logged }) => day === today && !logged).slice(0, 2)
@@ -168,7 +168,10 @@ test.each(numbersFrom(1, SEQUENCES))('logged doses stay as they were logged, in 
     }
 
     const after = await shownRows(services)
-    const gained = daysThatGained(before, after, today).filter(key => name !== 'clear' || !key.startsWith(row.day))
+    // Clearing a dose unmarks its day, and a patch that counts from the last one is meant to follow its log.
+    const recounted = name in LOGS && plan.lines.some(dated => dated.line.days.fromLast)
+    const asked = key => key.endsWith(plan.id) && (recounted || (name === 'clear' && key.startsWith(row.day)))
+    const gained = daysThatGained(before, after, today).filter(key => !asked(key))
     expectFacts(after, facts)
     expect({ number, name, gained }).toEqual({ number, name, gained: [] })
     before = after
