@@ -1,6 +1,5 @@
 export { amountRule } from './model/amountRule'
 export { doseGroups } from './model/groups'
-export { markDose, unscheduledRow } from './model/markDose'
 export { asSkipped, asTaken, asUnmarked, extraRow, logAsTaken, saveDoses } from './model/saveDoses'
 export { whenRule, type When } from './model/takenTime'
 export { useTodaysDoses, type TodaysDoses } from './model/useTodaysDoses'

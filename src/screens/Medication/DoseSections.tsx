@@ -15,6 +15,11 @@ export function DoseSections({ plan }: { plan: Plan }) {
   return (
     <>
       <UnreadDosesBanner />
+      {unscheduledLineOn(plan, today) && (
+        <Section title={t('doses.recentUse')}>
+          <UnscheduledCard plan={plan} />
+        </Section>
+      )}
       {read && !read.stock && keptAtHome && (
         <ListRow
           icon='package'
@@ -22,11 +27,6 @@ export function DoseSections({ plan }: { plan: Plan }) {
           detail={t('doses.countSupplyHint')}
           onPress={() => router.navigate('SupplyEdit', { id: plan.id })}
         />
-      )}
-      {unscheduledLineOn(plan, today) && (
-        <Section title={t('doses.recentUse')}>
-          <UnscheduledCard plan={plan} />
-        </Section>
       )}
       {read?.stock && (
         <Section title={t('doses.supply')}>

@@ -5,7 +5,7 @@ import { mg, TWICE, withDrug } from '../../../../test/support/doses'
 import { amountRule } from './amountRule'
 import { asSkipped, extraRow, logAsTaken } from './saveDoses'
 import { firstAnswer, stampsMeant } from './takenTime'
-import { dosesMeant } from './whichDose'
+import { dosesMeant, mayBeStray } from './whichDose'
 import { instructionsOf } from './words'
 
 const PATCH = { often: 'days', every: '3', times: ['09:00'] }
@@ -71,6 +71,13 @@ describe('a time far from its dose asks which dose is meant', () => {
     const nameOf = ({ day, slot }) => (slot ? `${day} ${slot.time ?? ''}`.trim() : 'extra')
     const meant = await dosesMeant(phone.records, row, stampAt(time))
     expect(meant.map(each => (each === row ? 'same' : nameOf(each)))).toEqual(expected)
+  })
+
+  test('so does a tick on tonight’s dose just after midnight, while last night’s is unmarked', async () => {
+    const phone = await withDrug({ times: ['22:00'] })
+    const rows = await phone.rows('2027-03-03', '2027-03-04')
+    const doubted = rows.map(row => mayBeStray(phone.records, row, stampAt('2027-03-04T00:25')))
+    expect(await Promise.all(doubted)).toEqual([false, true])
   })
 
   test('so does another dose of a weekly medication, a day before its own', async () => {

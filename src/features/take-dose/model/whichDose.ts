@@ -18,9 +18,9 @@ function isMuchNearer(other: DoseRow, row: DoseRow, taken: Stamp): boolean {
   return Boolean(other.slot?.time) && distance > 1 && Math.abs(hoursLate(other, taken)) * 3 <= distance
 }
 
-/** True for a tick on the evening's dose while the morning's is due, or the other way round. */
+/** True for a tick at the hour of another dose that is still unmarked, such as this morning's or last night's. */
 export async function mayBeStray(records: Records, row: DoseRow, taken: Stamp): Promise<boolean> {
-  const range = { from: row.day, to: row.day }
+  const range = { from: addDays(row.day, -1), to: row.day }
   const rows = doseRows(row.plan, await records.readLog(doseLog, { parentIds: [row.plan.id], ...range }), range)
   return rows.some(other => !other.logged && isMuchNearer(other, row, taken))
 }
