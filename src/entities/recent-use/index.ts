@@ -1,3 +1,3 @@
 export { limitsPassed } from './model/limits'
-export { describeUse, readRecentUse, useRecentUse, weeklyCount, type RecentUse } from './model/recentUse'
+export { describeUse, useRecentUse } from './model/recentUse'
 export { describeTotal } from './model/totals'

@@ -9,7 +9,7 @@ import {
 import { useNow } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { addDays, DAY, dayOf, formatStamp, MINUTE, sortBy, stampDay, type Stamp } from '@/shared/lib'
-import { useLog, type Records } from '@/shared/records'
+import { useLog } from '@/shared/records'
 import { describeTotal } from './totals'
 
 /** Enough to reach back past a cycle's worth of skipped doses. */
@@ -17,7 +17,7 @@ const PAST_SKIPS = 60
 
 export type TakenDose = LoggedDose & { taken: Stamp }
 
-export interface RecentUse {
+interface RecentUse {
   last: TakenDose | undefined
   in24Hours: TakenDose[]
   /** A rolling week: a calendar week would show Sunday's weekly dose as untaken on Monday. */
@@ -43,36 +43,17 @@ function recentUseOf(logs: readonly LoggedDose[], now: number): RecentUse {
   }
 }
 
-function queriesFor(plan: Plan, now: number) {
-  const [parentIds, today] = [[plan.id], dayOf(now)]
-  return {
-    // After a flight west, a dose already taken can belong to tomorrow.
-    recent: { parentIds, from: addDays(today, -7), to: addDays(today, 2) },
-    older: { parentIds, to: addDays(today, -8), newest: isScheduled(plan) ? PAST_SKIPS : 1 },
-  }
-}
-
-/** A day's doses are kept in the order of logging, so the last one taken may be any of them. */
-const wholeDays = (older: readonly LoggedDose[], { id }: Plan) => ({
-  parentIds: older.length > 0 ? [id] : [],
-  from: older[0]?.day,
-  to: older.at(-1)?.day,
-})
-
-export async function readRecentUse(records: Records, plan: Plan, now: number): Promise<RecentUse> {
-  const { recent, older } = queriesFor(plan, now)
-  const earlier = await records.readLog(doseLog, wholeDays(await records.readLog(doseLog, older), plan))
-  return recentUseOf([...earlier, ...(await records.readLog(doseLog, recent))], now)
-}
-
 /** Nothing while the doses are read. */
 export function useRecentUse(plan: Plan): RecentUse | undefined {
   const now = useNow()
-  const queries = queriesFor(plan, now)
-  const recent = useLog(doseLog, queries.recent)
-  const older = useLog(doseLog, queries.older)
-  const earlier = useLog(doseLog, wholeDays(older ?? [], plan))
-  return recent && older && earlier && recentUseOf([...earlier, ...recent], now)
+  const [parentIds, today] = [[plan.id], dayOf(now)]
+  // After a flight west, a dose already taken can belong to tomorrow.
+  const recent = useLog(doseLog, { parentIds, from: addDays(today, -7), to: addDays(today, 2) })
+  const older = useLog(doseLog, { parentIds, to: addDays(today, -8), newest: isScheduled(plan) ? PAST_SKIPS : 1 })
+  // A day's doses are kept in the order of logging, so the last one taken may be any of them.
+  const [from, to] = [older?.[0]?.day, older?.at(-1)?.day]
+  const wholeDays = useLog(doseLog, { parentIds: from ? parentIds : [], from, to })
+  return recent && older && wholeDays && recentUseOf([...wholeDays, ...recent], now)
 }
 
 /** The doses in a week, for a medication taken so many times a week on no set days. */

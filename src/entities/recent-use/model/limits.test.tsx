@@ -1,7 +1,10 @@
+import { renderHook } from '@testing-library/react-native'
+import { DeviceContext } from '@/shared/device'
 import { dayOf } from '@/shared/lib'
+import { RecordsContext } from '@/shared/records'
 import { mg, withDrug } from '../../../../test/support/doses'
 import { limitsPassed } from './limits'
-import { describeUse, readRecentUse } from './recentUse'
+import { describeUse, useRecentUse } from './recentUse'
 import { describeTotal } from './totals'
 
 const asNeeded = (amount, limits) => withDrug({ often: 'asNeeded', amount }, { startDate: '2027-02-01', ...limits })
@@ -9,7 +12,15 @@ const passedBy = (phone, ...dose) => limitsPassed(phone, phone.plan(), phone.ext
 const kindsOf = async (...args) => (await passedBy(...args)).map(({ kind }) => kind)
 
 async function wordsAt(phone, time) {
-  const use = await readRecentUse(phone.records, phone.plan(), Date.parse(time))
+  phone.device.clock.set(time)
+  const wrapper = ({ children }) => (
+    <DeviceContext value={phone.device}>
+      <RecordsContext value={phone.records}>{children}</RecordsContext>
+    </DeviceContext>
+  )
+  const { result, unmount } = await renderHook(() => useRecentUse(phone.plan()), { wrapper })
+  const use = result.current
+  await unmount()
   return Object.values(describeUse(phone.plan(), use, dayOf(time))).map(text => text.replace(/\s/g, ' '))
 }
 
