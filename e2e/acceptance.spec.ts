@@ -162,7 +162,7 @@ test('10. Weekly medications create a weekly event', async ({ app }) => {
   await beginMedication(app, 'Alendronic acid')
   await app.pick('How often?', 'Once a week')
   await app.tap('Add to calendar')
-  await app.role('checkbox', 'Friday').last().click()
+  await app.role('checkbox', 'Friday', app.page.getByRole('dialog')).click()
   await app.pickDate('Time of dose', '09:00')
   await app.tap('Add')
   await app.see(/^In your calendar/)

@@ -80,6 +80,7 @@ test('a doctor added from a question is chosen, can be dialled, and leaves the q
   await app.openCard('doctor', 'Núñez')
   await app.tap('Delete')
   await app.confirm('Delete')
+  await app.confirm('Not now')
   await app.tab('Questions')
   await expect(app.card('question')).not.toContainText('Núñez')
 
@@ -152,8 +153,7 @@ test('Delete all says when events remain, and Retry removes them', async ({ app 
   await app.tap('Back')
   await app.turn({ calendar: 'denied' })
 
-  await deleteAll(app)
-  await app.see('Some events are still in your calendar')
+  await deleteAll(app, 'Some events are still in your calendar')
   expect([await app.stored('questions'), await app.events()]).toMatchObject([[], [{ calendarId: 'family' }]])
 
   await app.turn({ calendar: 'allowed' })

@@ -1,3 +1,4 @@
+import './slips/entries'
 import { App } from './support/app'
 import { withOfferAnswered } from './support/reminders'
 import { addToCalendar, beginMedication, openMedication, save } from './support/steps'

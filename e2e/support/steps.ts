@@ -78,12 +78,12 @@ export async function addSymptom(app, name, { severity = 5, day } = {}) {
   await save(app)
 }
 
-export async function deleteAll(app) {
+export async function deleteAll(app, outcome = 'Your data was deleted') {
   await app.tap('Settings')
   await app.tap('Delete all my data')
   await app.fill('Type DELETE to confirm', 'delete ')
   await app.tap('Delete all my data')
-  await app.see('Your data was deleted')
+  await app.see(outcome)
 }
 
 export async function seeEmptyTabs(app) {

@@ -26,7 +26,7 @@ export { StampField } from './fields/StampField'
 export { TextField } from './fields/TextField'
 
 export { useDatePicker } from './fields/useDatePicker'
-export type { Close } from './overlays/layers'
+export { useLayers, type Close } from './overlays/layers'
 export { OverlayProvider } from './overlays/OverlayProvider'
 export { Sheet } from './overlays/Sheet'
 export { useToast } from './overlays/toasts'

@@ -18,8 +18,6 @@ export const settings = defineSingle({
     readerScale: z.number().min(1).max(3).optional(),
     calendarId: stored.text(500).optional(),
     calendarDetails: z.boolean().optional(),
-    /** After a restore, a synced calendar may hold events that this phone did not make. */
-    restored: z.boolean().optional(),
   }),
   initial: { id: 'settings', disclaimerAccepted: false },
 })

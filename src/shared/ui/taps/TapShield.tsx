@@ -1,4 +1,4 @@
-import { useRef } from 'react'
+import { useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
 import { DOUBLE_TAP_REACH, useLastTap } from './lastTap'
@@ -7,11 +7,11 @@ const REACH = DOUBLE_TAP_REACH + 1
 
 /** Lies over the place of the last tap, so that a second one reaches nothing: no slider, link, field or backdrop. */
 export function TapShield() {
-  const frame = useRef<View>(null)
+  const [frame, setFrame] = useState<View | null>(null)
   const spot = useStore(useLastTap().store, state => state.spot)
-  const origin = spot && (frame.current?.getBoundingClientRect() ?? { x: 0, y: 0 })
+  const origin = spot && frame?.getBoundingClientRect()
   return (
-    <View ref={frame} aria-hidden collapsable={false} style={styles.frame}>
+    <View ref={setFrame} aria-hidden collapsable={false} style={styles.frame}>
       {spot && origin && (
         <View
           onStartShouldSetResponder={() => true}
