@@ -22,6 +22,8 @@ const ENOUGH_PASSAGES = 150
 /** A word in more than this many, such as "cancer", picks none of them out. */
 const TOO_MANY_PASSAGES = 4000
 const LEAST_FIT = 0.3
+/** Under this share of the best fit, a passage is not worth showing. */
+const WEAK = 0.5
 const RELEVANCE_BOOST = 0.25
 /** Text that guides share is general, so it is likelier to apply. */
 const SHARED_BOOST = 1.1
@@ -44,6 +46,7 @@ export function findHits(index: PassageIndex, topics: Topic[], titles: ReadonlyM
     asksForSigns: topics.some(({ wordings }) => wordings.some(({ line }) => isAboutSigns(line))),
   }
   const hits: Hit[] = []
+  let leastFit = LEAST_FIT
   /** `null` for a text that holds too little. */
   const byText = new Map<string, Hit | null>()
 
@@ -62,10 +65,11 @@ export function findHits(index: PassageIndex, topics: Topic[], titles: ReadonlyM
       topics,
     )
     const fit = held / query.weight
-    if (fit < LEAST_FIT) {
+    if (fit < leastFit) {
       byText.set(passage.text, null)
       return
     }
+    leastFit = Math.max(leastFit, fit * WEAK)
     const score = fit * worthOf(place, topics, query) * (1 + RELEVANCE_BOOST * relevance)
     const hit = { passage, copies: [{ passage, volume }], fit, score, at }
     byText.set(passage.text, hit)
@@ -88,5 +92,5 @@ export function findHits(index: PassageIndex, topics: Topic[], titles: ReadonlyM
       break
     }
   }
-  return hits
+  return hits.filter(({ fit }) => fit >= leastFit)
 }

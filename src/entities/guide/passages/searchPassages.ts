@@ -26,9 +26,8 @@ export interface PassageScope {
 }
 
 const MOST_PASSAGES = 20
-/** Against the best fit. A close passage is as good an answer, and a weak one is not worth showing. */
+/** From this share of the best fit, a passage is as good an answer. */
 const CLOSE = 0.8
-const WEAK = 0.5
 /** Of stems, on each side of the word found. Guides often share a sentence but for the cancer's name. */
 const SAME_WORDS_SPAN = 45
 
@@ -54,7 +53,7 @@ function* inOrder(hits: Hit[], isOwn: (hit: Hit) => boolean): Generator<{ hit: H
   // A label is a few words that stand together, so it would set a mark that few sentences reach.
   const close = CLOSE * Math.max(bestText, Math.min(1, best))
   const ranks: Hit[][] = [[], [], [], [], [], []]
-  for (const hit of hits.filter(({ fit }) => fit >= best * WEAK)) {
+  for (const hit of hits) {
     const label = Number(hit.passage.isLabel)
     ranks[hit.fit >= close ? 2 * label + Number(!isOwn(hit)) : 4 + label]?.push(hit)
   }

@@ -30,7 +30,7 @@ function creditWhenAbsent(topic: Topic, { text, heading, title }: Lines): number
   if (lineIn(heading, topic)) {
     return CREDIT.inHeading
   }
-  if (lineIn(title, topic)) {
+  if (title && lineIn(title, topic)) {
     return CREDIT.inTitle
   }
   return topic.typedPhrase?.every(stem => text.includes(` ${stem} `)) ? CREDIT.scattered : 0
