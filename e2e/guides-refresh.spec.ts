@@ -103,6 +103,9 @@ test('a guide that failed to download says so and can be retried', async ({ app,
   service.respond = withIndex((id, response) => (id === LAST.id ? FAULTS[500] : fromSamples)(id, response))
   await app.launch({ guides: service.url })
   await app.see('11 of 12 saved for offline reading')
+  await app.fill('Search guides', 'diabetes')
+  await app.see('No guide matches')
+  await app.see('11 of 12 saved for offline reading')
   await reader.open(LAST.title)
   await app.see('This guide has not downloaded yet')
 

@@ -1,10 +1,13 @@
 import { useMemo, useState } from 'react'
+import { StyleSheet } from 'react-native'
 import { useGuideSearch } from '@/entities/guide'
 import { useOwnGuides } from '@/features/read-guide'
+import { DownloadNotices } from '@/features/refresh-guides'
 import { SymptomOffer, usePassageSearch, useSearchedSymptom } from '@/features/search-guides'
+import { SPACE } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
-import { Button, Detail, Progress, useAnnouncement } from '@/shared/ui'
+import { Button, Detail, Progress, Stack, useAnnouncement } from '@/shared/ui'
 import { GuideRow } from './GuideRow'
 import type { ListContent } from './listContent'
 import { NoMatches } from './NoMatches'
@@ -47,10 +50,14 @@ export function useSearchResults(query: string, onShowAll: () => void): ListCont
     ],
     header: symptom && <SymptomOffer symptom={symptom} />,
     empty: isSearching ? undefined : <NoMatches query={query} onClear={onShowAll} />,
-    footer: isSearching ? (
-      <Progress label={t('guides.searching')} share={share} />
-    ) : (
-      <Detail icon='alert-circle'>{unreadable ? t('guides.partlySearched') : undefined}</Detail>
+    // A guide that is not on the phone yet has not been searched.
+    footer: (
+      <Stack style={styles.footer}>
+        {isSearching ? <Progress label={t('guides.searching')} share={share} /> : <DownloadNotices />}
+        <Detail icon='alert-circle'>{unreadable ? t('guides.partlySearched') : undefined}</Detail>
+      </Stack>
     ),
   }
 }
+
+const styles = StyleSheet.create({ footer: { paddingTop: SPACE.sm } })
