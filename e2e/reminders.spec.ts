@@ -166,7 +166,7 @@ test.describe('the calendar', () => {
     expect(await starts(app)).toEqual(['2027-03-24 11:00'])
 
     await openDoctor()
-    await app.tap('Clear Next appointment')
+    await app.tap('Clear next appointment')
     await app.tap('Save')
     await app.confirm('Update calendar')
     await app.confirm('Add')
@@ -195,7 +195,7 @@ test.describe('the calendar', () => {
     await app.tap('Start visit')
     await app.tap('Finish visit')
     await app.pickDate('Next appointment', '2027-04-11', '10:30')
-    await app.tap('Finish visit')
+    await app.tap('Finish')
     await expect(app.role('tab', 'Questions')).toBeVisible()
 
     await expectNoOffer(app)
@@ -324,6 +324,7 @@ test.describe('the calendar', () => {
 
   test('a delayed course moves its doses and its infusions with one offer', async ({ app }) => {
     await launchSample(app)
+    await app.setClock('2027-03-22T07:00:00+01:00')
     await app.tab('Doctors')
     await app.openCard('booking', 'Infusion')
     await addToCalendar(app)

@@ -28,7 +28,7 @@ export const REMINDER_LEGS = {
     await app.tap('Open settings')
     await app.role('switch', 'Repeat once').click()
     await app.role('switch', 'Daily check-in').click()
-    await app.see('Coming up')
+    await app.see('Next to ring')
     await stop('reminders on')
     await app.page.evaluate(async () => {
       const { notifications } = window.fernway

@@ -2,9 +2,9 @@ import type { CalendarPort, Device } from '@/shared/device'
 import { createQueue, DAY, groupBy, isoOf } from '@/shared/lib'
 import { mayHaveEvents, type CalendarLink } from './calendarLink'
 
-const SEARCH_BACK = 700 * DAY
-/** A follow-up may be due in ten years. */
-const SEARCH_AHEAD = 3700 * DAY
+// A phone answers a search with every occurrence of everyone's events, so each search is as short as it can be.
+const SEARCH_MARGIN = 45 * DAY
+const BLIND_REACH = { back: 700 * DAY, ahead: 1450 * DAY }
 
 /** A leftover link with this id stands for records that could not be read when they were deleted. */
 export const UNREAD_RECORDS = 'unread-records'
@@ -16,15 +16,24 @@ export function markOf(recordId: string): string {
   return `[fernway:${recordId}]`
 }
 
-/** The ids of the marked events between two instants, by the id of their record. */
-export async function searchMarks(calendar: CalendarPort, from: number, to: number): Promise<Map<string, string[]>> {
+/** The ids of the marked events around and between some instants, by the id of their record. */
+export async function searchMarks(calendar: CalendarPort, around: readonly number[]): Promise<Map<string, string[]>> {
+  const [from, to] = [Math.min(...around) - SEARCH_MARGIN, Math.max(...around) + SEARCH_MARGIN]
   const found = await calendar.search(isoOf(from), isoOf(to))
   const byRecord = groupBy(found, ({ notes }) => /\[fernway:([\w:.-]{1,100})\]/.exec(notes)?.[1])
   return new Map([...byRecord].flatMap(([id, events]) => (id ? [[id, events.map(event => event.id)]] : [])))
 }
 
+const blindSpan = (now: number) => [now - BLIND_REACH.back, now + BLIND_REACH.ahead]
+
 export function searchEverywhere({ calendar, clock }: Device) {
-  return searchMarks(calendar, clock.now() - SEARCH_BACK, clock.now() + SEARCH_AHEAD)
+  return searchMarks(calendar, blindSpan(clock.now()))
+}
+
+/** The instants around which a link's events lie. */
+function whereabouts({ events, written }: CalendarLink, now: number): number[] {
+  const starts = [...(events ?? []), written].flatMap(each => (each?.startsAt ? Date.parse(each.startsAt) : []))
+  return [...starts, ...(events ? [now] : blindSpan(now))]
 }
 
 /** The link's ids that still name its events. An id alone is never trusted: it may now be someone else's event. */
@@ -42,16 +51,24 @@ async function stillThere(calendar: CalendarPort, link: CalendarLink): Promise<s
   return ids
 }
 
-/** Each link's events, by record id. The long search by mark is made only when the stored ids leave a doubt. */
-export async function findOwnEvents(device: Device, links: readonly CalendarLink[]) {
-  let marked: Map<string, string[]> | undefined
+/**
+ * Each link's events, by record id. Where the stored ids leave a doubt, they are also found by their mark. Copies that
+ * another phone made are looked for around `expected`.
+ */
+export async function findOwnEvents(device: Device, links: readonly CalendarLink[], expected: readonly number[] = []) {
   const found = new Map<string, string[]>()
+  const doubtful = []
   for (const link of links) {
     const known = await stillThere(device.calendar, link)
+    found.set(link.id, known)
     if (!link.written || known.length !== link.events?.length || known.length < link.eventIds.length) {
-      marked ??= await searchEverywhere(device)
+      doubtful.push(link)
     }
-    found.set(link.id, [...new Set([...known, ...(marked?.get(link.id) ?? [])])])
+  }
+  if (doubtful.length > 0) {
+    const around = doubtful.flatMap(link => whereabouts(link, device.clock.now()))
+    const marked = await searchMarks(device.calendar, [...around, ...expected])
+    found.forEach((known, id) => found.set(id, [...new Set([...known, ...(marked.get(id) ?? [])])]))
   }
   return found
 }

@@ -10,15 +10,11 @@ import {
 } from '@/entities/calendar-event'
 import { isUnreadable } from '@/entities/reminder'
 import { symptomEntries } from '@/entities/symptom'
-import { DAY } from '@/shared/lib'
 import type { Records, Services } from '@/shared/records'
 import { itemOf } from './items'
 import { CALENDAR_SOURCES } from './linkState'
 import { storeLink } from './storeLink'
 import { removeLinked } from './writeEvents'
-
-/** Events that no link knows of are looked for this far ahead, which is quick enough for every start. */
-const STRAY_REACH = 45 * DAY
 
 /** Symptom entries are not read at start-up. One that is no longer at its old time may be anywhere in the log. */
 async function readLinkedEntries(records: Records) {
@@ -61,7 +57,7 @@ async function findAgain(services: Services) {
   const { records, device } = services
   const links = records.all(calendarLinks)
   const inUse = links.filter(link => !isLeftover(link))
-  const nearby = await searchMarks(device.calendar, device.clock.now(), device.clock.now() + STRAY_REACH)
+  const nearby = await searchMarks(device.calendar, [device.clock.now()])
   const own = await findOwnEvents(device, inUse.filter(mayHaveEvents))
 
   const mended = new Map<string, CalendarLink | undefined>()
@@ -71,6 +67,7 @@ async function findAgain(services: Services) {
       mended.set(link.id, found)
     }
   }
+  // A link can be lost, as when a sync empties the calendar for a while.
   for (const [id, eventIds] of nearby) {
     const kindKey = links.some(link => link.id === id) ? undefined : itemOf(services, id)?.kindKey
     if (kindKey) {

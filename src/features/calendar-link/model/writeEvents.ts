@@ -41,7 +41,8 @@ export function writeEvents(services: Services, id: string, placement: Placement
     // Saved first, so that events are looked for by their mark if the app is killed before their ids are.
     await store(unsure)
     try {
-      old = (await findOwnEvents(device, [before ?? unsure])).get(id) ?? []
+      const starts = drafts.map(({ startsAt }) => Date.parse(startsAt))
+      old = (await findOwnEvents(device, [before ?? { id, eventIds: [], events: [] }], starts)).get(id) ?? []
       for (const draft of drafts) {
         made.push(await calendar.create(placement.calendarId, draft))
       }

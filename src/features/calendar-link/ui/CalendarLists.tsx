@@ -1,3 +1,4 @@
+import { mayHaveEvents } from '@/entities/calendar-event'
 import { reminderSettings } from '@/entities/reminder'
 import { useTextRoom } from '@/shared/device'
 import { t } from '@/shared/i18n'
@@ -34,24 +35,26 @@ function entriesIn(services: Services, ...states: LinkState[]) {
     const next = events && written && nextStart(events, written.timeZone, now)
     const twice = records.single(reminderSettings).notifies && item?.plan && !item.plan.medication.atClinic
     const when = next ? t('calendar.next', { when: formatNearInstant(next, dayOf(now), 'full') }) : undefined
-    return item ? { id, name: item.name, icon: item.icon, rings: stillRings(link, now), next, when, twice } : []
+    const [held, rings] = [mayHaveEvents(link), stillRings(link, now)]
+    return item ? { id, name: item.name, icon: item.icon, held, rings, next, when, twice } : []
   })
   return sortBy(entries, ({ next }) => next ?? Infinity)
 }
 
 type Entry = ReturnType<typeof entriesIn>[number]
 
-function OutdatedCard({ id, name, rings }: Entry) {
+function OutdatedCard({ id, name, held, rings }: Entry) {
   const records = useRecords()
   const { update, remove } = useCalendarWrites()
+  const silent = held ? 'calendar.outOfDate' : 'calendar.notYetAdded'
   return (
     <Card bar='warning' testID='outdated-reminder'>
       <Text variant='strong'>{name}</Text>
-      <Note>{t(rings ? 'calendar.ringsAsBefore' : 'calendar.notYetAdded')}</Note>
+      <Note>{t(rings ? 'calendar.ringsAsBefore' : silent)}</Note>
       <Columns fitted>
         <Button
-          label={t(rings ? 'calendar.updateBriefly' : 'common.add')}
-          aria-label={t(rings ? 'calendar.update' : 'calendar.add')}
+          label={t(held ? 'calendar.updateBriefly' : 'common.add')}
+          aria-label={t(held ? 'calendar.update' : 'calendar.add')}
           onPress={() => inDialogTurn(records, () => update([id]))}
         />
         <Button

@@ -21,7 +21,7 @@ export function useCalendarOffers() {
   function withNames(message: string, links: readonly CalendarLink[]) {
     const names = links.slice(0, MOST_NAMES).map(({ id }) => itemOf(services, id)?.name)
     const more = links.length > MOST_NAMES && t('calendar.andMore', { count: links.length - MOST_NAMES })
-    return joinParts([message, joinParts([...names, more], '\n')], '\n\n')
+    return joinParts([message, t('calendar.changed', { names: joinParts([...names, more]) })], '\n')
   }
 
   function askAbout(state: 'deleted' | 'outdated' | 'waiting', links: readonly CalendarLink[]) {

@@ -1,9 +1,11 @@
+import { describeWhen } from '@/entities/appointment'
 import { useNow, useTextRoom, useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { dayOf, formatDay, formatNearInstant } from '@/shared/lib'
 import { Card, Disc, Note, Row, Section, Stack, Text } from '@/shared/ui'
 import { useNotifierState } from '../model/notifier'
 import type { Occasion } from '../model/occasions'
+import type { Wording } from '../model/topic'
 
 const LISTED = 4
 
@@ -14,16 +16,24 @@ const LOOKS = {
   checkIn: { icon: 'activity', hue: 'teal' },
 } as const
 
+/** An appointment's own time is given, so that the time of its reminder is not taken for it. */
+function describePurpose({ topic, title, body }: Wording): string {
+  if (topic.kind === 'appointment') {
+    return t('reminders.aheadOf', { name: title, when: describeWhen(topic) })
+  }
+  return topic.kind === 'doses' ? body : title
+}
+
 function OccasionRow({ at, word }: Occasion) {
   const today = useToday()
   const { cramped } = useTextRoom()
-  const { topic, title, body } = word(true)
+  const wording = word(true)
   return (
     <Row gap='md' accessible testID='coming-reminder'>
-      {!cramped && <Disc {...LOOKS[topic.kind as keyof typeof LOOKS]} size={40} />}
+      {!cramped && <Disc {...LOOKS[wording.topic.kind as keyof typeof LOOKS]} size={40} />}
       <Stack gap='xs' grow>
         <Text variant='strong'>{formatNearInstant(at, today, 'full')}</Text>
-        <Note>{topic.kind === 'doses' ? body : title}</Note>
+        <Note>{describePurpose(wording)}</Note>
       </Stack>
     </Row>
   )

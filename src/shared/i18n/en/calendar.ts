@@ -49,7 +49,8 @@ export const calendar = {
   andMore_one: 'And {{count}} more',
   andMore_other: 'And {{count}} more',
   removeTitle: 'Remove it from your calendar too?',
-  removeMessage: 'You deleted something that is in your calendar. Otherwise its events and reminders stay there.',
+  removeMessage:
+    'You deleted something that is in your calendar. Its events and reminders stay there until you remove them.',
   addAgainTitle: 'Add your reminders again?',
   addAgainMessage_one: '{{count}} item had calendar reminders. Any earlier copies are removed, so nothing rings twice.',
   addAgainMessage_other:
@@ -93,6 +94,7 @@ export const calendar = {
   outdatedHeading: 'Out of date',
   currentHeading: 'In your calendar',
   removeOneTitle: 'Remove it from your calendar?',
-  ringsBothWays: 'Rings twice: from here and from Fernway',
+  ringsBothWays: 'Rings twice, since Fernway reminds you too',
   howToAdd: 'To put something there, open a medication, an appointment or a question and tap Add to calendar.',
+  changed: 'Changed: {{names}}',
 } as const

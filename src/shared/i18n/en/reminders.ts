@@ -44,7 +44,7 @@ export const reminders = {
   testSent: 'It will ring in {{seconds}} seconds',
   testTitle: 'Test reminder',
   testBody: 'This is how Fernway will remind you.',
-  comingUp: 'Coming up',
+  comingUp: 'Next to ring',
   nothingComing: 'Nothing is due to ring. Give a medication its times, or add an appointment.',
   setUntil: 'Reminders are set until {{day}}. More are added each time you open Fernway.',
   untimed: 'These do not ring',
@@ -66,4 +66,5 @@ export const reminders = {
   areOn: 'Notifications are on',
   areOff: 'Notifications are off',
   needCare: 'Something needs your attention',
+  aheadOf: 'Ahead of {{name}}, on {{when}}',
 } as const

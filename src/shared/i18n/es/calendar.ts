@@ -50,7 +50,7 @@ export const calendar: Translation<'calendar'> = {
   andMore_one: 'Y {{count}} más',
   andMore_other: 'Y {{count}} más',
   removeTitle: '¿Quitarlo también de su calendario?',
-  removeMessage: 'Eliminó algo que está en su calendario. Si no lo quita, sus eventos y recordatorios siguen allí.',
+  removeMessage: 'Eliminó algo que está en su calendario. Sus eventos y recordatorios siguen allí hasta que los quite.',
   addAgainTitle: '¿Añadir otra vez sus recordatorios?',
   addAgainMessage_one:
     '{{count}} elemento tenía recordatorios en el calendario. Se quitan las copias anteriores para que nada suene dos veces.',
@@ -95,6 +95,7 @@ export const calendar: Translation<'calendar'> = {
   outdatedHeading: 'Sin actualizar',
   currentHeading: 'En su calendario',
   removeOneTitle: '¿Quitarlo de su calendario?',
-  ringsBothWays: 'Suena dos veces: desde aquí y desde Fernway',
+  ringsBothWays: 'Suena dos veces, porque Fernway también le avisa',
   howToAdd: 'Para poner algo allí, abra una medicina, una cita o una pregunta y toque Añadir al calendario.',
+  changed: 'Cambió: {{names}}',
 }

@@ -46,7 +46,7 @@ export const reminders: Translation<'reminders'> = {
   testSent: 'Sonará en {{seconds}} segundos',
   testTitle: 'Recordatorio de prueba',
   testBody: 'Así le avisará Fernway.',
-  comingUp: 'Próximos',
+  comingUp: 'Próximos avisos',
   nothingComing: 'No hay nada por sonar. Ponga horas a una medicina o añada una cita.',
   setUntil: 'Hay recordatorios programados hasta el {{day}}. Se añaden más cada vez que abre Fernway.',
   untimed: 'Estas no suenan',
@@ -68,4 +68,5 @@ export const reminders: Translation<'reminders'> = {
   areOn: 'Notificaciones activadas',
   areOff: 'Notificaciones desactivadas',
   needCare: 'Algo necesita su atención',
+  aheadOf: 'Antes de {{name}}, el {{when}}',
 }
