@@ -2,13 +2,13 @@ import { memo } from 'react'
 import { View } from 'react-native'
 import { APPOINTMENT_LOOKS, appointmentName, appointments, bookingsBetween, describeWhen } from '@/entities/appointment'
 import { CourseBar, courseStatus, describePlace, useTimelines, type Timeline } from '@/entities/course'
-import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
+import { SPACE, themedStyles } from '@/shared/appearance'
 import { useTextRoom, useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { addDays, capitalised, joinParts } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Note, Row, Text, Touchable } from '@/shared/ui'
+import { Card, Note, Row, Text, Touchable } from '@/shared/ui'
 import { GlanceRow } from './GlanceRow'
 
 /** Those under way or on hold, or else the next to start. */
@@ -31,7 +31,7 @@ export const Glance = memo(function Glance() {
   }
 
   return (
-    <View style={styles.card}>
+    <Card flush>
       {timelines.map(timeline => (
         <Touchable
           key={timeline.course.id}
@@ -63,18 +63,11 @@ export const Glance = memo(function Glance() {
           />
         ))}
       </View>
-    </View>
+    </Card>
   )
 })
 
 const useStyles = themedStyles(palette => ({
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: palette.rule,
-    borderRadius: CORNER.sheet,
-    backgroundColor: palette.card,
-  },
   place: {
     gap: SPACE.xs,
     padding: SPACE.sm + SPACE.xs,

@@ -1,9 +1,10 @@
 import { useDeferredValue, type ReactNode } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { countDoses, type DoseRow } from '@/entities/medication'
-import { CORNER, SPACE, themedStyles, usePalette } from '@/shared/appearance'
+import { SPACE, usePalette } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { dayOf } from '@/shared/lib'
+import { Card } from '@/shared/ui'
 import { DoseLine } from './DoseLine'
 
 const SIDE_WIDTH = 76
@@ -33,32 +34,26 @@ interface DoseCardProps {
 }
 
 export function DoseCard({ rows, now, named = false, renderSide }: DoseCardProps) {
-  const styles = useStyles()
   const palette = usePalette()
   const { cramped, fontScale } = useTextRoom()
   const drawn = useDeferredValue(Infinity, rows.length > FIRST_FRAME ? FIRST_FRAME : undefined)
   const color = colorOf(rows, now)
   const side = cramped ? styles.above : [styles.beside, { width: SIDE_WIDTH * fontScale }]
   return (
-    <View testID='doses' style={[styles.card, !cramped && styles.row]}>
-      <View style={[side, { backgroundColor: palette[`${color}Tint`] }]}>{renderSide(color)}</View>
-      <View style={!cramped && styles.lines}>
-        {rows.slice(0, drawn).map((row, index) => (
-          <DoseLine key={row.id} row={row} standing={standingOf(row, now)} named={named} ruled={index > 0} />
-        ))}
+    <Card flush testID='doses'>
+      <View style={!cramped && styles.row}>
+        <View style={[side, { backgroundColor: palette[`${color}Tint`] }]}>{renderSide(color)}</View>
+        <View style={!cramped && styles.lines}>
+          {rows.slice(0, drawn).map((row, index) => (
+            <DoseLine key={row.id} row={row} standing={standingOf(row, now)} named={named} ruled={index > 0} />
+          ))}
+        </View>
       </View>
-    </View>
+    </Card>
   )
 }
 
-const useStyles = themedStyles(palette => ({
-  card: {
-    overflow: 'hidden',
-    borderWidth: 1,
-    borderColor: palette.rule,
-    borderRadius: CORNER.card,
-    backgroundColor: palette.card,
-  },
+const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   lines: { flex: 1 },
   beside: { alignItems: 'center', paddingTop: 5 },
@@ -70,4 +65,4 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: SPACE.sm + SPACE.xs,
     paddingVertical: SPACE.xs,
   },
-}))
+})

@@ -1,8 +1,8 @@
 import { memo } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { describeDosing, describeLimits, prescriptionOn, type Plan } from '@/entities/medication'
 import { describeUse, useRecentUse } from '@/entities/recent-use'
-import { SPACE, themedStyles } from '@/shared/appearance'
+import { SPACE } from '@/shared/appearance'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
@@ -16,7 +16,6 @@ const UNREAD = { last: ' ', total: ' ' }
 
 /** A medication with no set days: as needed, or so many times a week. */
 export const UnscheduledCard = memo(function UnscheduledCard({ plan, named }: { plan: Plan; named?: boolean }) {
-  const styles = useStyles()
   const router = useRouter()
   const today = useToday()
   const { take, open } = useDoseActions()
@@ -68,4 +67,4 @@ export const UnscheduledCard = memo(function UnscheduledCard({ plan, named }: { 
   )
 })
 
-const useStyles = themedStyles(() => ({ actions: { padding: SPACE.md, paddingTop: 0 } }))
+const styles = StyleSheet.create({ actions: { padding: SPACE.md, paddingTop: 0 } })

@@ -20,11 +20,12 @@ function useCardStyle({ accent, bar }: Omit<CardProps, 'children'>) {
   return [styles.card, accent && styles.accent, bar && { borderLeftWidth: SPACE.xs, borderLeftColor: palette[bar] }]
 }
 
-export function Card({ children, testID, ...look }: CardProps) {
+/** A `flush` card holds rows that reach its edges. */
+export function Card({ children, testID, flush, ...look }: CardProps & { flush?: boolean }) {
   const styles = useStyles()
   const cardStyle = useCardStyle(look)
   return (
-    <Stack gap='sm' testID={testID} style={[cardStyle, styles.padded]}>
+    <Stack gap='sm' testID={testID} style={[cardStyle, flush ? styles.flush : styles.padded]}>
       {children}
     </Stack>
   )
@@ -76,6 +77,7 @@ export function RecordCard({
 const useStyles = themedStyles(palette => ({
   card: { borderWidth: 1, borderColor: palette.rule, borderRadius: CORNER.card, backgroundColor: palette.card },
   accent: { borderColor: palette.brand, backgroundColor: palette.brandTint },
+  flush: { gap: 0, overflow: 'hidden' },
   padded: { padding: SPACE.md },
   row: { flexDirection: 'row', alignItems: 'center' },
   main: { flex: 1, gap: SPACE.md },
