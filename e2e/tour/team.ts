@@ -29,6 +29,11 @@ export const TEAM_LEGS = {
     await stop('print dialog')
     await app.tap('Cancel')
     await app.tap('Back')
+    await app.tab('Doctors')
+    await app.openCard('care-plan', 'My care plan')
+    await app.tap('Treatment summary')
+    await stop('treatment summary')
+    await app.tap('Back')
     await app.tab('Medications')
     await app.tap('Full list')
     await app.tap('Dose chart')
@@ -36,11 +41,5 @@ export const TEAM_LEGS = {
     await stop('dose chart')
     await app.tap('Language of the printout')
     await stop('printout language')
-    await app.tap('Close')
-    await app.tap('Back')
-    await app.tab('Doctors')
-    await app.openCard('care-plan', 'My care plan')
-    await app.tap('Treatment summary')
-    await stop('treatment summary')
   },
 }

@@ -35,7 +35,7 @@ function gridHtml({ columns = [], items }: DocumentSection): string {
     const look = group === items[index - 1]?.group ? '' : ' opening'
     return `<tr class="item${look}">${lead}<th scope="row">${titleHtml(item)}${linesHtml(item)}</th>${cells.map(cellHtml).join('')}</tr>`
   })
-  const corner = grouped ? '<td style="width: 11%"></td><td style="width: 31%"></td>' : '<td style="width: 42%"></td>'
+  const corner = (grouped ? [11, 31] : [42]).map(percent => `<td style="width: ${percent}%"></td>`).join('')
   const heads = columns.map(column => `<th scope="col">${escapeHtml(column)}</th>`)
   return `<table><thead><tr>${corner}${heads.join('')}</tr></thead><tbody>${rows.join('')}</tbody></table>`
 }

@@ -28,7 +28,8 @@ export function allergiesFact(plan: CarePlan): KeyFact {
 
 function describeAge({ day, ongoing }: TreatmentDate, today: string): string | undefined {
   const days = daysBetween(day, today)
-  if (ongoing || days > RECENT_DAYS) {
+  // After a flight west, a dose can carry tomorrow's date.
+  if (ongoing || days < 0 || days > RECENT_DAYS) {
     return undefined
   }
   return days > 1 ? t('team.daysAgo', { days }) : formatNearDay(day, today)

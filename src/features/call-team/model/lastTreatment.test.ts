@@ -1,5 +1,9 @@
+import { courses } from '@/entities/course'
+import { doseLog, medications } from '@/entities/medication'
 import { inLanguage } from '@/shared/i18n'
+import { start } from '../../../../test/support/actions'
 import { sourcesOf, wordsOf } from '../../../../test/support/documentSources'
+import { formatOnePhone } from '../../../../test/support/formatOne'
 import {
   booked,
   carboplatinAndPaclitaxel,
@@ -40,6 +44,17 @@ test('supportive drugs never crowd out the treatment, and radiation is there', (
     [EACH]: ['Aprepitant, Dexamethasone and Olanzapine: Taken 7 Mar 2027', 'Doxorubicin: Taken 4 Mar 2027'],
     'Other treatment': [radiation],
   })
+})
+
+test('after a migration, every drug taken in the last month is listed', async () => {
+  const { records, device } = await start(formatOnePhone())
+  const [all, doses] = [records.all(medications), await records.readLog(doseLog, {})]
+  const recent = all.filter(({ id }) => doses.some(dose => dose.medicationId === id && dose.taken?.at > '2027-02-20'))
+
+  const listed = shown({ medications: all, courses: records.all(courses), doses, now: device.clock.now() })[EACH]
+
+  expect(recent.length).toBeGreaterThan(5)
+  expect(recent.filter(({ name }) => !listed.some(line => line.includes(name) && line.includes('Taken')))).toEqual([])
 })
 
 describe('what is not known to have happened', () => {

@@ -21,7 +21,7 @@ export function describeTime({ unsaved }: Temperatures, reading: Measurement, no
 /** The day's highest, when it is above the reading that is shown. */
 export function describePeak(temperatures: Temperatures, shown: Measurement, now: number): string | undefined {
   const { peak } = temperatures
-  return peak && convert(peak, shown.unit).value > shown.value
+  return peak && now - Date.parse(peak.recordedAt) <= DAY && convert(peak, shown.unit).value > shown.value
     ? t('team.peak', { reading: formatReading(peak), when: describeTime(temperatures, peak, now) })
     : undefined
 }
