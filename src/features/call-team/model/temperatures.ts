@@ -10,7 +10,7 @@ import {
 } from '@/entities/measurement'
 import { stampOf } from '@/shared/entries'
 import { t } from '@/shared/i18n'
-import { dayOf, formatStamp, joinParts } from '@/shared/lib'
+import { DAY, dayOf, formatStamp, joinParts } from '@/shared/lib'
 
 export type Temperatures = NonNullable<ReturnType<typeof useTemperatures>>
 

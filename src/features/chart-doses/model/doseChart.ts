@@ -84,8 +84,8 @@ export function doseChart(sources: Sources): PrintedDocument {
 
   const gridsOf = (week: string[]): DocumentSection[] => {
     const grid = (name: 'doses' | 'asNeeded' | 'perWeek', items: DocumentItem[]) => ({
-      heading: joinParts([t(`doseChart.${name}`), weeks.length > 1 && describeRange(week)]),
-      note: t(`doseChart.${name}Note`),
+      heading: joinParts([t(`doseChart.grid.${name}`), weeks.length > 1 && describeRange(week)]),
+      note: t(`doseChart.gridNote.${name}`),
       layout: 'grid' as const,
       columns: week.map(day => joinParts([formatDay(day, 'shortWeekday'), formatBriefDay(day, dayOf(now))], '\n')),
       items,

@@ -115,5 +115,5 @@ test('20 days taken once daily and then edited to twice daily leave none unmarke
   )
 
   const sheet = sheetOf({ medications: [edited], doses, now: instantAt('2027-03-10', '07:00') })
-  expect(wordsOf(sheet).Medications.Pill[1]).toBe('20 taken, 0 skipped, 0 unmarked')
+  expect(wordsOf(sheet).Medications.Pill[1]).toBe('20 taken, 0 skipped, 0 unmarked · 18 Feb 2027: Started')
 })
