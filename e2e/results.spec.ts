@@ -117,13 +117,13 @@ test('a test of one’s own has a range, and a report’s photo outlives the app
 
   // As when Android ends the app behind the camera.
   await app.restart()
-  await app.tap('Continue')
   await expect(app.field('Light chains')).toHaveValue('1.2')
   await app.tap('Photo and notes')
   await takePhoto(app, await photoFile(app))
   await save(app)
   await expect.poll(() => storedPhotos(app)).toMatchObject([{ type: 'image/jpeg', size: '1600×1200' }])
 
+  await app.choose('Results')
   await app.openCard('test', 'Light chains')
   await app.see('Your report’s range: 0.26 to 1.65')
   await app.card('picked-entry').click()

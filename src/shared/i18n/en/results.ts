@@ -67,8 +67,6 @@ export const results = {
   deleteReportMessage: 'All its results and photos will be deleted. To remove one result, empty its field and save.',
   reportDeleted: 'Report deleted',
   draftRecords: 'unfinished reports',
-  unfinished: 'You have results that are not saved yet',
-  continue: 'Continue',
   newTest: 'New test',
   editTest: 'Edit test',
   chooseTest: 'Choose a test, or type its name.',

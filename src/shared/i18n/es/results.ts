@@ -70,8 +70,6 @@ export const results: Translation<'results'> = {
     'Se eliminarán todos sus resultados y fotos. Para quitar un solo resultado, vacíe su campo y guarde.',
   reportDeleted: 'Informe eliminado',
   draftRecords: 'informes sin terminar',
-  unfinished: 'Tiene resultados sin guardar',
-  continue: 'Continuar',
   newTest: 'Nueva prueba',
   editTest: 'Editar prueba',
   chooseTest: 'Elija una prueba o escriba su nombre.',
