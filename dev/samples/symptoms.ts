@@ -18,7 +18,7 @@ const SYMPTOMS = [
 const named = (name: string) => inLanguage('en', () => symptomNames.named(name))
 const loggedAt = (instant: string) => stamped(stampAt(instant))
 
-function addDailyLog({ change, random, day, near, id }: Seeding, offset: number) {
+function addDailyLog({ change, random, near, id }: Seeding, offset: number) {
   const cycleDay = ((offset - FIRST_CYCLE) % 21) + 1
   for (const { id: symptomTypeId, level, rise, peak } of SYMPTOMS) {
     const severity = Math.max(

@@ -2,7 +2,6 @@ import { useMemo } from 'react'
 import { countEntries, counterName, counters, countSeries, describeTimes, type CountEntry } from '@/entities/count'
 import { CountToday } from '@/features/log-count'
 import { describeEntry, type ChartSource } from '@/shared/chart'
-import { useEditButton } from '@/shared/forms'
 import { t } from '@/shared/i18n'
 import { dayOf } from '@/shared/lib'
 import { useRecord } from '@/shared/records'
@@ -12,7 +11,6 @@ import { Chart } from './Chart'
 export function CountChartScreen({ route, navigation }: ScreenProps<'CountChart'>) {
   const { counterId } = route.params
   const counter = useRecord(counters, counterId)
-  useEditButton(() => navigation.navigate('CounterEdit', { id: counterId }))
 
   const source = useMemo<ChartSource<CountEntry> | undefined>(
     () =>
@@ -32,6 +30,7 @@ export function CountChartScreen({ route, navigation }: ScreenProps<'CountChart'
   return (
     <Chart
       source={source}
+      onEdit={() => navigation.navigate('CounterEdit', { id: counterId })}
       lead={counter && <CountToday counter={counter} />}
       addLabel={t('chart.addEntry')}
       onAdd={() => navigation.navigate('CountEdit', { counterId })}

@@ -10,7 +10,6 @@ import {
   type LabResult,
 } from '@/entities/result'
 import { useChartUnit, type ChartSource } from '@/shared/chart'
-import { useEditButton } from '@/shared/forms'
 import { t } from '@/shared/i18n'
 import { dayOf } from '@/shared/lib'
 import { useLog, useRecord } from '@/shared/records'
@@ -26,7 +25,6 @@ export function ResultChartScreen({ route, navigation }: ScreenProps<'ResultChar
   const units = useMemo(() => (test ? chartUnitsOf(test, results ?? []).map(each => each ?? '') : []), [test, results])
   const [shownIn, setShownIn] = useChartUnit(testId, units, units[0] ?? '')
   const unit = shownIn || undefined
-  useEditButton(() => navigation.navigate('TestEdit', { id: testId }))
 
   const source = useMemo<ChartSource<LabResult> | undefined>(
     () =>
@@ -49,7 +47,12 @@ export function ResultChartScreen({ route, navigation }: ScreenProps<'ResultChar
   )
 
   return (
-    <Chart source={source} addLabel={t('results.add')} onAdd={() => navigation.navigate('ReportEdit', {})}>
+    <Chart
+      source={source}
+      onEdit={() => navigation.navigate('TestEdit', { id: testId })}
+      addLabel={t('results.add')}
+      onAdd={() => navigation.navigate('ReportEdit', {})}
+    >
       {units.length > 1 && (
         <Segments
           label={t('chart.showIn')}

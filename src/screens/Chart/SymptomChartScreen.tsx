@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo } from 'react'
+import { useMemo } from 'react'
 import {
   describeSeverity,
   severitySeries,
@@ -12,11 +12,12 @@ import { t } from '@/shared/i18n'
 import { useRecord } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
 import { Chart } from './Chart'
-import { SymptomMenu } from './SymptomMenu'
+import { useSymptomMenu } from './useSymptomMenu'
 
 export function SymptomChartScreen({ route, navigation }: ScreenProps<'SymptomChart'>) {
   const { symptomTypeId } = route.params
   const type = useRecord(symptomTypes, symptomTypeId)
+  const openMenu = useSymptomMenu()
   const source = useMemo<ChartSource<SymptomEntry> | undefined>(
     () =>
       type && {
@@ -31,14 +32,11 @@ export function SymptomChartScreen({ route, navigation }: ScreenProps<'SymptomCh
     [navigation, type],
   )
 
-  useLayoutEffect(
-    () => navigation.setOptions({ headerRight: () => type && <SymptomMenu type={type} /> }),
-    [navigation, type],
-  )
-
   return (
     <Chart
       source={source}
+      editLabel={t('symptoms.edit')}
+      onEdit={() => type && openMenu(type)}
       addLabel={t('chart.addEntry')}
       onAdd={() => navigation.navigate('SymptomEntryEdit', { symptomTypeId })}
     />

@@ -64,7 +64,7 @@ export const SeverityButtons = memo(function SeverityButtons({
   return (
     <Stack gap='sm' testID='check-in'>
       <View>
-        <Row wrap={cramped} style={styles.heading}>
+        <Row wrap={cramped} style={[styles.heading, !cramped && styles.close]}>
           <Text role='heading' variant='heading' color='brand'>
             {name}
           </Text>
@@ -88,5 +88,6 @@ export const SeverityButtons = memo(function SeverityButtons({
 })
 
 const styles = StyleSheet.create({
-  heading: { minHeight: SIZE.touch, marginTop: -SPACE.sm, justifyContent: 'space-between' },
+  heading: { minHeight: SIZE.touch, justifyContent: 'space-between' },
+  close: { marginTop: -SPACE.sm },
 })

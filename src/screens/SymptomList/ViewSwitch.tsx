@@ -31,6 +31,13 @@ export function ViewSwitch({ value, onChange }: { value: TabView; onChange(view:
 
 const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', marginTop: -SPACE.sm },
-  choice: { flexGrow: 1, minWidth: '50%', paddingBottom: 2, borderBottomWidth: 1, borderColor: palette.rule },
+  choice: {
+    flexGrow: 1,
+    minWidth: '50%',
+    paddingTop: SPACE.sm,
+    paddingBottom: 2,
+    borderBottomWidth: 1,
+    borderColor: palette.rule,
+  },
   chosen: { paddingBottom: 0, borderBottomWidth: 3, borderColor: palette.brand },
 }))

@@ -37,17 +37,25 @@ const MOST_POINTS_PER_DOT = 3
 
 /** The lowest and highest point of each column. */
 function extremesOf(points: readonly Point[], columnSpan: number) {
-  const columns: { until: number; low: Point; high: Point }[] = []
-  let column: (typeof columns)[number] | undefined
-  for (const point of points) {
-    if (!column || point.at >= column.until) {
-      column = { until: (Math.floor(point.at / columnSpan) + 1) * columnSpan, low: point, high: point }
-      columns.push(column)
-    } else if (point.value > column.high.value) {
-      column.high = point
-    } else if (point.value < column.low.value) {
-      column.low = point
+  const columns: { low: Point; high: Point }[] = []
+  let index = 0
+  // It runs over years of entries with no compiler, where locals and an index are much quicker than an iterator.
+  for (let point = points[0]; point;) {
+    const until = (Math.floor(point.at / columnSpan) + 1) * columnSpan
+    const column = { low: point, high: point }
+    let least = point.value
+    let most = least
+    for (point = points[++index]; point && point.at < until; point = points[++index]) {
+      const { value } = point
+      if (value > most) {
+        most = value
+        column.high = point
+      } else if (value < least) {
+        least = value
+        column.low = point
+      }
     }
+    columns.push(column)
   }
   return columns
 }
