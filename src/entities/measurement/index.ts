@@ -12,7 +12,6 @@ export {
   stonesAndPounds,
   unitLabel,
   unitOptions,
-  usualUnit,
 } from './model/units'
 export type { Measure, Reading, Unit } from './model/units'
 export { typedUnitOf, unitWordOf } from './model/typedUnit'

@@ -13,7 +13,7 @@ function CountButton({ counter, times }: { counter: Counter; times: 0 | 1 }) {
   const name = counterName(counter)
 
   const handlePress = async () =>
-    toast.show(t(times ? 'counts.added' : 'counts.noneLogged', { name }), await countNow(services, counter.id, times))
+    toast.show(t(times ? 'counts.added' : 'counts.noneLogged'), await countNow(services, counter.id, times))
 
   return times ? (
     <Button

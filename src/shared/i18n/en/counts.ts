@@ -43,7 +43,7 @@ export const counts = {
   nothingToday: 'Not logged today',
   addOne: 'Add one',
   addOneTo: 'Add one to {{name}}',
-  added: 'One added to {{name}}',
+  added: 'One added',
   logNone: 'None so far today',
-  noneLogged: '{{name}}: none so far today',
+  noneLogged: 'Logged as none',
 } as const

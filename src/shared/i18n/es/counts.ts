@@ -45,7 +45,7 @@ export const counts: Translation<'counts'> = {
   nothingToday: 'Sin anotar hoy',
   addOne: 'Sumar una',
   addOneTo: 'Sumar una a {{name}}',
-  added: 'Se sumó una a {{name}}',
+  added: 'Se sumó una',
   logNone: 'Ninguna por ahora',
-  noneLogged: '{{name}}: ninguna por ahora',
+  noneLogged: 'Se anotó: ninguna',
 }
