@@ -50,6 +50,6 @@ export const ComingUp = memo(function ComingUp() {
 })
 
 const styles = StyleSheet.create({
-  heading: { justifyContent: 'space-between', marginTop: -SPACE.sm, marginBottom: -SPACE.xs },
+  heading: { justifyContent: 'space-between' },
   add: { paddingHorizontal: SPACE.xs },
 })
