@@ -1,4 +1,4 @@
-import { addToCalendar, beginQuestion, save } from './support/steps'
+import { addToCalendar, save } from './support/steps'
 import { expect, test } from './support/test'
 
 const at = '2027-03-10T15:00:00+01:00'

@@ -1,6 +1,5 @@
 export {
   describeTreatment,
-  inDateOrder,
   isUnconfirmed,
   TREATMENT_LIMITS,
   TREATMENT_STATUSES,

@@ -1,6 +1,6 @@
 import * as z from 'zod'
 import { t } from '@/shared/i18n'
-import { formatDay, joinParts, sortBy, stored } from '@/shared/lib'
+import { formatDay, joinParts, stored } from '@/shared/lib'
 import { defineKind } from '@/shared/records'
 
 export const TREATMENT_TYPES = ['surgery', 'radiation', 'other'] as const
@@ -27,11 +27,6 @@ export const treatments = defineKind({
   version: 1,
   schema,
 })
-
-/** Those with no date come last. */
-export function inDateOrder(all: readonly Treatment[]): Treatment[] {
-  return sortBy(all, ({ startDate, endDate }) => startDate ?? endDate ?? 'undated')
-}
 
 /** Still marked as planned although its dates have passed, so only the user knows whether it happened. */
 export function isUnconfirmed({ status, startDate, endDate }: Omit<Treatment, 'id'>, today: string): boolean {

@@ -1,5 +1,5 @@
 import { addSessions, appointments, cancelSessions, describeRule, moveSessions } from '@/entities/appointment'
-import { dosesBetween, isStopped } from '@/entities/medication'
+import { doseLog, doseRows, dosesBetween, isStopped } from '@/entities/medication'
 import { enterCourse, enterMedication, planFor, start } from '../../../../test/support/actions'
 import { bookingOn, checkAppointment, datesOf, enterAppointment } from '../../../../test/support/appointments'
 import { deleteAppointment, saveSessions } from './actions'
@@ -122,4 +122,22 @@ test('an appointment that tablets follow is not deleted, and cancelling all of i
   expect(describeFollowers(services.records, cancelSessions(bookingOn(radiation, '05-10'), 'rest'))).toMatch(
     'none of those doses is left',
   )
+})
+
+test('a session moved to a day that has passed gives that day no unmarked dose', async () => {
+  const { services, radiation } = await withTablets()
+  const day = '2027-05-10'
+  const skipped = {
+    day,
+    medicationId: 'Capecitabine',
+    answers: { number: 1, of: 2 },
+    amount: { value: 1500, unit: 'mg' },
+  }
+  await services.records.change(change => change.put(doseLog, { id: `Capecitabine:${day}:1`, ...skipped }))
+  services.device.clock.set('2027-05-18T12:00:00Z')
+
+  await saveSessions(services, moveSessions(bookingOn(radiation, '05-20'), { day: '2027-05-15' }, 'one'))
+
+  const rowsOn = each => doseRows(planFor(services, 'Capecitabine'), [], { from: each, to: each })
+  expect([rowsOn('2027-05-14').length, rowsOn('2027-05-15').length]).toEqual([2, 0])
 })
