@@ -1,6 +1,7 @@
 import { readFileSync, truncateSync, writeFileSync } from 'node:fs'
 import { TextReader, Uint8ArrayReader, Uint8ArrayWriter, ZipReader, ZipWriter } from '@zip.js/zip.js'
 import { App } from './support/app'
+import { withOfferAnswered } from './support/reminders'
 import { addToCalendar, beginMedication, save, storedPhotos } from './support/steps'
 import { expect, test } from './support/test'
 
@@ -55,6 +56,7 @@ test('a backup restores every record and photo into an empty profile, and offers
   )
 
   const other = await App.watch(await (await browser.newContext()).newPage(), baseURL)
+  await withOfferAnswered(other)
   await other.open({ at })
   await other.tap('Restore from a backup')
   await other.upload('Choose backup file', file)

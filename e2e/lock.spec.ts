@@ -119,7 +119,6 @@ test('what a system dialog hands back while the app is locked is there once it i
 
 test('the team can be called while it is locked, and the emergency card shows only once that is allowed', async ({
   app,
-  page,
 }) => {
   await launchWithLock(app, { sample: 'treatment' })
   await leaveFor(app, 61)

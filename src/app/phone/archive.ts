@@ -92,7 +92,7 @@ export const archive: ArchivePort = {
       const [saved] = (await saveDocuments(options).catch(unlessCancelled)) ?? []
       // Android resolves even when it wrote nothing.
       if (saved?.error) {
-        throw new ExplainedError('The backup could not be saved there. Please try another place.')
+        throw new ExplainedError(t('backup.notSavedThere'))
       }
       return saved ? 'saved' : 'cancelled'
     } finally {

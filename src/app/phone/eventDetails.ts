@@ -11,7 +11,7 @@ type Rule = Partial<LibraryRule> & { daysOfWeek?: string[]; duration: string }
 
 function ruleOf({ unit, every, weekdays = [], count }: Repeat, minutes: number) {
   if (count !== undefined && count < 1) {
-    throw new RangeError('iOS would take a series with no occurrences for one with no end')
+    throw new Error('iOS would take a series with no occurrences for one with no end')
   }
   const days = WEEKDAY_CODES.filter((_, index) => weekdays.includes(index + 1))
   const rule: Rule = {

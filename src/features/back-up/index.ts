@@ -1,5 +1,5 @@
 export { backupState, watchForUnbackedRecords } from './model/backupState'
-export { isIncomplete, readContents, readPersonal, type Contents, type RecordsOfKind } from './model/contents'
+export { isIncomplete, readContents, readPersonal, type Contents } from './model/contents'
 export { passphraseRules, PASSPHRASE_LENGTH } from './model/passphrase'
 export { pickBackup } from './model/pickBackup'
 export { readBackup, type Backup } from './model/readBackup'

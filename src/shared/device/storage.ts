@@ -5,7 +5,7 @@ import { explained, ExplainedError, joinParts } from '@/shared/lib'
  * `in-use`: the database has held records. `erasing`: Delete all has begun and not ended. `events-remain`: Delete all
  * left calendar events that the app can no longer find.
  */
-export type Flag = 'in-use' | 'erasing' | 'events-remain'
+type Flag = 'in-use' | 'erasing' | 'events-remain'
 
 /** Text values by key. Nothing is atomic across keys, and any call may reject. A failed write is a `StorageError`. */
 export interface StoragePort {

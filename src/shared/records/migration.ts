@@ -91,8 +91,7 @@ function takePageKey(keys: Set<string>, partKey: string): string {
 /** Works out what the migrations would write, and writes nothing. */
 export async function planMigration(
   journal: Journal,
-  registered: readonly RecordKind[],
-  migrations: readonly Migration[],
+  { registered, migrations }: { registered: readonly RecordKind[]; migrations: readonly Migration[] },
   onProgress: OnProgress,
 ): Promise<MigrationPlan> {
   const reads = new Set(migrations.flatMap(migration => migration.reads))

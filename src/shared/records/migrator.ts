@@ -43,7 +43,7 @@ export class Migrator {
       return undefined
     }
     onProgress(0)
-    this.plan = await planMigration(this.journal, this.kinds, due, onProgress)
+    this.plan = await planMigration(this.journal, { registered: this.kinds, migrations: due }, onProgress)
     return this.plan
   }
 

@@ -30,7 +30,7 @@ export class Records {
   constructor(
     storage: StoragePort,
     readonly kinds: readonly RecordKind[],
-    past: Past & object = {},
+    past: Past = {},
   ) {
     this.migrations = past.migrations ?? []
     this.database = new Database(storage, kinds, {
