@@ -9,7 +9,7 @@ import {
 import { untimedLines } from '@/entities/medication'
 import { doseZoneOf, isUnreadable, reminderSettings } from '@/entities/reminder'
 import { symptomEntries } from '@/entities/symptom'
-import { dayOf } from '@/shared/lib'
+import { DAY, dayOf } from '@/shared/lib'
 import type { Records, Services } from '@/shared/records'
 import { offsetIn } from '@/shared/zones'
 import { ITEM_SOURCES, itemOf, type CalendarItem } from './items'
@@ -18,6 +18,9 @@ import { startOf, wantedEvents, writtenNow } from './wantedEvents'
 
 /** Every kind that the state of a link depends on. */
 export const CALENDAR_SOURCES = [...ITEM_SOURCES, calendarLinks, reminderSettings]
+
+/** Monthly doses are written for only a few years, so what is wanted must move on before they run out. */
+const FURTHEST_BACK = 365 * DAY
 
 export type LinkState =
   | 'none'
@@ -45,18 +48,21 @@ function compare(services: Services, item: CalendarItem, link: CalendarLink): Li
   const now = services.device.clock.now()
   const written = writtenFor(services, item, link)
   const { timeZone } = written
-  const wanted = wantedEvents(item, written, now).map(outlineOf)
+  // From where the calendar's series begin: one cut on a night that skips its hour would look like another time.
+  const first = Math.min(now, ...(link.events ?? []).map(({ startsAt }) => Date.parse(startsAt)))
+  const wanted = wantedEvents(item, written, Math.max(first, now - FURTHEST_BACK)).map(outlineOf)
+  const wantsMore = nextStart(wanted, timeZone, now) !== undefined
   const lacksTimes = item.plan !== undefined && untimedLines(item.plan, dayOf(now)).length > 0
   if (link.events?.length !== link.eventIds.length) {
     return 'outdated'
   }
   if (link.events.length === 0) {
     const missing = link.written ? 'outdated' : 'waiting'
-    return lacksTimes || nextStart(wanted, timeZone, now) ? missing : 'none'
+    return lacksTimes || wantsMore ? missing : 'none'
   }
   // An entry's event is a note of the past. Every other event matters only until it has rung.
   const since = item.kindKey === symptomEntries.key ? 0 : now
-  const byOtherClock = item.plan && wanted.length > 0 && offsetIn(timeZone, now) !== offsetIn(doseZoneOf(services), now)
+  const byOtherClock = item.plan && wantsMore && offsetIn(timeZone, now) !== offsetIn(doseZoneOf(services), now)
   return !lacksTimes && !byOtherClock && ringAlike([link.events, wanted], timeZone, since) ? 'current' : 'outdated'
 }
 

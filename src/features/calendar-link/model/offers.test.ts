@@ -2,6 +2,7 @@ import { appointments } from '@/entities/appointment'
 import { calendarLinks, calendarWishes, carryRemindersOver, withdrawReminders } from '@/entities/calendar-event'
 import { followUps } from '@/entities/follow-up'
 import { newQuestion, questions } from '@/entities/question'
+import { symptomEntries, typeNamed } from '@/entities/symptom'
 import { readPersonal } from '@/features/back-up'
 import { deleteMedication } from '@/features/edit-medication'
 import { saveDoctor } from '@/features/manage-doctor'
@@ -123,4 +124,32 @@ test('a chosen time passes through backup after backup, and unwritten events nev
   phone.device.switches.setState({ calendar: 'denied' })
   expect([calendarLinks, calendarWishes].map(kind => phone.records.all(kind).length)).toEqual([1, 1])
   expect(await withdrawReminders(phone)).toEqual([])
+})
+
+test('a symptom entry is not taken for deleted before its log is read, and its past event follows it', async () => {
+  const recordedAt = '2027-01-05T10:00:00.000Z'
+  const entry = await records.change(change =>
+    change.put(symptomEntries, {
+      id: 'entry',
+      symptomTypeId: typeNamed(change, 'Nausea', 0).id,
+      severity: 2,
+      recordedAt,
+    }),
+  )
+  await addToCalendar(services, 'entry', { startsAt: recordedAt, details: true })
+  const restarted = await start(services.device)
+  expect(due('deleted', restarted)).toEqual([])
+  await prepareLinks(restarted)
+  expect(linkState(restarted, 'entry')).toBe('current')
+
+  await restarted.records.change(change => change.put(symptomEntries, { ...entry, severity: 5 }))
+  expect(due('outdated', restarted)).toEqual(['entry'])
+  await restarted.records.remove(symptomEntries, entry)
+  expect(due('deleted', restarted)).toEqual(['entry'])
+})
+
+test('the reminders of a format 1 backup are offered, though it holds only their event ids', async () => {
+  const question = { ...records.get(questions, 'question'), calendarEventId: '19' }
+  await records.change(change => carryRemindersOver(change, [{ kind: questions, records: [question] }]))
+  expect([due('waiting'), suggested()]).toEqual([['question'], VISIT])
 })
