@@ -33,7 +33,9 @@ export const TEAM_LEGS = {
     await app.openCard('care-plan', 'My care plan')
     await app.tap('Treatment summary')
     await stop('treatment summary')
-    await app.tap('Back')
+  },
+
+  async 'dose chart'(app, stop) {
     await app.tab('Medications')
     await app.tap('Full list')
     await app.tap('Dose chart')
