@@ -1,13 +1,15 @@
-import { openMedication } from '../support/steps'
-
 async function putInCalendar(app, name) {
-  await openMedication(app, name)
+  await app.tab('Medications')
+  await app.tap('Full list')
+  await app.openCard('medication', name)
   await app.tap('Add to calendar')
   await app.confirm('Add')
   await app.see('In your calendar. Adding it again updates it.')
 }
 
+/** From the full list of medications. */
 async function openReminders(app) {
+  await app.tap('Back')
   await app.tap('Settings')
   await app.tap('Reminders')
 }
@@ -40,12 +42,13 @@ export const REMINDER_LEGS = {
   },
 
   async 'calendar offers'(app, stop) {
-    await putInCalendar(app, 'Ramipril')
+    await putInCalendar(app, 'Capecitabine')
     await app.tap('Pause or change')
     await app.tap('Save')
     await app.see('Update your calendar too?')
     await stop('update offer')
     await app.confirm('Not now')
+    await app.tap('Back')
     await app.tap('Back')
     await putInCalendar(app, 'Dexamethasone')
     await app.tap('Delete')

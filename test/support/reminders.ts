@@ -2,8 +2,6 @@ import { appointments } from '@/entities/appointment'
 import { writeEvents } from '@/features/calendar-link'
 import { isoOf } from '@/shared/lib'
 
-export { checkCalendar } from '@/features/calendar-link'
-
 export function addToCalendar(services, id, placement = {}) {
   const startsAt = isoOf(services.device.clock.now())
   return writeEvents(services, id, { calendarId: 'personal', details: false, startsAt, ...placement })

@@ -18,7 +18,7 @@ export interface NotificationAnswer {
   notification: LocalNotification
 }
 
-export interface NotificationAccess {
+interface NotificationAccess {
   allowed: boolean
   /** False while Android may hold an alarm back to save power. */
   exact: boolean
