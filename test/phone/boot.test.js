@@ -76,7 +76,11 @@ test('the phone entry boots, and saves a medication with a photo and a calendar 
   const [medication] = [...phone.values]
     .filter(([key]) => /^medications\b/.test(key))
     .flatMap(([, text]) => JSON.parse(text).records)
-  expect(medication).toMatchObject({ name: 'Ondansetron', doseAmount: 8, calendarEventId: phone.events[0].id })
+  expect(medication).toMatchObject({
+    name: 'Ondansetron',
+    prescriptions: [{ lines: [{ doses: [{ time: '21:15', amount: { value: 8 } }] }] }],
+    calendarEventId: phone.events[0].id,
+  })
   expect(filesOnPhone()).toEqual([`documents/private/${medication.photoUris[0]}`])
   expect(complaints).not.toHaveBeenCalled()
 })

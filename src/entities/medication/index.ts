@@ -1,6 +1,5 @@
 export {
   AMOUNT_LIMITS,
-  amountSchema,
   amountToText,
   DOSE_UNITS,
   formatAmount,
@@ -45,7 +44,7 @@ export {
 } from './model/schedule'
 export { dosesPerDay, timesProblem, untimedLines, weekdaysProblem, withTiming } from './model/timing'
 export { useLastTakenDay } from './model/useLastTakenDay'
-export { describeDosing, describeLines, describeSchedule, describeSpan } from './model/words'
+export { describeDosing, describeLines, describeSchedule } from './model/words'
 export { DoseTimesField } from './ui/DoseTimesField'
 export { MedicationCard } from './ui/MedicationCard'
 export { ScheduleMonth, SchedulePreview } from './ui/SchedulePreview'

@@ -1,6 +1,6 @@
 export { DeleteButton } from './DeleteButton'
 export { SaveButton } from './SaveButton'
-export { hasUnsavedForm, watchUnsavedForms } from './unsavedForms'
+export { hasUnsavedForm } from './unsavedForms'
 export { useAddedRecord } from './useAddedRecord'
 export { useEditButton } from './useEditButton'
 export { useEdited } from './useEdited'

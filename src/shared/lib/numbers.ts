@@ -13,7 +13,7 @@ const GROUPED = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d{1,6
 const FRACTION = /^(?:(\d+) +)?(1\/2|[12]\/3|[13]\/4|[1357]\/8)$/
 
 /** Number text in one spelling: ½ as 1/2, and the Arabic marks, which leave no doubt, as ours. */
-export function plainNumber(typed: string): string {
+function plainNumber(typed: string): string {
   return plainDigits(typed)
     .replace(/[¼-¾⅐-⅞]/g, fraction => ` ${fraction.normalize('NFKC')}`)
     .replace(/ ?[/⁄∕] ?/g, '/')

@@ -21,7 +21,7 @@ import type { Medication } from './medication'
 import type { Line, Prescription } from './prescription'
 
 /** One dose of a line's day, with all the days that it falls on. */
-export interface Slot {
+interface Slot {
   time: string | undefined
   amount: Amount
   runs: Run[]
@@ -178,7 +178,7 @@ function datedLine(line: Line, previous: Span, setting: Setting): DatedLine {
 }
 
 /** The day that a prescription's lines count from. */
-export function originOf({ countsFrom }: Prescription, { medication, cycles }: Omit<Setting, 'appointments'>): number {
+function originOf({ countsFrom }: Prescription, { medication, cycles }: Omit<Setting, 'appointments'>): number {
   const day = countsFrom ?? medication.startDate
   return cycles && !day ? dayOfCycle(cycles, 1) : dayNumberOf(day ?? medication.addedOn)
 }

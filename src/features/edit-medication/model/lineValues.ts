@@ -97,7 +97,7 @@ export function fieldsOf(often: Frequency) {
   }
 }
 
-export function dosesADay({ often, count }: LineValues): number {
+function dosesADay({ often, count }: LineValues): number {
   const typedCount = often === 'moreADay' || fieldsOf(often).countADay
   const few = FEW_A_DAY.findIndex(each => each === often) + 1
   return few || (typedCount && typed.wholeNumber(1, MEDICATION_LIMITS.doses).safeParse(count).data) || 1

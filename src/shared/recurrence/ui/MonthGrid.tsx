@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import { Text as NativeText, View } from 'react-native'
-import { CORNER, themedStyles, TYPE, TYPEFACE } from '@/shared/appearance'
+import { themedStyles, TYPE, TYPEFACE } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { t, weekdaysInOrder } from '@/shared/i18n'
 import {
@@ -38,7 +38,7 @@ export function MonthGrid({ opening, daysIn, describe }: MonthGridProps) {
   const name = formatDay(month.from, 'month')
   const week = weekdaysInOrder()
   // Seven columns cannot grow with the text, so the line below says the same at full size.
-  const size = { fontSize: TYPE.label.fontSize * Math.min(useTextRoom().fontScale, LARGEST_SCALE) }
+  const size = { fontSize: TYPE.label.fontSize * Math.min(useTextRoom().fontScale, LARGEST_SCALE), lineHeight: CELL }
 
   const cells = [
     ...week.map(weekday => capitalised(formatWeekday(weekday)).slice(0, 2)),
@@ -86,10 +86,9 @@ const useStyles = themedStyles(palette => ({
     overflow: 'hidden',
     width: CELL,
     height: CELL,
-    borderRadius: Math.min(CORNER.round, CELL / 2),
+    borderRadius: CELL / 2,
     fontFamily: TYPEFACE,
     fontWeight: TYPE.label.fontWeight,
-    lineHeight: CELL,
     textAlign: 'center',
     color: palette.quiet,
   },

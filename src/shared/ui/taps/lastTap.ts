@@ -3,7 +3,7 @@ import type { GestureResponderEvent } from 'react-native'
 import { createStore } from 'zustand'
 import { useProvided } from '@/shared/lib'
 
-export const DOUBLE_TAP_MS = 500
+const DOUBLE_TAP_MS = 500
 
 /** How far a trembling finger strays, each way. It is less than the distance between two controls' centres. */
 export const DOUBLE_TAP_REACH = 32
