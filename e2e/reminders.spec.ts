@@ -473,7 +473,7 @@ test.describe('after travel', () => {
     await expectNoOffer(app)
     expect(await next()).toBe('2027-03-02T13:00:00.000Z')
 
-    await app.see('Your doses still ring by the clock in New York.')
+    await app.see('Your doses still ring by the clock in New York. 08:00 there is 13:00 here.')
     await app.tap('Choose home or local time')
     await app.confirm('Move reminders to local time')
     await app.see('Calendar updated')

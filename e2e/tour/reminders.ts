@@ -1,3 +1,5 @@
+import { beginMedication } from '../support/steps'
+
 async function putInCalendar(app, name) {
   await app.tab('Medications')
   await app.tap('Full list')
@@ -58,5 +60,23 @@ export const REMINDER_LEGS = {
     await app.confirm('Not now')
     await openReminders(app)
     await stop('reminders out of date')
+  },
+
+  // Delete all makes the offer, which every test starts with declined, due again.
+  async 'notification offer'(app, stop) {
+    await app.tap('Settings')
+    await app.tap('Delete all my data')
+    await app.fill('Type DELETE to confirm', 'DELETE')
+    await app.tap('Delete all my data')
+    await beginMedication(app, 'Tamoxifen')
+    await app.tap('Schedule')
+    await app.pickDate('Time of dose', '21:00')
+    await app.tap('Save')
+    await app.see('Let Fernway remind you?')
+    await stop('notification offer')
+    await app.turn({ notifications: 'inexact' })
+    await app.confirm('Turn on reminders')
+    await app.see('Reminders may come late')
+    await stop('late alarms dialog')
   },
 }

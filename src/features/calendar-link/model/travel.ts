@@ -1,9 +1,10 @@
 import { calendarLinks } from '@/entities/calendar-event'
 import { allPlans, dosesBetween, type Plan } from '@/entities/medication'
 import { isUnreadable, reminderSettings, saveReminderSettings } from '@/entities/reminder'
-import { addDays, dayNumberOf, dayOf, sortBy } from '@/shared/lib'
+import { t } from '@/shared/i18n'
+import { addDays, dayNumberOf, dayOf, formatTime, sortBy, timeOf } from '@/shared/lib'
 import type { Services } from '@/shared/records'
-import { instantIn, offsetIn } from '@/shared/zones'
+import { instantIn, offsetIn, placeOfZone } from '@/shared/zones'
 import { CALENDAR_SOURCES, stillRings } from './linkState'
 
 /** Doses further apart than this are not brought noticeably closer by a journey. */
@@ -72,4 +73,11 @@ export function journeyOf(services: Services): Journey | undefined {
     return { name, gap: next.moved - last.atHome, usual: next.atHome - last.atHome, alreadyPast: next.moved <= now }
   })
   return { home, here, kept: keptIn === here, gaps: sortBy(gaps, ({ gap }) => gap) }
+}
+
+const EXAMPLE_TIME = '08:00'
+
+export function describeHomeTime(home: string, today: string): string {
+  const here = timeOf(instantIn(home, { day: today, time: EXAMPLE_TIME }))
+  return t('calendar.onHomeTime', { place: placeOfZone(home), there: formatTime(EXAMPLE_TIME), here: formatTime(here) })
 }

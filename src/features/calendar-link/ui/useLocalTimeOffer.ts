@@ -1,11 +1,10 @@
 import { reminderSettings, saveReminderSettings } from '@/entities/reminder'
 import { t } from '@/shared/i18n'
-import { formatNumber, HOUR, joinParts } from '@/shared/lib'
+import { dayOf, formatNumber, HOUR, joinParts } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { useDialogs, useToast } from '@/shared/ui'
-import { placeOfZone } from '@/shared/zones'
 import { linksInState } from '../model/linkState'
-import { journeyOf, type Journey } from '../model/travel'
+import { describeHomeTime, journeyOf, type Journey } from '../model/travel'
 import { useCalendarWrites } from './useCalendarWrites'
 
 const inHours = (span: number) => Math.round((span / HOUR) * 100) / 100
@@ -44,7 +43,7 @@ export function useLocalTimeOffer() {
   return async function offerLocalTime({ again = false } = {}) {
     const journey = journeyOf(services)
     if (journey && (again || !journey.kept)) {
-      const onHomeTime = t('calendar.onHomeTime', { place: placeOfZone(journey.home) })
+      const onHomeTime = describeHomeTime(journey.home, dayOf(services.device.clock.now()))
       const moves = await confirm({
         title: t('calendar.zoneChanged'),
         message: joinParts([onHomeTime, describeGaps(journey), t('calendar.askTeam')], '\n\n'),

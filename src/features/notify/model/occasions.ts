@@ -2,7 +2,7 @@ import { appointmentName, describeWhen, type Booking } from '@/entities/appointm
 import { formatAmount, type DoseRow } from '@/entities/medication'
 import { t } from '@/shared/i18n'
 import { addDays, formatDay, formatTime, groupBy, HOUR, instantAt, joinParts } from '@/shared/lib'
-import { instantIn } from '@/shared/zones'
+import { instantIn, placeOfZone } from '@/shared/zones'
 import { namedAs, type Wording } from './topic'
 
 /** A moment at which to ring. Its words are made only if it comes within reach. */
@@ -19,9 +19,16 @@ const EARLY = '07:00'
 const BEFORE_APPOINTMENT = 2 * HOUR
 const REFILL_TIME = '10:00'
 
-function wordDoses(rows: readonly DoseRow[], when: { day: string; time: string }, details: boolean): Wording {
+interface DoseTime {
+  day: string
+  time: string
+  /** Set when that time is by another clock than the phone's. */
+  place?: string
+}
+
+function wordDoses(rows: readonly DoseRow[], { place, ...when }: DoseTime, details: boolean): Wording {
   const topic = { kind: 'doses', ...when } as const
-  const time = formatTime(when.time)
+  const time = place ? t('reminders.timeIn', { time: formatTime(when.time), place }) : formatTime(when.time)
   if (!details) {
     return {
       topic,
@@ -51,10 +58,12 @@ function wordDoses(rows: readonly DoseRow[], when: { day: string; time: string }
 export function doseOccasions(rows: readonly DoseRow[], zone: string): Occasion[] {
   return [...groupBy(rows, ({ day, slot }) => `${day}/${slot?.time}`)].map(([moment, together]) => {
     const [day = '', time = ''] = moment.split('/')
+    const at = instantIn(zone, { day, time })
+    const place = at === instantAt(day, time) ? undefined : placeOfZone(zone)
     return {
       id: `doses/${moment}`,
-      at: instantIn(zone, { day, time }),
-      word: details => wordDoses(together, { day, time }, details),
+      at,
+      word: details => wordDoses(together, { day, time, place }, details),
     }
   })
 }

@@ -79,7 +79,7 @@ export const calendar = {
   forget: 'Stop looking',
   zoneChanged: 'Your time zone has changed',
   homeTime: 'Reminders are on home time',
-  onHomeTime: 'Your doses still ring by the clock in {{place}}.',
+  onHomeTime: 'Your doses still ring by the clock in {{place}}. {{there}} there is {{here}} here.',
   gapsIntro: 'If you move them to local time:',
   gap_one: '{{name}}: {{hours}} hour between two doses, this once, in place of {{usual}}.',
   gap_other: '{{name}}: {{hours}} hours between two doses, this once, in place of {{usual}}.',

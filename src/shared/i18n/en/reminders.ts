@@ -67,4 +67,5 @@ export const reminders = {
   areOff: 'Notifications are off',
   needCare: 'Something needs your attention',
   aheadOf: 'Ahead of {{name}}, on {{when}}',
+  timeIn: '{{time}} ({{place}} time)',
 } as const

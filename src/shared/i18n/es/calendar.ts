@@ -80,7 +80,7 @@ export const calendar: Translation<'calendar'> = {
   forget: 'Dejar de buscar',
   zoneChanged: 'Su zona horaria cambió',
   homeTime: 'Los recordatorios siguen la hora de casa',
-  onHomeTime: 'Sus dosis siguen sonando según la hora de {{place}}.',
+  onHomeTime: 'Sus dosis siguen sonando según la hora de {{place}}. Las {{there}} de allí son las {{here}} de aquí.',
   gapsIntro: 'Si las pasa a la hora local:',
   gap_one: '{{name}}: {{hours}} hora entre dos dosis, solo esta vez, en lugar de {{usual}}.',
   gap_other: '{{name}}: {{hours}} horas entre dos dosis, solo esta vez, en lugar de {{usual}}.',

@@ -69,4 +69,5 @@ export const reminders: Translation<'reminders'> = {
   areOff: 'Notificaciones desactivadas',
   needCare: 'Algo necesita su atención',
   aheadOf: 'Antes de {{name}}, el {{when}}',
+  timeIn: '{{time}} (hora de {{place}})',
 }
