@@ -5,7 +5,7 @@ import { Button, Fact, Note, SwitchRow } from '@/shared/ui'
 import { thinned } from './geometry'
 
 const FIRST_LISTED = 6
-const MOST_LINES = 12
+const MOST_LINES = 8
 
 /** Days on which a chart can show an upright line. */
 export interface EventLayer {
@@ -21,9 +21,9 @@ export function useChartEvents(layer: EventLayer, days: DayRange) {
   const [shown, setShown] = useState(false)
   return useMemo(() => {
     const byDay = groupBy(shown ? layer.within(days) : [], ({ day }) => day)
-    const all = [...byDay.keys()]
+    const all = [...byDay.keys()].reverse()
     const gap = all.length > MOST_LINES ? (daysBetween(days.from, days.to) + 1) / MOST_LINES : 0
-    const lines = thinned(all, day => daysBetween(days.from, day), gap).map(day => instantAt(day))
+    const lines = thinned(all, day => daysBetween(day, days.to), gap).map(day => instantAt(day))
     return { shown, setShown, newestFirst: [...byDay].reverse(), lines }
   }, [shown, layer, days])
 }

@@ -20,7 +20,7 @@ interface LineChartProps {
   label: string
   height?: number
   hue?: Hue
-  /** Instants that get an upright line, oldest first. */
+  /** Instants that get an upright line. */
   events?: readonly number[]
   selected?: number
   onSelect?(index: number): void

@@ -93,7 +93,7 @@ export function plot(data: ChartData, { width, height, inset }: Box) {
     if (exact.length > room * MOST_POINTS_PER_DOT) {
       const columns = extremesOf(exact, DOT_WIDTH / perUnit)
       const peaks = columns.map(column => column.high)
-      const line = `M${peaks.map(place).join('L')}`
+      const line = `M${[...peaks, ...exact.slice(-1)].map(place).join('L')}`
       const dips = columns.map(column => place(column.low)).reverse()
       return { peaks, line, band: `${line}L${dips.join('L')}z`, dots: exact.slice(-1).map(spotOf) }
     }
