@@ -2,7 +2,7 @@ export { labTests, RESULT_LIMITS, testName, testNames, type LabTest } from './mo
 export { useLatestBloodCount } from './model/latest'
 export { rangeToText, readRange, readResult, resultToText } from './model/readResult'
 export { labReports, labResults, type LabReport, type LabResult, type ResultValue } from './model/result'
-export { chartUnitsOf, lineUnits, resultSeries } from './model/series'
+export { chartUnitsOf, lineUnits, resultSeries, unitsUsed } from './model/series'
 export { likelierUnit } from './model/unitDoubt'
 export { isSameUnit, usualUnits } from './model/units'
 export { convertResult, describeRange, formatDigits, formatResult, formatValue, rangeIn } from './model/words'

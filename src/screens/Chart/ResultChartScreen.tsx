@@ -1,4 +1,6 @@
 import { useMemo } from 'react'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import {
   chartUnitsOf,
   convertResult,
@@ -7,12 +9,13 @@ import {
   labTests,
   resultSeries,
   testName,
+  unitsUsed,
   type LabResult,
 } from '@/entities/result'
 import { useChartUnit, type ChartSource } from '@/shared/chart'
 import { t } from '@/shared/i18n'
 import { dayOf } from '@/shared/lib'
-import { useLog, useRecord } from '@/shared/records'
+import { useRecord, useRecords } from '@/shared/records'
 import type { ScreenProps } from '@/shared/routes'
 import { Segments } from '@/shared/ui'
 import { Chart } from './Chart'
@@ -21,8 +24,13 @@ import { withEntered } from './withEntered'
 export function ResultChartScreen({ route, navigation }: ScreenProps<'ResultChart'>) {
   const { testId } = route.params
   const test = useRecord(labTests, testId)
-  const results = useLog(labResults, { parentIds: [testId] })
-  const units = useMemo(() => (test ? chartUnitsOf(test, results ?? []).map(each => each ?? '') : []), [test, results])
+  const records = useRecords()
+  // Among the results read so far, which include all that the chart shows.
+  const used = useStore(
+    records.storeOf(labResults),
+    useShallow(() => unitsUsed(records.all(labResults).filter(result => result.testId === testId))),
+  )
+  const units = useMemo(() => (test ? chartUnitsOf(test, used).map(each => each ?? '') : []), [test, used])
   const [shownIn, setShownIn] = useChartUnit(testId, units, units[0] ?? '')
   const unit = shownIn || undefined
 

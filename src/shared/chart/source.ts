@@ -18,7 +18,7 @@ export interface ChartSource<T extends Stored> {
   hue: Hue
   log: LogKind<T>
   parentId: string
-  /** For a log of days with no times. Such records are far apart, so their chart opens on All. */
+  /** For a log of days with no times. Such records are far apart, so their chart opens on a range with several. */
   datedByDay?: boolean
   /** False for a record in a unit that cannot share the line. */
   isDrawn?(record: T): boolean

@@ -7,12 +7,13 @@ import type { ChartSource } from './source'
 
 export const DAY_RANGES = [7, 30, 90]
 const OPENING_DAYS = 30
+const ENOUGH_RESULTS = 4
 
 type Range = number | 'all' | 'cycles'
 
 const startOf = (day: string) => isoOf(instantAt(day))
 
-/** The chosen range and its records, oldest first. Until the user chooses, it is the shortest that has any. */
+/** The chosen range and its records, oldest first. Until the user chooses, it is one that has the newest. */
 export function useChartRange<T extends Stored>(source: ChartSource<T>, cycles: readonly Cycle[]) {
   const { log, parentId, datedByDay } = source
   const now = useNow()
@@ -20,9 +21,9 @@ export function useChartRange<T extends Stored>(source: ChartSource<T>, cycles: 
   const parentIds = [parentId]
   const [chosen, setRange] = useState<Range>()
 
-  const newest = useLog(log, { parentIds, to: startOf(addDays(today, 1)), newest: 1 })
+  const newest = useLog(log, { parentIds, to: startOf(addDays(today, 1)), newest: datedByDay ? ENOUGH_RESULTS : 1 })
   const hasNewest = (days: number) => !newest?.[0] || log.timeOf(newest[0]) >= startOf(lastDays(days, today).from)
-  const opening = datedByDay ? undefined : DAY_RANGES.find(days => days >= OPENING_DAYS && hasNewest(days))
+  const opening = DAY_RANGES.find(days => (datedByDay ? days > OPENING_DAYS : days >= OPENING_DAYS) && hasNewest(days))
   const range = chosen ?? opening ?? 'all'
 
   const firstDay = typeof range === 'number' ? lastDays(range, today).from : undefined

@@ -6,7 +6,7 @@ const result = { testId: 'labTest', reportId: 'report', day }
 export const SYMPTOM_FIELDS = {
   symptomTypes: [
     { id: 'type', name: 'Private symptom', inCheckIn: false, createdAt: at },
-    { id: 'builtInType', name: 'Cough', builtIn: 'cough', inCheckIn: true, createdAt: at },
+    { id: 'typeBuiltIn', name: 'Cough', builtIn: 'cough', inCheckIn: true, createdAt: at },
   ],
   symptomEntries: [{ id: 'entry', symptomTypeId: 'type', severity: 0, ...entry, calendarEventId: '72' }],
   measurements: [

@@ -12,19 +12,28 @@ function placeOf({ digits, sign }: LabResult): Omit<Point, 'at'> {
   return digits ? { value: Number(digits), offScale: sign && OFF_SCALE[sign] } : { value: 0, offScale: 'words' }
 }
 
-/** One unit for each line that the results need, the newest first. Units that cannot be converted never share one. */
-export function lineUnits(test: LabTest, results: readonly LabResult[]): (string | undefined)[] {
-  const used = [...new Set(results.flatMap(({ digits, unit }) => (digits ? [unit] : [])).reverse())]
-  const apart = used.filter((unit, index) => used.findIndex(other => factorBetween(test, unit, other)) === index)
-  return apart.length > 0 ? apart : [test.unit]
+type Units = (string | undefined)[]
+
+/** The newest first. */
+export function unitsUsed(results: readonly LabResult[]): Units {
+  return [...new Set(results.flatMap(({ digits, unit }) => (digits ? [unit] : [])).reverse())]
 }
 
+const firstOfEach = (units: Units, alike: (one?: string, other?: string) => unknown) =>
+  units.filter((unit, index) => units.findIndex(other => alike(unit, other)) === index)
+
+function linesFor(test: LabTest, used: Units): Units {
+  return used.length > 0 ? firstOfEach(used, (one, other) => factorBetween(test, one, other)) : [test.unit]
+}
+
+/** One unit for each line that the results need, the newest first. Units that cannot be converted never share one. */
+export const lineUnits = (test: LabTest, results: readonly LabResult[]): Units => linesFor(test, unitsUsed(results))
+
 /** The units that a chart can be shown in: those of its lines, and any that gives them other numbers. */
-export function chartUnitsOf(test: LabTest, results: readonly LabResult[]): (string | undefined)[] {
-  const lines = lineUnits(test, results)
-  const others = [...new Set([...results.map(({ unit }) => unit), ...usualUnits(test)])]
-  const all = [...lines, ...others.filter(unit => lines.some(line => factorBetween(test, line, unit)))]
-  return all.filter((unit, index) => all.findIndex(other => factorBetween(test, unit, other) === 1) === index)
+export function chartUnitsOf(test: LabTest, used: Units): Units {
+  const lines = linesFor(test, used)
+  const others = [...used, ...usualUnits(test)].filter(unit => lines.some(line => factorBetween(test, line, unit)))
+  return firstOfEach([...lines, ...others], (one, other) => factorBetween(test, one, other) === 1)
 }
 
 /** One test's results in date order, as a chart's points and its figures. Unconverted units are left out. */

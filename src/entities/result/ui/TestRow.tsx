@@ -1,5 +1,5 @@
 import { memo } from 'react'
-import { TREND_LENGTH, TrendCard } from '@/shared/chart'
+import { TrendCard } from '@/shared/chart'
 import { useToday } from '@/shared/device'
 import { formatNearDay } from '@/shared/lib'
 import { useLog } from '@/shared/records'
@@ -8,6 +8,9 @@ import { testName, type LabTest } from '../model/labTest'
 import { labResults } from '../model/result'
 import { lineUnits, resultSeries } from '../model/series'
 import { formatResult } from '../model/words'
+
+/** Results lie weeks apart, so each further one is another month to read. */
+const TREND_LENGTH = 6
 
 /** The latest result and the trend. Opens the chart. */
 export const TestRow = memo(function TestRow({ test }: { test: LabTest }) {

@@ -14,6 +14,7 @@ import {
   resultSeries,
   resultToText,
   testName,
+  unitsUsed,
 } from '@/entities/result'
 import { chartByDate, describeFigures, plot } from '@/shared/chart'
 import { inLanguage } from '@/shared/i18n'
@@ -66,7 +67,7 @@ describe('units', () => {
     const valuesIn = unit =>
       resultSeries(hemoglobin, results, { unit, today: '2027-03-10' }).points.map(({ value }) => value)
     expect(lineUnits(hemoglobin, results)).toEqual(['g/L', 'mmol/L'])
-    expect(chartUnitsOf(hemoglobin, results).map(valuesIn)).toEqual([[129, 118], [7.9], [12.9, 11.8]])
+    expect(chartUnitsOf(hemoglobin, unitsUsed(results)).map(valuesIn)).toEqual([[129, 118], [7.9], [12.9, 11.8]])
   })
 
   test.each([
