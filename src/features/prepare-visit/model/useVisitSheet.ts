@@ -9,41 +9,41 @@ import { doseLog, usePlans } from '@/entities/medication'
 import { forVisitWith, inAskingOrder, questions } from '@/entities/question'
 import { labResults, labTests } from '@/entities/result'
 import { symptomEntries, useSymptomTypes } from '@/entities/symptom'
-import { useNow } from '@/shared/device'
+import { useNow, useToday } from '@/shared/device'
 import { instantsOf, type DayRange } from '@/shared/lib'
 import { useAll, useLog, useRecord, useSingle } from '@/shared/records'
 import { cycleViewOf } from './logSections'
 import { sheetTop, visitSheet } from './visitSheet'
 
+function useTop(doctorId: string | undefined, range: DayRange) {
+  const [today, doctor, plan] = [useToday(), useRecord(doctors, doctorId), useSingle(carePlan)]
+  const [timelines, booked, allQuestions] = [useTimelines(), useAll(appointments), useAll(questions)]
+  return useMemo(() => {
+    const asked = inAskingOrder(forVisitWith(allQuestions, doctorId ? [doctorId] : []))
+    const sources = { range, today, doctor, carePlan: plan, timelines, appointments: booked, questions: asked }
+    return { sources, build: () => sheetTop(sources) }
+  }, [allQuestions, booked, doctor, doctorId, plan, range, timelines, today])
+}
+
 /** With no doctor, the sheet has every question that is waiting. Its top is shown without waiting for the logs. */
 export function useVisitSheet(doctorId: string | undefined, range: DayRange) {
-  const isShown = useDeferredValue(true, false)
-  const allQuestions = useAll(questions)
-  const timelines = useTimelines()
-  const withCycles = instantsOf(cycleViewOf(timelines, range)?.days ?? range)
+  const top = useTop(doctorId, range)
+  const topIsShown = useDeferredValue(true, false)
+  const withCycles = instantsOf(cycleViewOf(top.sources.timelines, range)?.days ?? range)
   const entries = useLog(symptomEntries, withCycles)
   const counts = useLog(countEntries, withCycles)
   const results = useLog(labResults, range)
   const readings = useLog(measurements, instantsOf(range))
   const doses = useLog(doseLog, range)
-  const sources = {
-    range,
+  const others = {
     now: useNow(),
-    doctor: useRecord(doctors, doctorId),
-    carePlan: useSingle(carePlan),
     plans: usePlans(),
-    timelines,
+    types: useSymptomTypes(),
     counters: useAll(counters),
     tests: useAll(labTests),
-    appointments: useAll(appointments),
-    types: useSymptomTypes(),
-    questions: useMemo(
-      () => inAskingOrder(forVisitWith(allQuestions, doctorId ? [doctorId] : [])),
-      [allQuestions, doctorId],
-    ),
   }
-  const logs = isShown
-    ? entries && counts && results && readings && doses && { entries, counts, results, readings, doses }
-    : undefined
-  return { reading: !logs, build: () => (logs ? visitSheet({ ...sources, ...logs }) : sheetTop(sources)) }
+
+  return topIsShown && entries && counts && results && readings && doses
+    ? { build: () => visitSheet({ ...top.sources, ...others, entries, counts, results, readings, doses }) }
+    : { build: top.build, reading: true }
 }

@@ -11,14 +11,14 @@ import { courseStatus, describePlace, type Timeline } from '@/entities/course'
 import type { Doctor } from '@/entities/doctor'
 import type { Question } from '@/entities/question'
 import { t } from '@/shared/i18n'
-import { dayOf, formatDay, joinParts, type DayRange } from '@/shared/lib'
+import { formatDay, joinParts, type DayRange } from '@/shared/lib'
 import { factsOf, type PrintedDocument } from '@/shared/printing'
 import { logSections, type LogSources } from './logSections'
 import { medicationSections, type MedicationSources } from './medicationSections'
 
 interface Sources {
   range: DayRange
-  now: number
+  today: string
   doctor: Doctor | undefined
   carePlan: CarePlan
   questions: readonly Question[]
@@ -45,8 +45,7 @@ function describePlaceInTreatment({ timelines, appointments }: Sources, today: s
 
 /** The part that needs no log. */
 export function sheetTop(sources: Sources): PrintedDocument {
-  const { range, now, doctor, carePlan, questions, appointments } = sources
-  const today = dayOf(now)
+  const { range, today, doctor, carePlan, questions, appointments } = sources
   const booking = nextBookingWith(appointments, doctor?.id, today)
   const facts = factsOf({
     ...identityFacts(carePlan),

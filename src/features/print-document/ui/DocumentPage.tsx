@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react'
+import { memo, useState, type ReactNode } from 'react'
 import { currentLanguage, inLanguage, t } from '@/shared/i18n'
 import {
   isEmpty,
@@ -31,7 +31,7 @@ function groupOf(section: DocumentSection): ListGroup<{ id: string; section: Doc
 }
 
 /** A document on the phone, in either language, with the way to print it. */
-export function DocumentPage({ build, reading, children }: DocumentPageProps) {
+export const DocumentPage = memo(function DocumentPage({ build, reading, children }: DocumentPageProps) {
   const print = usePrint()
   const [language, setLanguage] = useState(currentLanguage)
   const document = build && inLanguage(language, build)
@@ -70,4 +70,4 @@ export function DocumentPage({ build, reading, children }: DocumentPageProps) {
       footer={reading ? loading : <Note>{printable && document.footnote}</Note>}
     />
   )
-}
+})
