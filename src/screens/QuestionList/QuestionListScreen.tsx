@@ -11,9 +11,10 @@ import { t } from '@/shared/i18n'
 import { sortBy } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
-import { Button, Chip, EmptyState, Note, Row, SearchField, TabList } from '@/shared/ui'
+import { Button, Chip, EmptyState, Note, Row, TabList } from '@/shared/ui'
 import { NextVisitCard } from './NextVisitCard'
 import { QuestionCard } from './QuestionCard'
+import { QuestionSearch } from './QuestionSearch'
 
 interface QuestionListProps {
   all: readonly Question[]
@@ -76,7 +77,7 @@ function QuestionList({ all, allVisits }: QuestionListProps) {
           ))}
           {all.length > 0 && (
             <>
-              <SearchField label={t('questions.search')} value={query} onChange={setQuery} />
+              <QuestionSearch onSearch={setQuery} />
               <Row wrap>
                 <Chip
                   icon='filter'
