@@ -1,6 +1,7 @@
 import { useDeferredValue, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { countDoses, type DoseRow } from '@/entities/medication'
+import { useDoseClock } from '@/entities/reminder'
 import { SPACE, usePalette } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { dayOf } from '@/shared/lib'
@@ -33,7 +34,8 @@ interface DoseCardProps {
   renderSide(color: ReturnType<typeof colorOf>): ReactNode
 }
 
-export function DoseCard({ rows, now, named = false, renderSide }: DoseCardProps) {
+export function DoseCard({ rows, named = false, renderSide, ...given }: DoseCardProps) {
+  const now = useDoseClock(given.now)
   const palette = usePalette()
   const { cramped, fontScale } = useTextRoom()
   const drawn = useDeferredValue(Infinity, rows.length > FIRST_FRAME ? FIRST_FRAME : undefined)
