@@ -1,11 +1,10 @@
 import type { ReactElement, ReactNode } from 'react'
-import { useStore } from 'zustand'
 import { counters } from '@/entities/count'
 import { MEASURE_KEYS, MeasurementRow, measurements } from '@/entities/measurement'
 import { SymptomRow, useSymptomTypes } from '@/entities/symptom'
 import { CountCard } from '@/features/log-count'
 import { t } from '@/shared/i18n'
-import { useAll, useRecords } from '@/shared/records'
+import { useAll, useFromKind, useRecords } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { TabList, type Action } from '@/shared/ui'
 import { LogButtons } from './LogButtons'
@@ -25,7 +24,7 @@ export function DailyList({ top, hasResults, onAddResults }: DailyListProps) {
   const types = useSymptomTypes()
   const allCounters = useAll(counters)
   const namelessIds = useNamelessIds()
-  const measured = useStore(records.storeOf(measurements), () => records.parentIds(measurements).join())
+  const measured = useFromKind(measurements, () => records.parentIds(measurements).join())
 
   const symptomRows = (current: boolean) =>
     types.flatMap(type => (type.inCheckIn === current ? { id: type.id, card: <SymptomRow type={type} /> } : []))

@@ -1,9 +1,13 @@
 import { useFormik, type FormikErrors } from 'formik'
-import { useRef, useState } from 'react'
+import { startTransition, use, useRef, useState } from 'react'
 import type * as z from 'zod'
 import { useDevice } from '@/shared/device'
+import { RedrawsContext } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import { useLeaveGuard } from './useLeaveGuard'
+
+/** A save quicker than this closes the form before it need look busy. */
+const BUSY_AFTER_MS = 200
 
 interface FormOptions<Values, Clean, Saved> {
   initial: Values
@@ -55,26 +59,23 @@ export function useForm<Values extends object, Clean, Saved extends object>({
   const router = useRouter()
   const [savedValues, setSavedValues] = useState(initial)
   const [failedChecks, setFailedChecks] = useState(0)
+  const [slow, setSlow] = useState(false)
+  const redraws = use(RedrawsContext)
   const [pending, setPending] = useState<Promise<void>>()
   // Ahead of formik's values, which wait for the next render.
   const latest = useRef(draft ?? initial)
-  const schemaFor = (values: Values) => rules({ values, now: clock.now() })
+  const read = (values: Values) => rules({ values, now: clock.now() }).safeParse(values)
 
-  function errorsOf(values: Values) {
-    const issues = schemaFor(values).safeParse(values).error?.issues ?? []
+  function errorsOf({ error }: z.ZodSafeParseResult<Clean>) {
+    const issues = error?.issues ?? []
     const named = issues.flatMap(({ path, message }) => [path[0], path.join('.')].map(name => [name, message]))
     return Object.fromEntries(named.reverse()) as FormikErrors<Values>
   }
 
   const formik = useFormik({
     initialValues: draft ?? initial,
-    validate: errorsOf,
-    async onSubmit() {
-      const values = latest.current
-      const saved = await save(schemaFor(values).parse(values))
-      setSavedValues(before => (saved ? values : before))
-      return saved
-    },
+    validate: values => errorsOf(read(values)),
+    onSubmit: store,
   })
 
   const { values } = formik
@@ -89,13 +90,29 @@ export function useForm<Values extends object, Clean, Saved extends object>({
 
   async function check() {
     await pending?.catch(() => undefined)
-    const found = errorsOf(latest.current)
-    const sound = Object.keys(found).length === 0
-    formik.setErrors(found)
-    if (!sound) {
+    const outcome = read(latest.current)
+    formik.setErrors(errorsOf(outcome))
+    if (!outcome.success) {
       setFailedChecks(count => count + 1)
     }
-    return sound
+    return { ...outcome, typed: latest.current }
+  }
+
+  async function store() {
+    const outcome = !leaving.current && (await check())
+    if (!outcome || !outcome.success) {
+      return undefined
+    }
+    const timer = setTimeout(() => setSlow(true), BUSY_AFTER_MS)
+    try {
+      const saved = await redraws.holdDuring(save(outcome.data))
+      // Most forms close now, so this drawing can wait.
+      startTransition(() => setSavedValues(before => (saved ? outcome.typed : before)))
+      return saved
+    } finally {
+      clearTimeout(timer)
+      startTransition(() => setSlow(false))
+    }
   }
 
   return {
@@ -103,9 +120,9 @@ export function useForm<Values extends object, Clean, Saved extends object>({
     errors,
     dirty,
     failedChecks,
-    saving: formik.isSubmitting || pending !== undefined,
+    saving: slow || pending !== undefined,
     set,
-    check,
+    check: async () => (await check()).success,
     field: name => ({
       value: values[name],
       error: errors[name],
@@ -115,7 +132,7 @@ export function useForm<Values extends object, Clean, Saved extends object>({
       setPending(work)
       return work.finally(() => setPending(undefined))
     },
-    store: async () => (!leaving.current && (await check()) ? (formik.submitForm() as Promise<Saved>) : undefined),
+    store,
     reload(next) {
       setSavedValues(next)
       set(next)

@@ -59,10 +59,16 @@ const mendSpanish = (text: string) => text.replace(/\b(la)s(?= 0?1:\d)/gi, '$1')
 
 type Values<Key> = [ValueNames<Key>] extends [never] ? [] : [values: Record<ValueNames<Key>, string | number>]
 
+function lookUp(key: string, lng: Language, values?: { count?: number }): string {
+  const text = i18n.t(key, { lng, count: values?.count, replace: values })
+  return lng === 'es' ? mendSpanish(text) : text
+}
+
+/** Most texts are labels, asked for at every drawing. */
+const labels: Record<Language, Record<string, string>> = { en: {}, es: {} }
+
 /** A text from the catalogue. Call it when the text is needed, never as a module loads. */
 export function t<Key extends TextKey>(key: Key, ...[values]: Values<Key>): string {
-  const lng = currentLanguage()
-  const count = (values as { count?: number } | undefined)?.count
-  const text = i18n.t(key as string, { lng, count, replace: values })
-  return lng === 'es' ? mendSpanish(text) : text
+  const language = currentLanguage()
+  return values ? lookUp(key, language, values) : (labels[language][key] ??= lookUp(key, language))
 }

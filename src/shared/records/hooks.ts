@@ -1,10 +1,10 @@
-import { createContext, useEffect, useMemo, useState } from 'react'
-import { useStore } from 'zustand'
+import { createContext, use, useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react'
 import { useDevice, type Device } from '@/shared/device'
 import { useProvided } from '@/shared/lib'
 import type { LogKind, RecordKind, SingleKind, Stored } from './kinds'
 import type { LogQuery } from './logQuery'
 import type { Records } from './records'
+import { RedrawsContext } from './redraws'
 
 export const RecordsContext = createContext<Records | undefined>(undefined)
 
@@ -24,14 +24,20 @@ export function useServices(): Services {
   return useMemo(() => ({ records, device }), [records, device])
 }
 
-export function useAll<T extends Stored>(kind: RecordKind<T>): readonly T[] {
+/** A value that follows one kind's records. `read` must give the very same one until they change. */
+export function useFromKind<T>(kind: RecordKind, read: (records: Records) => T): T {
   const records = useRecords()
-  return useStore(records.storeOf(kind), () => records.all(kind))
+  const redraws = use(RedrawsContext)
+  const follow = useCallback((redraw: () => void) => redraws.follow(records.storeOf(kind), redraw), [redraws, records, kind])
+  return useSyncExternalStore(follow, () => read(records))
+}
+
+export function useAll<T extends Stored>(kind: RecordKind<T>): readonly T[] {
+  return useFromKind(kind, records => records.all(kind))
 }
 
 export function useRecord<T extends Stored>(kind: RecordKind<T>, id: string | undefined): T | undefined {
-  const records = useRecords()
-  return useStore(records.storeOf(kind), () => records.get(kind, id))
+  return useFromKind(kind, records => records.get(kind, id))
 }
 
 export function useSingle<T extends Stored>(kind: SingleKind<T>): T {
@@ -41,7 +47,7 @@ export function useSingle<T extends Stored>(kind: SingleKind<T>): T {
 /** A log's records, oldest first and kept current. Nothing while they are being read. */
 export function useLog<T extends Stored>(log: LogKind<T>, query: LogQuery): readonly T[] | undefined {
   const records = useRecords()
-  const writes = useStore(records.storeOf(log), state => state.writes)
+  const writes = useFromKind(log, () => records.storeOf(log).getState().writes)
   const queryText = JSON.stringify(query)
   const request = useMemo(() => {
     const asked = JSON.parse(queryText) as LogQuery

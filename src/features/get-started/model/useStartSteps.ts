@@ -1,11 +1,10 @@
-import { useStore } from 'zustand'
 import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
 import { useGuideList } from '@/entities/guide'
 import { questions } from '@/entities/question'
 import type { Hue } from '@/shared/appearance'
 import { t } from '@/shared/i18n'
-import { useRecords, useSingle, type RecordKind } from '@/shared/records'
+import { useFromKind, useRecords, useSingle, type RecordKind } from '@/shared/records'
 import { useRouter } from '@/shared/routes'
 import type { IconName } from '@/shared/ui'
 
@@ -20,7 +19,7 @@ export interface StartStep {
 /** Known from the keys alone, so nothing is read for it. */
 function useHasAny(kind: RecordKind): boolean {
   const records = useRecords()
-  return useStore(records.storeOf(kind), () => records.partNames(kind).length > 0)
+  return useFromKind(kind, () => records.partNames(kind).length > 0)
 }
 
 /** A step is done when its record exists, however it came to be there. */

@@ -1,8 +1,9 @@
-import { useIsFocused } from '@react-navigation/native'
-import { useState, type ReactNode } from 'react'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { useLayoutEffect, useState, type ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { SHADOW, SIZE, SPACE } from '@/shared/appearance'
+import { createRedraws, RedrawsContext } from '@/shared/records'
 import { AddButtonSlot, type AddAction } from '../controls/AddButton'
 import { IconButton } from '../controls/IconButton'
 import { ToastBar } from '../overlays/ToastBar'
@@ -13,10 +14,15 @@ export function ScreenFrame({ aboveTabBar, children }: { aboveTabBar?: boolean; 
   const { bottom } = useSafeAreaInsets()
   const [add, setAdd] = useState<AddAction>()
   const below = aboveTabBar ? 0 : bottom
+  const navigation = useNavigation()
+  const [redraws] = useState(() => createRedraws(() => navigation.isFocused()))
+
+  useLayoutEffect(() => (focused ? redraws.catchUp() : undefined), [focused, redraws])
+
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <AddButtonSlot value={setAdd}>{children}</AddButtonSlot>
+        <AddButtonSlot value={setAdd}><RedrawsContext value={redraws}>{children}</RedrawsContext></AddButtonSlot>
       </View>
       {focused && <ToastBar below={below} beside={add ? SIZE.addButton + SPACE.md : 0} />}
       {add && <IconButton icon='plus' look='filled' {...add} style={[styles.add, { marginBottom: below }]} />}
