@@ -93,7 +93,9 @@ test('as needed: the amount is asked, the total is shown, and a limit asks but n
   await launchWith(app, on('08:00'), { medications })
   await app.tap('Log a dose')
   await app.confirm('4 mg')
-  await expect(app.card('unscheduled')).toContainText(/Today at 08:0\d, 4 mg.*1 dose in the last 24 hours, 4 mg in all/)
+  await expect(app.card('unscheduled')).toContainText(
+    /Today at 08:0\d, 4 mg.*1 dose logged in the last 24 hours, 4 mg in all/,
+  )
 
   await app.setClock(on('09:30'))
   await app.tap('Log a dose')
@@ -108,10 +110,10 @@ test('as needed: the amount is asked, the total is shown, and a limit asks but n
   await app.confirm('4 mg')
   await expect(page.getByRole('dialog')).toContainText('“At most 6 mg in 24 hours.” This would make 8 mg in 24 hours.')
   await app.confirm('Log it anyway')
-  await expect(app.card('unscheduled')).toContainText(/Today at 08:0.*2 doses in the last 24 hours, 8 mg in all/)
+  await expect(app.card('unscheduled')).toContainText(/Today at 08:0.*2 doses logged in the last 24 hours, 8 mg in all/)
 
   await app.setClock('2027-03-02T08:30:00+01:00')
-  await expect(app.card('unscheduled')).toContainText(/Yesterday at 08:0.*0 doses in the last 24 hours/)
+  await expect(app.card('unscheduled')).toContainText(/Yesterday at 08:0.*0 doses logged in the last 24 hours/)
 })
 
 test('a supply follows a corrected amount, says when it runs out, and takes a refill', async ({ app }) => {

@@ -1,6 +1,6 @@
 import { CALENDAR_SOURCES, checkCalendar, noteDoseZone, prepareLinks } from '@/features/calendar-link'
 import { createNotifier, NOTIFICATION_SOURCES } from '@/features/notify'
-import { logAsTaken } from '@/features/take-dose'
+import { logIfClear } from '@/features/take-dose'
 import { settings } from '@/entities/settings'
 import type { Services } from '@/shared/records'
 
@@ -8,7 +8,7 @@ import type { Services } from '@/shared/records'
 export const REMINDER_SOURCES = [...new Set([...CALENDAR_SOURCES, ...NOTIFICATION_SOURCES, settings])]
 
 export function createReconciler(services: Services) {
-  const notifier = createNotifier(services, logAsTaken)
+  const notifier = createNotifier(services, logIfClear)
 
   /**
    * Does all that needs no consent, and leaves the calendar's differences ready to be offered. `afterAbsence` is for a

@@ -12,8 +12,8 @@ export {
 export type { Amount, DoseUnit } from './model/amount'
 export { countDoses, doseLog, doseRows, type DoseRow, type LoggedDose } from './model/doseLog'
 export { describeLimits } from './model/limitWords'
-export { canBeDelayed } from './model/lines'
-export { MEDICATION_LIMITS, medications, type Medication } from './model/medication'
+export { canBeDelayed, isSpacedOut } from './model/lines'
+export { isOrWasInCourse, MEDICATION_LIMITS, medications, type Medication } from './model/medication'
 export { milestonesOf, useMilestoneLayer, type Milestone } from './model/milestones'
 export {
   allPlans,

@@ -9,4 +9,4 @@ export {
   type ReportValues,
 } from './model/reportForm'
 export { deleteTest, followTest, rangeUnitOf, saveTest, testRules, testValues } from './model/testActions'
-export { useUnitQuestions } from './ui/useUnitQuestions'
+export { useResultQuestions } from './ui/useResultQuestions'

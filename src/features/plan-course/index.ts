@@ -8,7 +8,7 @@ export {
   placesToResume,
 } from './model/amending'
 export type { AmendmentValues as CourseAmendmentValues, CourseAmendment, CourseSituation } from './model/amending'
-export { courseRules, courseValues, possibleForerunners } from './model/courseForm'
+export { correctionOf, courseRules, courseValues, possibleForerunners } from './model/courseForm'
 export { movesOf, type Move } from './model/moves'
 export { useCourseSituation } from './model/useCourseSituation'
 export { useCourseSave } from './ui/useCourseSave'

@@ -1,4 +1,5 @@
 import { appointmentName, describeWhen, useBooking, type Booking } from '@/entities/appointment'
+import { courses } from '@/entities/course'
 import {
   canMoveRest,
   DatesPreview,
@@ -10,15 +11,17 @@ import {
 import { useToday } from '@/shared/device'
 import { SaveButton, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
-import { useServices } from '@/shared/records'
-import type { ScreenProps } from '@/shared/routes'
-import { Columns, DayField, FormPage, Note, Segments, Stack, Text, TimeField } from '@/shared/ui'
+import { useRecord, useServices } from '@/shared/records'
+import { useRouter, type ScreenProps } from '@/shared/routes'
+import { Columns, DayField, FormPage, ListRow, Note, Segments, Stack, Text, TimeField } from '@/shared/ui'
 
 function MoveForm({ booking }: { booking: Booking }) {
   const services = useServices()
   const today = useToday()
   const checkDate = usePastDateCheck()
   const { appointment, session } = booking
+  const router = useRouter()
+  const course = useRecord(courses, appointment.courseId)
   const form = useForm({
     initial: moveValues(booking),
     rules: ({ values }) => moveRules(booking, values),
@@ -38,6 +41,14 @@ function MoveForm({ booking }: { booking: Booking }) {
         </Text>
         <Note variant='body'>{t('appointments.bookedFor', { when: describeWhen(session) })}</Note>
       </Stack>
+      {course && appointment.kind === 'infusion' && (
+        <ListRow
+          icon='repeat'
+          label={t('medications.changeCourse')}
+          detail={t('medications.changeCourseHint', { name: course.name })}
+          onPress={() => router.replace('Course', { id: course.id })}
+        />
+      )}
       <Columns>
         <DayField label={t('dates.date')} {...form.field('day')} />
         <TimeField label={t('dates.time')} {...form.field('time')} onClear={() => form.set({ time: undefined })} />

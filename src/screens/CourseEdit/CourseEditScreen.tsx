@@ -1,5 +1,5 @@
 import { courseDays, courses, cyclesUpTo, describeCycles, timelineOf, type Timeline } from '@/entities/course'
-import { courseRules, courseValues, possibleForerunners, useCourseSave } from '@/features/plan-course'
+import { correctionOf, courseRules, courseValues, possibleForerunners, useCourseSave } from '@/features/plan-course'
 import { useNow } from '@/shared/device'
 import { SaveButton, useEdited, useForm } from '@/shared/forms'
 import { t } from '@/shared/i18n'
@@ -45,7 +45,7 @@ export function CourseEditScreen({ route: { params }, navigation }: ScreenProps<
   const form = useForm({
     initial: courseValues(course ?? { afterCourseId: params.afterCourseId }),
     rules: context => courseRules(id, all, context),
-    save: edited => saveCourse({ edited: [edited], from: dayOf(now) }),
+    save: edited => saveCourse(correctionOf(edited, all, dayOf(now))),
   })
   const { values } = form
   const forerunners = possibleForerunners(id, all)

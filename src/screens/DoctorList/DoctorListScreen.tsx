@@ -1,7 +1,7 @@
-import { useIsFocused } from '@react-navigation/native'
-import { memo, useMemo } from 'react'
+import { useMemo } from 'react'
 import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
+import { courses } from '@/entities/course'
 import { doctors } from '@/entities/doctor'
 import { followUps } from '@/entities/follow-up'
 import { newestFirst, VisitLinks, visits, type Visit } from '@/entities/visit'
@@ -15,12 +15,13 @@ import { DoctorCard } from './DoctorCard'
 
 const NO_VISITS: Visit[] = []
 
-function DoctorList({ allVisits }: { allVisits: readonly Visit[]; covered: boolean }) {
+export function DoctorListScreen() {
+  const allVisits = useAll(visits)
   const router = useRouter()
   const all = sortBy(useAll(doctors), ({ name }) => fold(name))
   const visitsByDoctor = useMemo(() => groupBy(newestFirst(allVisits), ({ doctorId }) => doctorId), [allVisits])
   const withFormerDoctors = visitsByDoctor.get(undefined)
-  const dated = useAll(appointments).length + useAll(followUps).length
+  const dated = useAll(appointments).length + useAll(followUps).length + useAll(courses).length
   const { diagnosis = t('carePlan.cardHint') } = useSingle(carePlan)
   const openPlan = () => router.navigate('CarePlan')
 
@@ -76,11 +77,4 @@ function DoctorList({ allVisits }: { allVisits: readonly Visit[]; covered: boole
       }
     />
   )
-}
-
-/** A visit saves at every keystroke. The list beneath it catches up when it is shown again. */
-const RestingList = memo(DoctorList, (_, { covered }) => covered)
-
-export function DoctorListScreen() {
-  return <RestingList allVisits={useAll(visits)} covered={!useIsFocused()} />
 }

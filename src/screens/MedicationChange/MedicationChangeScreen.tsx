@@ -42,7 +42,7 @@ function ChangeForms({ lastTaken, ...given }: { plan: Plan; lastTaken: string })
     </>
   )
   return kind === 'dose' ? (
-    <NewDoseForm plan={plan} heading={heading} />
+    <NewDoseForm plan={plan} lastTaken={lastTaken} heading={heading} />
   ) : (
     <AmendmentForm {...{ kind, plan, lastTaken, heading }} />
   )

@@ -10,6 +10,7 @@ import {
   TakeoverFields,
   useDosingQuestions,
   usualTakeover,
+  usualTakeoverDay,
   withDosing,
   type Dosing,
 } from '@/features/edit-medication'
@@ -20,20 +21,22 @@ import { ExplainedError, typed } from '@/shared/lib'
 import { useServices } from '@/shared/records'
 import { FormPage, TextField } from '@/shared/ui'
 
-export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode }) {
+export function NewDoseForm({ plan, lastTaken, heading }: { plan: Plan; lastTaken: string; heading: ReactNode }) {
   const services = useServices()
   const today = useToday()
   const context = usePlanContext()
   const { confirmInstructions, confirmSchedule } = useDosingQuestions()
   const initial = {
     ...medicationValues(plan, today),
-    from: today,
+    from: usualTakeoverDay(plan, today, lastTaken),
+    keepsLater: false,
     countsAfresh: undefined as boolean | undefined,
     reason: '',
   }
 
-  const takeoverOf = ({ from, countsAfresh, reason }: typeof initial, dosing: Dosing | undefined) => ({
+  const takeoverOf = ({ from, keepsLater, countsAfresh, reason }: typeof initial, dosing: Dosing | undefined) => ({
     from,
+    keepsLater,
     countsAfresh: countsAfresh ?? (dosing ? usualTakeover(plan, dosing.prescription, from).countsAfresh : false),
     reason: reason.trim() || undefined,
   })
@@ -53,7 +56,7 @@ export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode 
       if (
         JSON.stringify(medicationValues(outcome, values.from)) ===
           JSON.stringify(medicationValues(plan, values.from)) &&
-        !values.countsAfresh
+        !takeoverOf(values, dosing).countsAfresh
       ) {
         throw new ExplainedError(t('medications.nothingChanged'))
       }
@@ -70,7 +73,12 @@ export function NewDoseForm({ plan, heading }: { plan: Plan; heading: ReactNode 
       {heading}
       <ScheduleFields form={form} plan={plan} on={values.from} dated />
       <InstructionsField form={form} />
-      <TakeoverFields takeover={takeoverOf(values, dosing)} prescription={dosing?.prescription} onChange={form.set} />
+      <TakeoverFields
+        plan={plan}
+        takeover={takeoverOf(values, dosing)}
+        prescription={dosing?.prescription}
+        onChange={form.set}
+      />
       <TextField label={t('medications.reason')} {...form.field('reason')} />
       {outcome && <SchedulePreview plan={outcome} on={values.from} />}
       <SaveButton form={form} done={t('medications.changeSaved')} />

@@ -2,6 +2,7 @@ import { memo, useMemo } from 'react'
 import { isStopped, usePlans, type Plan } from '@/entities/medication'
 import { useStocks, type Stock } from '@/entities/supply'
 import { TimeZoneBanner } from '@/features/calendar-link'
+import { AccessBanner } from '@/features/notify'
 import { UnreadDosesBanner, useTodaysDoses, type TodaysDoses } from '@/features/take-dose'
 import { useTextRoom, useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
@@ -21,6 +22,7 @@ const Banners = memo(function Banners() {
   return (
     <>
       <UnreadDosesBanner />
+      <AccessBanner silenceOnly />
       <TimeZoneBanner />
     </>
   )

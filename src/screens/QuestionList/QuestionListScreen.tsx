@@ -2,7 +2,9 @@ import { useIsFocused } from '@react-navigation/native'
 import { memo, useMemo, useState } from 'react'
 import { appointments } from '@/entities/appointment'
 import { doctors } from '@/entities/doctor'
+import { medications } from '@/entities/medication'
 import { forVisitWith, inAskingOrder, questions, type Question } from '@/entities/question'
+import { symptomTypes } from '@/entities/symptom'
 import { visits, type Visit } from '@/entities/visit'
 import { visitsAhead } from '@/features/hold-visit'
 import { forNextAppointment, searchQuestions } from '@/features/write-question'
@@ -26,6 +28,7 @@ function QuestionList({ all, allVisits }: QuestionListProps) {
   const router = useRouter()
   const today = useToday()
   const [allDoctors, booked] = [useAll(doctors), useAll(appointments)]
+  const anythingToPrint = useAll(medications).length + useAll(symptomTypes).length > 0
   const [query, setQuery] = useState('')
   const [forNext, setForNext] = useState(false)
   const ahead = useMemo(() => visitsAhead(booked, allVisits, today), [booked, allVisits, today])
@@ -64,7 +67,19 @@ function QuestionList({ all, allVisits }: QuestionListProps) {
         when: all.length + ahead.length === 0,
         icon: 'message-circle',
         title: t('questions.prompt'),
-        more: suggestions,
+        more: (
+          <>
+            {suggestions}
+            {anythingToPrint && (
+              <Button
+                look='plain'
+                icon='printer'
+                label={t('visits.sheet')}
+                onPress={() => router.navigate('VisitSheet', {})}
+              />
+            )}
+          </>
+        ),
       }}
       header={
         <>

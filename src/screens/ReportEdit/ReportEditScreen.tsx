@@ -7,7 +7,7 @@ import {
   reportRules,
   reportValues,
   saveReport,
-  useUnitQuestions,
+  useResultQuestions,
   type ReportValues,
 } from '@/features/log-results'
 import { useToday } from '@/shared/device'
@@ -39,7 +39,7 @@ export function ReportEditScreen({ route }: ScreenProps<'ReportEdit'>) {
 function ReportForm({ id, report, initial }: { id: string; report: LabReport | undefined; initial: ReportValues }) {
   const services = useServices()
   const today = useToday()
-  const askAboutUnits = useUnitQuestions(id)
+  const askAboutUnits = useResultQuestions(id)
   const all = useAll(labTests)
   const testsIn = ({ texts }: ReportValues) => all.filter(test => test.followed || test.id in texts)
 

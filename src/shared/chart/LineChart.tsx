@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import Svg, { Circle, G, Line, Rect, Text as SvgText } from 'react-native-svg'
 import { TYPE, TYPEFACE, usePalette, type Hue } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
-import { t } from '@/shared/i18n'
+import { currentLanguage, inLanguage, t, type Language } from '@/shared/i18n'
 import { numbersFrom } from '@/shared/lib'
 import { Note, Row } from '@/shared/ui'
 import { ChartShapes, RANGE_OPACITY } from './ChartShapes'
@@ -20,6 +20,8 @@ interface LineChartProps {
   label: string
   height?: number
   hue?: Hue
+  /** Of a printout, when that is not the app's. */
+  language?: Language
   /** Instants that get an upright line. */
   events?: readonly number[]
   selected?: number
@@ -42,8 +44,13 @@ export function LineChart(props: LineChartProps) {
 
   const cycleDays = plotted && data.earlier ? thinned(numbersFrom(1, data.to), plotted.xOf, fontSize * 2) : []
   const fullHeight = height + (data.earlier ? fontSize : 0)
-  const [from = '', to] = data.earlier ? [t('chart.dayOfCycle')] : endsOf(data)
-  const ends = to && cramped ? [t('dates.range', { from, to })] : [from, ...(to ? [to] : [])]
+  const { ends, remark } = inLanguage(props.language ?? currentLanguage(), () => {
+    const [from = '', to] = data.earlier ? [t('chart.dayOfCycle')] : endsOf(data)
+    return {
+      ends: to && cramped ? [t('dates.range', { from, to })] : [from, ...(to ? [to] : [])],
+      remark: plotted && plotted.crowded && t(plotted.bars ? 'chart.crowdedBars' : 'chart.crowded'),
+    }
+  })
 
   return (
     <View
@@ -114,7 +121,7 @@ export function LineChart(props: LineChartProps) {
           </Note>
         ))}
       </Row>
-      <Note centered>{plotted && plotted.crowded && t(plotted.bars ? 'chart.crowdedBars' : 'chart.crowded')}</Note>
+      <Note centered>{remark}</Note>
     </View>
   )
 }

@@ -11,7 +11,7 @@ const MOST_STEPS = 4
 const MOST_LOG_STEPS = 5
 
 /** Beyond this, the smallest value could not be told from zero on an even scale. */
-const LOG_FROM_RATIO = 100
+const LOG_FROM_RATIO = 50
 
 const rounded = (value: number) => Number(value.toPrecision(12))
 const leastOf = (values: readonly number[]) => values.reduce((a, b) => Math.min(a, b), values[0] ?? 0)

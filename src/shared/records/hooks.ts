@@ -28,7 +28,10 @@ export function useServices(): Services {
 export function useFromKind<T>(kind: RecordKind, read: (records: Records) => T): T {
   const records = useRecords()
   const redraws = use(RedrawsContext)
-  const follow = useCallback((redraw: () => void) => redraws.follow(records.storeOf(kind), redraw), [redraws, records, kind])
+  const follow = useCallback(
+    (redraw: () => void) => redraws.follow(records.storeOf(kind), redraw),
+    [redraws, records, kind],
+  )
   return useSyncExternalStore(follow, () => read(records))
 }
 

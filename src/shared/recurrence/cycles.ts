@@ -58,6 +58,16 @@ export function placeFrom(cycles: Cycles, day: number): CyclePlace {
   return { cycle: cycle + 1, cycleDay: 1 }
 }
 
+/** The holds after which the course picked up where it had stopped. The others cost it their days. */
+export function holdsMadeUp(cycles: Cycles): Span[] {
+  return cycles.holds.filter(({ until }) =>
+    cycles.delays.some(({ cycle, cycleDay, days }) => {
+      const day = dayOfCycle(cycles, cycle, cycleDay)
+      return day - days < until && until <= day
+    }),
+  )
+}
+
 /** The numbers of the cycles that a recurrence falls in. */
 export function chosenCycles({ cycles: listed, thenEvery }: CycleRecurrence, count: number): Run[] {
   const step = listed ? thenEvery : 1

@@ -3,6 +3,7 @@ export {
   cycleOn,
   dayOfCycle,
   endOfCycle,
+  holdsMadeUp,
   placeFrom,
   runsInCycles,
   type CyclePlace,

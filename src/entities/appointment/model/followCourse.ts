@@ -54,7 +54,12 @@ export function followCourse(appointment: Appointment, { before, after, keepBefo
     if (!cancelled && (day < keepBefore || visitId)) {
       return shiftOf(place) === 0 ? session : { ...session, place: undefined }
     }
-    const shifted = dayOfNumber(dayNumberOf(day) + shiftOf(place))
+    // One that was put off by hand has had this delay already.
+    const shifted = dayOfNumber(
+      session.movedFrom && shiftOf(place) > 0
+        ? Math.max(dayNumberOf(day), dayOfCycle(after, place.cycle, place.cycleDay))
+        : dayNumberOf(day) + shiftOf(place),
+    )
     return { ...session, day: shifted, cancelled: dayAt(after, place) === undefined ? 'byCourse' : undefined }
   })
 

@@ -1,5 +1,5 @@
 import { dayNumberOf, dayOfNumber, numbersFrom, type DayRange } from '@/shared/lib'
-import { covers, cycleOn, dayOfCycle, endOfCycle } from '@/shared/recurrence'
+import { covers, cycleOn, dayOfCycle, endOfCycle, placeFrom } from '@/shared/recurrence'
 import type { Timeline } from './timeline'
 
 /** `waiting` has not started and has no date, because the course before it is on hold or has no end. */
@@ -37,21 +37,34 @@ export function cyclesUpTo({ cycles }: Timeline, day: string): CycleRange[] {
   })
 }
 
-/** Cycles whose days had all passed, by the schedule, before today or before treatment stopped. */
-export function cyclesCompleted(timeline: Timeline, today: string): number {
+/**
+ * Cycles that began and whose days have all passed, by the schedule. Where treatment stopped, a cycle that had reached
+ * its rest days counts too: `treatedUntil` is its last cycle day with treatment.
+ */
+export function cyclesCompleted(timeline: Timeline, today: string, treatedUntil = timeline.cycles.length): number {
   const { cycles } = timeline
   const stopped = cycles.holds.find(({ until }) => until === Infinity)?.from ?? cycles.finish
   const limit = Math.min(dayNumberOf(today), stopped)
-  return cyclesUpTo(timeline, today).filter(({ cycle }) => dayOfCycle(cycles, cycle, cycles.length) < limit).length
+  const lastDay = limit === stopped ? treatedUntil : cycles.length
+  return cyclesUpTo(timeline, today)
+    .filter(({ cycle }) => !cycles.holds.some(hold => covers(hold, dayOfCycle(cycles, cycle))))
+    .filter(({ cycle }) => dayOfCycle(cycles, cycle, lastDay) < limit).length
 }
 
 /** Where a running course stands. `days` is this cycle's length, with any wait for a delayed one after it. */
 export function placeOn(timeline: Timeline, today: string) {
   const { cycles } = timeline
-  const cycle = cycleOn(cycles, dayNumberOf(today))
-  const start = dayOfCycle(cycles, cycle)
+  const day = dayNumberOf(today)
+  const cycle = cycleOn(cycles, day)
+  // The count stands still through a delay inside the cycle, so that its day 8 is still called day 8.
+  const next = placeFrom(cycles, day + 1)
+  const countOn = (later: number) => cycles.length + later - dayOfCycle(cycles, cycle, cycles.length)
   return courseStatus(timeline, today) === 'running'
-    ? { cycle, day: dayNumberOf(today) - start + 1, days: endOfCycle(cycles, cycle) - start }
+    ? {
+        cycle,
+        day: next.cycle === cycle ? next.cycleDay - 1 : countOn(day),
+        days: countOn(endOfCycle(cycles, cycle) - 1),
+      }
     : undefined
 }
 

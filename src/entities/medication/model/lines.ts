@@ -1,17 +1,20 @@
 import { keptSessions, type Appointment } from '@/entities/appointment/@x/medication'
-import { dayNumberOf, numbersFrom, sortBy } from '@/shared/lib'
+import { dayNumberOf, groupBy, numbersFrom, sortBy } from '@/shared/lib'
 import {
   chosenCycles,
   dayOfCycle,
   endOfCycle,
   firstDayOf,
   firstDays,
+  holdsMadeUp,
+  without,
   lastDayOf,
   runsFrom,
   runsInCycles,
   singleDay,
   within,
   type CalendarRecurrence,
+  type CycleRecurrence,
   type Cycles,
   type Run,
   type Span,
@@ -25,6 +28,8 @@ interface Slot {
   time: string | undefined
   amount: Amount
   runs: Run[]
+  /** For doses before day 1, by how many days. They are held, or not, with the day 1 that they prepare for. */
+  ahead?: number
 }
 
 /** A line with its days worked out. */
@@ -62,12 +67,14 @@ function countedFromLast(start: number, recurrence: CalendarRecurrence, { restar
   )
 }
 
+export const isSpacedOut = ({ days }: Line) => days.kind === 'months' || (days.kind === 'interval' && days.every > 1)
+
 /** True for doses far enough apart that one can be put off, with the rest following. */
-export function canBeDelayed({ days }: Line): boolean {
-  return (days.kind === 'months' || (days.kind === 'interval' && days.every > 1)) && !days.fromLast
+export function canBeDelayed(line: Line): boolean {
+  return isSpacedOut(line) && !('fromLast' in line.days && line.days.fromLast)
 }
 
-function runsOf(line: Line, start: number, { medication, cycles, appointments }: Setting): Run[] {
+function runsOf(line: Line, start: number, { medication, appointments }: Setting): Run[] {
   const { days } = line
   switch (days.kind) {
     case 'interval':
@@ -78,8 +85,7 @@ function runsOf(line: Line, start: number, { medication, cycles, appointments }:
       return canBeDelayed(line) ? withDelays(runsFrom(start, days), start, medication) : runsFrom(start, days)
     case 'weekdays':
       return runsFrom(start, days)
-    case 'cycle':
-      return cycles ? runsInCycles(cycles, days) : []
+
     case 'sessions':
       return appointments
         .filter(({ id }) => id === days.appointmentId)
@@ -90,10 +96,23 @@ function runsOf(line: Line, start: number, { medication, cycles, appointments }:
   }
 }
 
-function startOf({ start }: Line, previous: Span, { cycles }: Setting): number {
+type Previous = Span & { line?: Line }
+
+/** After a counted number of doses the next step waits out the gap: that of those doses, or after one dose its own. */
+function dayAfter({ line: earlier, from, until }: Previous, line: Line, setting: Setting): number {
+  if (earlier?.end?.kind !== 'times' || until === Infinity) {
+    return until
+  }
+  const spacing = earlier.end.count === 1 && !isSpacedOut(earlier) ? line : earlier
+  const due = firstDayOf(within(runsOf(spacing, from, setting), { from: until, until: Infinity }))
+  return due < Infinity ? due : until
+}
+
+function startOf(line: Line, previous: Previous, setting: Setting): number {
+  const [{ start }, { cycles }] = [line, setting]
   switch (start?.kind) {
     case 'afterPrevious':
-      return previous.until
+      return dayAfter(previous, line, setting)
     case 'date':
       return dayNumberOf(start.day)
     case 'cycleDay':
@@ -105,11 +124,14 @@ function startOf({ start }: Line, previous: Span, { cycles }: Setting): number {
 
 function endOf({ end }: Line, { from, runs }: { from: number; runs: Run[] }, { cycles }: Setting): number {
   const finish = cycles?.finish ?? Infinity
+  // A ramp must not climb through a hold.
+  const afterFirst = (count: number, days: Run[]) =>
+    Math.min(finish, (firstDays(without(days, cycles ? holdsMadeUp(cycles) : []), count).at(-1) ?? from - 1) + 1)
   switch (end?.kind) {
     case 'days':
-      return Math.min(finish, from + end.count)
+      return afterFirst(end.count, [{ first: from, step: 1, last: Infinity }])
     case 'times':
-      return Math.min(finish, (firstDays(runs, end.count).at(-1) ?? from - 1) + 1)
+      return afterFirst(end.count, runs)
     case 'date':
       return Math.min(finish, dayNumberOf(end.lastDay) + 1)
     case 'afterLastCycle':
@@ -138,7 +160,18 @@ function byTheHour(line: Line, every: number, { from, until }: Span): DatedLine 
   return { line, from, until: counted ? Math.max(from, last + 1) : until, slots: sortBy(slots, slot => slot.time) }
 }
 
-function datedLine(line: Line, previous: Span, setting: Setting): DatedLine {
+function inCycles(line: Line, days: CycleRecurrence, cycles: Cycles): DatedLine {
+  const chosen = chosenCycles(days, cycles.count)
+  const slots = [...groupBy(days.cycleDays, cycleDay => Math.max(0, -cycleDay))].flatMap(([ahead, cycleDays]) => {
+    const runs = runsInCycles(cycles, { ...days, cycleDays })
+    return line.doses.map(({ time, amount }) => ({ time, amount, runs, ahead }))
+  })
+  // It holds for the whole of its cycles, rest days included.
+  const from = Math.min(firstDayOf(slots.flatMap(({ runs }) => runs)), dayOfCycle(cycles, firstDayOf(chosen)))
+  return { line, from, until: endOfCycle(cycles, lastDayOf(chosen)), slots }
+}
+
+function datedLine(line: Line, previous: Previous, setting: Setting): DatedLine {
   const { days, doses, end } = line
   const { cycles } = setting
   const from = startOf(line, previous, setting)
@@ -148,19 +181,12 @@ function datedLine(line: Line, previous: Span, setting: Setting): DatedLine {
     slots: doses.map(({ time, amount }) => ({ time, amount, runs })),
   })
 
+  if (days.kind === 'cycle' && cycles && chosenCycles(days, cycles.count).length > 0) {
+    return inCycles(line, days, cycles)
+  }
   if (days.kind === 'cycle' || days.kind === 'sessions') {
     const runs = runsOf(line, from, setting)
-    const chosen = days.kind === 'cycle' && cycles ? chosenCycles(days, cycles.count) : []
-    // A line of a course holds for the whole of its cycles, rest days included.
-    return cycles && chosen.length > 0
-      ? placed(
-          {
-            from: Math.min(firstDayOf(runs), dayOfCycle(cycles, firstDayOf(chosen))),
-            until: endOfCycle(cycles, lastDayOf(chosen)),
-          },
-          runs,
-        )
-      : placed({ from: firstDayOf(runs), until: runs.length > 0 ? lastDayOf(runs) + 1 : Infinity }, runs)
+    return placed({ from: firstDayOf(runs), until: runs.length > 0 ? lastDayOf(runs) + 1 : Infinity }, runs)
   }
   if (from === Infinity) {
     return placed({ from, until: from }, [])

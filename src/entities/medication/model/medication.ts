@@ -39,6 +39,10 @@ const schema = z.object({
 
 export type Medication = z.infer<typeof schema>
 
+export function isOrWasInCourse({ courseId, prescriptions }: Medication, id: string): boolean {
+  return courseId === id || prescriptions.some(({ formerCourseId }) => formerCourseId === id)
+}
+
 export const medications = defineKind({
   key: 'medications',
   label: 'medications.records',

@@ -3,7 +3,16 @@ import { appointments, type Appointment } from '@/entities/appointment/@x/medica
 import { courses, timelineOf, type Course, type Timeline } from '@/entities/course/@x/medication'
 import { dayOfNumber, fold, sortBy } from '@/shared/lib'
 import { useAll, useRecord, type Records } from '@/shared/records'
-import { firstDayOf, lastDayOf, spanOfDays, within, without, type Run, type Span } from '@/shared/recurrence'
+import {
+  firstDayOf,
+  lastDayOf,
+  spanOfDays,
+  within,
+  without,
+  type Cycles,
+  type Run,
+  type Span,
+} from '@/shared/recurrence'
 import { datedLines, type DatedLine } from './lines'
 import { medications, type Medication } from './medication'
 import { hasSetDays, type Prescription } from './prescription'
@@ -39,8 +48,14 @@ export const runsOfLines = (lines: readonly DatedLine[]): Run[] =>
 
 const finiteDay = (day: number) => (Number.isFinite(day) ? dayOfNumber(day) : undefined)
 
-function cut<T extends DatedLine>(dated: T, span: Span, breaks: readonly Span[]): T {
-  const slots = dated.slots.map(slot => ({ ...slot, runs: without(within(slot.runs, span), breaks) }))
+const isOver = ({ until }: Span) => until < Infinity
+
+function cut<T extends DatedLine>(dated: T, span: Span, breaks: Record<'pauses' | 'holds', readonly Span[]>): T {
+  const slots = dated.slots.map(slot => {
+    const { ahead = 0, runs } = slot
+    const holds = breaks.holds.map(({ from, until }) => ({ from: from - ahead, until: until - ahead }))
+    return { ...slot, runs: without(within(runs, span), [...breaks.pauses, ...holds]) }
+  })
   return { ...dated, from: Math.max(dated.from, span.from), until: Math.min(dated.until, span.until), slots }
 }
 
@@ -52,28 +67,39 @@ function naturalEnd(lines: readonly DatedLine[]): number {
   return Math.max(...ends)
 }
 
+function timelineById(id: string | undefined, { courses: all }: PlanContext): Timeline | undefined {
+  const course = all.find(each => each.id === id)
+  return course && timelineOf(course, all)
+}
+
+/** A hold stops the treatment, and not what is taken as needed for its effects. */
+function holdsOn({ prescriptions }: Medication, cycles: Cycles): readonly Span[] {
+  const asNeeded = prescriptions.every(({ lines }) => lines.every(({ days }) => days.kind === 'asNeeded'))
+  return asNeeded ? cycles.holds.filter(({ from }) => from <= cycles.start) : cycles.holds
+}
+
 function workOut(medication: Medication, context: PlanContext): Plan {
   const { id, prescriptions, startDate, stopDate, addedOn } = medication
-  const course = context.courses.find(each => each.id === medication.courseId)
-  const timeline = course && timelineOf(course, context.courses)
-  const holds = timeline?.cycles.holds ?? []
-  const breaks = [...medication.pauses.map(spanOfDays), ...holds]
-  const ended = breaks.filter(({ until }) => until < Infinity)
+  const timeline = timelineById(medication.courseId, context)
+  const { course, cycles } = timeline ?? {}
+  const [pauses, holds] = [medication.pauses.map(spanOfDays), cycles ? holdsOn(medication, cycles) : []]
   const life = spanOfDays({ from: startDate, until: stopDate })
-  const setting = { medication, cycles: timeline?.cycles, appointments: context.appointments }
 
   // A break with no end yet does not end the medication, so it is taken out only after the end is known.
   const unbroken = prescriptions
     .flatMap((prescription, index) => {
       const applies = spanOfDays({ from: prescription.from, until: prescriptions[index + 1]?.from })
       const span = { from: Math.max(applies.from, life.from), until: applies.until }
+      const former = timelineById(prescription.formerCourseId, context)?.cycles
+      const setting = { medication, cycles: former ?? cycles, appointments: context.appointments }
+      const ended = { pauses: pauses.filter(isOver), holds: former?.holds ?? holds.filter(isOver) }
       return datedLines(prescription, setting).map(dated => cut({ ...dated, prescription }, span, ended))
     })
     .filter(({ from, until }) => from < until)
-  const lines = unbroken.map(dated => cut(dated, life, breaks)).filter(({ from, until }) => from < until)
+  const lines = unbroken.map(dated => cut(dated, life, { pauses, holds })).filter(({ from, until }) => from < until)
 
   const end = naturalEnd(unbroken)
-  const waits = !course?.finished && holds.some(({ from, until }) => from < end && until === Infinity)
+  const waits = !course?.finished && cycles?.holds.some(({ from, until }) => from < end && until === Infinity)
   // With its course or appointment unreadable, nothing is known of its end.
   const lastKnown = course?.finished?.on ?? (unbroken.length > 0 ? (startDate ?? addedOn) : undefined)
   const ownEnd = end === -Infinity ? lastKnown : finiteDay(waits ? Infinity : end)
@@ -88,7 +114,7 @@ function workOut(medication: Medication, context: PlanContext): Plan {
     timeline,
     context,
     lines,
-    breaks,
+    breaks: [...pauses, ...holds],
     startDay: placed ? finiteDay(firstDose) : (startDate ?? addedOn),
     stopDay: [stopDate, ownEnd].flatMap(day => day ?? []).sort()[0],
   }

@@ -81,6 +81,8 @@ export const prescriptionSchema = z.object({
   from: stored.day.optional(),
   /** The day that its lines count from, when that is not the medication's start. */
   countsFrom: stored.day.optional(),
+  /** The course that it was given in, once the medication has gone on to another. */
+  formerCourseId: stored.id.optional(),
   lines: z.array(line).min(1).max(PRESCRIPTION_LIMITS.lines),
   /** It can name tablets and strengths, so it changes along with the dose. */
   instructions: stored.text(PRESCRIPTION_LIMITS.instructions).optional(),

@@ -67,15 +67,21 @@ export function statusOn(plan: Plan, today: string): 'planned' | 'inUse' | 'paus
   if (!plan.startDay || plan.startDay > today) {
     return 'planned'
   }
-  return plan.breaks.some(span => covers(span, dayNumberOf(today))) ? 'paused' : 'inUse'
+  const inBreak = plan.breaks.some(span => covers(span, dayNumberOf(today)))
+  return inBreak && nextDoseDay(plan, today) !== today ? 'paused' : 'inUse'
 }
 
-/** The prescription of a day. Once stopped it is the last that applied, never one planned for after the stop. */
+/**
+ * The prescription of a day, or the next if that one has run out. Once stopped it is the last that applied, never one
+ * planned for after the stop.
+ */
 export function prescriptionOn(plan: Plan, day: string): Prescription {
   const { prescriptions } = plan.medication
   const asked = plan.startDay && plan.startDay > day ? plan.startDay : day
   const applied = plan.stopDay && isStopped(plan, asked) ? addDays(plan.stopDay, -1) : asked
-  return prescriptions.findLast(({ from }) => from && from <= applied) ?? prescriptions[0]
+  const wanted = dayNumberOf(applied)
+  const running = plan.lines.find(({ until }) => until > wanted)?.prescription
+  return running ?? prescriptions.findLast(({ from }) => from && from <= applied) ?? prescriptions[0]
 }
 
 /** The lines that hold on a day. Outside them all, those that come next, or else the last. */

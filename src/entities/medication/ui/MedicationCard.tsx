@@ -21,7 +21,7 @@ export function MedicationCard({ plan, footer }: { plan: Plan; footer?: ReactNod
   const { id, name, photoUris, atClinic } = plan.medication
   const stopped = isStopped(plan, today)
   const ahead = stopped ? [] : milestonesOf(plan, { from: addDays(today, 1), to: '9999-12-31' })
-  const coming = ahead.filter(({ kind }) => !['start', 'resume', 'stop'].includes(kind))
+  const coming = ahead.filter(({ kind }) => !['start', 'resume', 'course', 'stop'].includes(kind))
   const disc = atClinic ? <Disc icon='drip' hue='teal' /> : <Disc icon='pill' />
   return (
     <RecordCard

@@ -125,14 +125,17 @@ test('rates and unlike units are never summed', () => {
 
 test('the last dose is the last one taken, however it was logged, and never one in the future', async () => {
   const phone = await asNeeded('8')
-  expect(await wordsAt(phone, '2027-03-02T12:00')).toEqual(['No dose logged yet', '0 doses in the last 24 hours'])
+  expect(await wordsAt(phone, '2027-03-02T12:00')).toEqual([
+    'No dose logged yet',
+    '0 doses logged in the last 24 hours',
+  ])
   await phone.save(
     ...['2028-03-02T09:00', '2027-03-02T10:00', '2027-03-02T07:00', '2027-03-01T11:00'].map(time => phone.extra(time)),
   )
 
   expect(await wordsAt(phone, '2027-03-02T09:00')).toEqual([
     'Last taken: Today at 7:00 AM, 8 mg',
-    '2 doses in the last 24 hours, 16 mg in all',
+    '2 doses logged in the last 24 hours, 16 mg in all',
   ])
   expect((await wordsAt(phone, '2027-08-01T12:00'))[0]).toBe('Last taken: Mar 2, 2027 at 10:00 AM, 8 mg')
 })

@@ -1,14 +1,11 @@
 import { calendarLinks } from '@/entities/calendar-event'
-import { allPlans, dosesBetween, type Plan } from '@/entities/medication'
+import { allPlans, dosesBetween, lastDoseDay, nextDoseDay, type Plan } from '@/entities/medication'
 import { isUnreadable, reminderSettings, saveReminderSettings } from '@/entities/reminder'
 import { t } from '@/shared/i18n'
 import { addDays, dayNumberOf, dayOf, formatTime, sortBy, timeOf } from '@/shared/lib'
 import type { Services } from '@/shared/records'
 import { instantIn, offsetIn, placeOfZone } from '@/shared/zones'
 import { CALENDAR_SOURCES, stillRings } from './linkState'
-
-/** Doses further apart than this are not brought noticeably closer by a journey. */
-const NEARBY_DAYS = 2
 
 /** The medications whose doses ring, from the app or from the calendar. */
 function ringingPlans({ records, device }: Services): Plan[] {
@@ -49,7 +46,7 @@ export interface Journey {
   /** The user has chosen to stay on home time. */
   kept: boolean
   /** What a move to local time would leave between each medication's last dose and its next. Shortest first. */
-  gaps: { name: string; gap: number; usual: number; alreadyPast: boolean }[]
+  gaps: { name: string; gap: number; usual: number; alreadyPast: boolean; ringsAgain: boolean }[]
 }
 
 /** Nothing while doses ring by the phone's own clock. */
@@ -60,8 +57,10 @@ export function journeyOf(services: Services): Journey | undefined {
   if (!home || showSameTime(home, here, now)) {
     return undefined
   }
-  const range = { from: addDays(dayOf(now), -NEARBY_DAYS), to: addDays(dayOf(now), NEARBY_DAYS) }
+  // No two zones are further apart than this.
+  const [earlier, later] = [addDays(dayOf(now), -2), addDays(dayOf(now), 2)]
   const gaps = ringingPlans(services).flatMap(plan => {
+    const range = { from: lastDoseDay(plan, earlier) ?? earlier, to: nextDoseDay(plan, later) ?? later }
     const doses = dosesBetween(plan, range).flatMap(({ day, time }) =>
       time ? { atHome: instantIn(home, { day, time }), moved: instantIn(here, { day, time }) } : [],
     )
@@ -70,7 +69,13 @@ export function journeyOf(services: Services): Journey | undefined {
       return []
     }
     const { name } = plan.medication
-    return { name, gap: next.moved - last.atHome, usual: next.atHome - last.atHome, alreadyPast: next.moved <= now }
+    return {
+      name,
+      gap: next.moved - last.atHome,
+      usual: next.atHome - last.atHome,
+      alreadyPast: next.moved <= now,
+      ringsAgain: last.moved > now,
+    }
   })
   return { home, here, kept: keptIn === here, gaps: sortBy(gaps, ({ gap }) => gap) }
 }

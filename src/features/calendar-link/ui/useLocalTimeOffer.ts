@@ -11,10 +11,13 @@ const inHours = (span: number) => Math.round((span / HOUR) * 100) / 100
 
 /** What a move to local time would do to each medication, a line each. */
 function describeGaps({ gaps }: Journey): string {
-  const lines = gaps.map(({ name, gap, usual, alreadyPast }) => {
+  const lines = gaps.map(({ name, gap, usual, alreadyPast, ringsAgain }) => {
     const [hours, count] = [formatNumber(inHours(gap)), inHours(gap)]
     const between = gap > 0 && t('calendar.gap', { name, hours, count, usual: formatNumber(inHours(usual)) })
-    return joinParts([between, alreadyPast && t('calendar.alreadyPast', { name })], ' ')
+    return joinParts(
+      [between, alreadyPast && t('calendar.alreadyPast', { name }), ringsAgain && t('calendar.ringsAgain', { name })],
+      ' ',
+    )
   })
   return joinParts(lines.length > 0 ? [t('calendar.gapsIntro'), ...lines] : [], '\n')
 }

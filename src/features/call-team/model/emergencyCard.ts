@@ -14,9 +14,7 @@ const optional = (label: string, text: string | undefined): KeyFact[] => (text ?
 function treatmentUnderWay({ timelines, plans, appointments, now }: TreatmentSources, onPaper: boolean): KeyFact[] {
   const today = dayOf(now)
   const courses = timelines.filter(timeline => ['running', 'held'].includes(courseStatus(timeline, today)))
-  const drugs = plans.filter(
-    plan => plan.medication.cancerTreatment && ['inUse', 'paused'].includes(statusOn(plan, today)),
-  )
+  const drugs = plans.filter(plan => ['inUse', 'paused'].includes(statusOn(plan, today)))
   const series = appointments.filter(appointment => {
     const days = appointment.kind === 'radiation' ? keptSessions(appointment).map(({ day }) => day) : []
     return days.some(day => day <= today) && days.some(day => day >= today)
@@ -33,7 +31,10 @@ function treatmentUnderWay({ timelines, plans, appointments, now }: TreatmentSou
       ],
     })),
     ...drugs
-      .filter(({ medication }) => !courses.some(({ course }) => course.id === medication.courseId))
+      .filter(
+        ({ medication }) =>
+          medication.cancerTreatment && !courses.some(({ course }) => course.id === medication.courseId),
+      )
       .map(plan => ({
         text: plan.medication.name,
         details: [statusOn(plan, today) === 'paused' && describeProgress(plan, today)],

@@ -4,7 +4,18 @@ import type { Timeline } from '@/entities/course'
 import type { Treatment } from '@/entities/treatment'
 import { doseRows, isStopped, lastDoseDay, type LoggedDose, type Plan } from '@/entities/medication'
 import { t } from '@/shared/i18n'
-import { addDays, dayOf, formatDay, groupBy, isoOf, listInWords, sortBy, stampDay, timeOf } from '@/shared/lib'
+import {
+  addDays,
+  dayOf,
+  formatDay,
+  groupBy,
+  isoOf,
+  joinParts,
+  listInWords,
+  sortBy,
+  stampDay,
+  timeOf,
+} from '@/shared/lib'
 
 /** How far back a drug or a treatment still counts as recent. */
 export const RECENT_DAYS = 90
@@ -95,6 +106,15 @@ function merged(dates: readonly TreatmentDate[]): TreatmentDate[] {
   return sortBy(lines, ({ day }) => -Date.parse(day))
 }
 
+const onOneLine = (dates: TreatmentDate[]) =>
+  dates.slice(-1).map(last => ({
+    ...last,
+    words: joinParts(
+      dates.map(({ words }) => words),
+      '\n',
+    ),
+  }))
+
 function enteredDates({ lastTreatmentDay: day }: CarePlan, today: string): TreatmentDate[] {
   return day && day <= today ? [{ name: formatDay(day), day, words: t('team.enteredByHand') }] : []
 }
@@ -127,6 +147,7 @@ export function lastTreatments(sources: TreatmentSources): { treatments: Treatme
   const since = addDays(merged(all)[0]?.day ?? today, -RECENT_DAYS)
   return {
     treatments: merged(all.filter(date => date.day >= since || recentMarked.includes(date))),
-    doses: recentMarked.length > 0 ? [] : merged(recentPlans.flatMap(plan => medicationDates(plan, sources))),
+    doses:
+      recentMarked.length > 0 ? [] : merged(recentPlans.flatMap(plan => onOneLine(medicationDates(plan, sources)))),
   }
 }

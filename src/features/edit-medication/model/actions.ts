@@ -27,10 +27,14 @@ export function saveMedication(
 }
 
 /** Saves a pause, delay, stop or new prescription, or the taking back of one. */
-export function amendMedication(services: Services, { id, prescriptions, pauses, delays, stopDate }: Medication) {
+export function amendMedication(services: Services, amended: Medication) {
+  const { id, prescriptions, courseId, pauses, delays, startDate, stopDate } = amended
   return services.records.change(change => {
     const saved = change.get(medications, id)
-    return saved && putMedication(services, change, { ...saved, prescriptions, pauses, delays, stopDate })
+    return (
+      saved &&
+      putMedication(services, change, { ...saved, prescriptions, courseId, pauses, delays, startDate, stopDate })
+    )
   })
 }
 

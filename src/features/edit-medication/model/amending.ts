@@ -23,8 +23,8 @@ function pauseToEnd({ pauses }: Medication, today: string) {
 
 /** The doses that can be put off, each with the day that it was first planned for. One that was taken cannot. */
 export function dosesToDelay(plan: Plan, today: string, lastTaken = '') {
-  const { medication, timeline, context } = plan
-  if (timeline || !linesOn(plan, today).some(({ line }) => canBeDelayed(line))) {
+  const { medication, context } = plan
+  if (!linesOn(plan, today).some(({ line }) => canBeDelayed(line))) {
     return []
   }
   const range = { from: addDays(today, -DAYS_BACK), to: addDays(today, MEDICATION_LIMITS.days * 2) }

@@ -1,6 +1,10 @@
 import {
   dosesBetween,
   formatAmount,
+  isSpacedOut,
+  isStopped,
+  linesOn,
+  nextDoseDay,
   prescriptionOn,
   type Line,
   type Medication,
@@ -15,6 +19,8 @@ export interface Takeover {
   from: string
   /** Its lines count their days from then, and not from where the old ones did. */
   countsAfresh: boolean
+  /** It fills in a stretch of the past, and the changes made since still follow it. */
+  keepsLater?: boolean
   reason?: string
 }
 
@@ -36,9 +42,21 @@ export function dependsOnOrigin(lines: readonly Line[]): boolean {
   )
 }
 
+/** Spaced-out doses change with the next one. Counting from today would add a dose. */
+export function usualTakeoverDay(plan: Plan, today: string, lastTaken = ''): string {
+  const spacedOut = linesOn(plan, today).every(({ line }) => isSpacedOut(line))
+  return (spacedOut ? nextDoseDay(plan, lastTaken >= today ? addDays(today, 1) : today) : undefined) ?? today
+}
+
 export function usualTakeover(plan: Plan, { lines: [first] }: Prescription, from: string): Takeover {
-  const [old] = prescriptionOn(plan, from).lines
-  return { from, countsAfresh: !same([old?.days, old?.end], [first?.days, first?.end]) }
+  const { from: since = '', lines } = prescriptionOn(plan, from)
+  const ranOut = isStopped(plan, from) || since > from
+  return { from, countsAfresh: ranOut || !same([lines[0]?.days, lines[0]?.end?.kind], [first?.days, first?.end?.kind]) }
+}
+
+/** The prescriptions that took over after a past day, up to today. */
+export function changesSince({ medication }: Plan, day: string, today: string): Prescription[] {
+  return medication.prescriptions.filter(({ from = '' }) => from > day && from <= today)
 }
 
 export function changesDoses(plan: Plan, { prescription, startDate, courseId }: Dosing, today: string): boolean {
@@ -92,11 +110,17 @@ export function withDosing(
         reason: takeover.reason,
       }
     : { ...old, ...prescription }
+  const replaced = takeover && !takeover.keepsLater ? changesSince(plan, takeover.from, today) : []
+  const formerCourseId = takeover && fields.courseId !== medication.courseId ? medication.courseId : undefined
   const others = medication.prescriptions
-    .filter(({ from }) => from !== edited.from)
-    .map(other =>
-      (other.from ?? '') > (edited.from ?? '') && (other.from ?? '') > today ? retimed(other, old, edited) : other,
-    )
+    .filter(other => other.from !== edited.from && !replaced.includes(other))
+    .map(other => {
+      const { from = '' } = other
+      if (from < (edited.from ?? '')) {
+        return formerCourseId ? { ...other, formerCourseId: other.formerCourseId ?? formerCourseId } : other
+      }
+      return from > today ? retimed(other, old, edited) : other
+    })
   const prescriptions = sortBy([...others, edited], ({ from = '' }) => from) as Medication['prescriptions']
   const keptStart = fields.courseId === medication.courseId ? medication.startDate : plan.startDay
   return { ...medication, ...fields, ...(takeover && { startDate: keptStart }), prescriptions }

@@ -1,6 +1,14 @@
 import { CourseField, courses } from '@/entities/course'
-import { describeSchedule, MEDICATION_LIMITS, SchedulePreview, unitName, type Plan } from '@/entities/medication'
+import {
+  describeSchedule,
+  isScheduled,
+  MEDICATION_LIMITS,
+  SchedulePreview,
+  unitName,
+  type Plan,
+} from '@/entities/medication'
 import { t } from '@/shared/i18n'
+import { joinParts } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { Button, Card, Fold, IconButton, Note, NumberField, Row, Stack, Text, TextField } from '@/shared/ui'
 import { unitOf } from '../model/lineRules'
@@ -71,7 +79,7 @@ interface ScheduleFieldsProps {
   /** What the form would save, and the day to show it for. Nothing while it has an error. */
   plan: Plan | undefined
   on: string
-  /** The medication's course cannot be chosen here, and the schedule is shown elsewhere on the page. */
+  /** The schedule is shown elsewhere on the page. */
   dated?: boolean
 }
 
@@ -83,7 +91,8 @@ export function ScheduleFields({ form, plan, on, dated }: ScheduleFieldsProps) {
   const asNeeded = lines.find(({ often }) => often === 'asNeeded')
   const anyCourse = useAll(courses).length > 0
   const courseFirst = first.values.often === 'cycle'
-  const courseField = !dated && (anyCourse || lines.some(needsCourse)) && <CourseField {...form.field('courseId')} />
+  const courseField = (anyCourse || lines.some(needsCourse)) && <CourseField {...form.field('courseId')} />
+  const untimed = plan && isScheduled(plan) && !plan.timeline && !plan.lines.some(({ line }) => line.doses[0]?.time)
   const add = (start: 'afterPrevious' | 'withPrevious') =>
     form.set(() => ({ lines: [...lines, nextLine(last, start)] }))
 
@@ -95,7 +104,11 @@ export function ScheduleFields({ form, plan, on, dated }: ScheduleFieldsProps) {
       <Fold
         icon='clock'
         label={t('schedule.title')}
-        detail={plan && !dated ? describeSchedule(plan, on) : t('schedule.foldDetail')}
+        detail={
+          plan && !dated
+            ? joinParts([describeSchedule(plan, on), untimed && t('schedule.timesForReminders')], ' ')
+            : t('schedule.foldDetail')
+        }
         startsOpen={lines.length > 1 || (courseId !== undefined && !plan)}
         wanted={Object.keys(form.errors).some(path => FOLDED_FIELDS.test(path) || /^lines\.[1-9]|^courseId/.test(path))}
       >

@@ -1,15 +1,20 @@
-import type { Prescription } from '@/entities/medication'
+import type { Plan, Prescription } from '@/entities/medication'
+import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
-import { DayField, SwitchRow } from '@/shared/ui'
-import { dependsOnOrigin, type Takeover } from '../model/prescribing'
+import { formatDay } from '@/shared/lib'
+import { DayField, Note, Segments, SwitchRow } from '@/shared/ui'
+import { changesSince, dependsOnOrigin, type Takeover } from '../model/prescribing'
 
 interface TakeoverFieldsProps {
+  plan: Plan
   takeover: Takeover
   prescription: Prescription | undefined
   onChange(changed: Partial<Takeover>): void
 }
 
-export function TakeoverFields({ takeover, prescription, onChange }: TakeoverFieldsProps) {
+export function TakeoverFields({ plan, takeover, prescription, onChange }: TakeoverFieldsProps) {
+  const changedOn = changesSince(plan, takeover.from, useToday())[0]?.from
+  const sinceChanged = changedOn && t('medications.sinceChanged', { day: formatDay(changedOn) })
   return (
     <>
       <DayField
@@ -18,6 +23,18 @@ export function TakeoverFields({ takeover, prescription, onChange }: TakeoverFie
         value={takeover.from}
         onChange={from => onChange({ from })}
       />
+      <Note variant='body'>{sinceChanged}</Note>
+      {sinceChanged && (
+        <Segments
+          label={sinceChanged}
+          options={[
+            { value: 'replace', label: t('medications.replaceLater') },
+            { value: 'keep', label: t('medications.keepLater') },
+          ]}
+          value={takeover.keepsLater ? 'keep' : 'replace'}
+          onChange={choice => onChange({ keepsLater: choice === 'keep' })}
+        />
+      )}
       {prescription && dependsOnOrigin(prescription.lines) && (
         <SwitchRow
           label={t('medications.countAfresh')}

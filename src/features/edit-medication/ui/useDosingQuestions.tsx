@@ -8,6 +8,7 @@ import {
   planOf,
   prescriptionOn,
   SchedulePreview,
+  useLastTakenDay,
   type Plan,
 } from '@/entities/medication'
 import { useToday } from '@/shared/device'
@@ -20,6 +21,7 @@ import {
   doubtfulInstructions,
   firstClash,
   usualTakeover,
+  usualTakeoverDay,
   withDosing,
   type Takeover,
 } from '../model/prescribing'
@@ -28,15 +30,18 @@ import { TakeoverFields } from './TakeoverFields'
 
 function TakeoverSheet({ plan, dosing, onClose }: { plan: Plan; dosing: Dosing; onClose: Close<Takeover> }) {
   const today = useToday()
-  const [takeover, setTakeover] = useState(() => usualTakeover(plan, dosing.prescription, today))
+  const usualDay = usualTakeoverDay(plan, today, useLastTakenDay([plan.id]))
+  const [chosen, setChosen] = useState<Partial<Takeover>>({})
+  const takeover = { ...usualTakeover(plan, dosing.prescription, chosen.from ?? usualDay), ...chosen }
   const outcome = planOf(withDosing(plan, dosing, { today, takeover }), planContextOf(useRecords()))
   return (
     <Sheet title={t('medications.fromADate')} onClose={onClose}>
       <Stack>
         <TakeoverFields
+          plan={plan}
           takeover={takeover}
           prescription={dosing.prescription}
-          onChange={changed => setTakeover({ ...takeover, ...changed })}
+          onChange={changed => setChosen({ ...chosen, ...changed })}
         />
         <SchedulePreview plan={outcome} on={takeover.from} />
         <Button label={t('medications.saveChange')} onPress={() => onClose(takeover)} />

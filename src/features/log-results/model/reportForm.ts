@@ -1,5 +1,6 @@
 import * as z from 'zod'
 import {
+  isSameUnit,
   readResult,
   resultToText,
   usualUnits,
@@ -66,8 +67,16 @@ export function withPickedUnit({ texts, units }: ReportValues, testId: string, u
 function readField(values: ReportValues, test: LabTest): { value?: ResultValue; problem?: string } {
   const text = values.texts[test.id]?.trim()
   const read: ReturnType<typeof readField> = text ? readResult(text, unitFor(values, test)) : {}
-  const lacksUnit = read.value?.digits && !read.value.unit && usualUnits(test).length > 0
-  return lacksUnit ? { problem: t('results.chooseUnit') } : read
+  const [unit, usual] = [read.value?.unit, usualUnits(test)]
+  if (!read.value?.digits || usual.length === 0) {
+    return read
+  }
+  if (!unit) {
+    return { problem: t('results.chooseUnit') }
+  }
+  // A report gives neutrophils twice, and "45%" is not the count.
+  const fits = [...usual, values.units[test.id] ?? test.unit].some(known => isSameUnit(known, unit))
+  return fits ? read : { problem: t('results.otherUnit', { unit, usual: usual[0] ?? '' }) }
 }
 
 export function reportRules(tests: readonly LabTest[], { values, now }: { values: ReportValues; now: number }) {

@@ -9,7 +9,8 @@ import { PLAN_KINDS, timedRows } from './wanted'
 
 export const SNOOZE_MINUTES = 15
 
-export type LogDoses = (services: Services, rows: readonly DoseRow[]) => Promise<unknown>
+/** False when it logged nothing, because another dose may be meant. */
+export type LogDoses = (services: Services, rows: readonly DoseRow[]) => Promise<boolean>
 
 type DoseTopic = Extract<Topic, { kind: 'doses' }>
 
@@ -25,7 +26,7 @@ async function logNamed(services: Services, { day, time, named = [] }: DoseTopic
     return 'planChanged'
   }
   return logDoses(services, unanswered).then(
-    () => undefined,
+    logged => (logged ? undefined : ('unclear' as const)),
     () => 'notSaved' as const,
   )
 }

@@ -5,7 +5,7 @@ import type { RecordKind, Records, Services, Stored } from '@/shared/records'
 
 /** Gives a function that lists the records in which a part is new or changed since it was last called. */
 function watchPart<T extends Stored>(records: Records, kind: RecordKind<T>, part: keyof T) {
-  let known = records.all(kind)
+  let known: readonly T[] = []
   return () => {
     const earlier = new Map(known.map(record => [record.id, record]))
     known = records.all(kind)
@@ -16,7 +16,7 @@ function watchPart<T extends Stored>(records: Records, kind: RecordKind<T>, part
   }
 }
 
-/** Gives a function that says whether something that could ring has been saved since it was last called. */
+/** Gives a function that says whether something that could ring is new since it was last called. At first, all is. */
 export function watchForTimedSave({ records, device }: Services) {
   const savedMedications = watchPart(records, medications, 'prescriptions')
   const savedAppointments = watchPart(records, appointments, 'sessions')

@@ -3,7 +3,7 @@ import type { LocalNotification } from '@/shared/device'
 
 /** What a notification is about. It travels inside the notification, so an answer needs nothing else. */
 export type Topic =
-  | { kind: 'doses'; day: string; time: string; named?: string[]; notLogged?: 'planChanged' | 'notSaved' }
+  | { kind: 'doses'; day: string; time: string; named?: string[]; notLogged?: 'planChanged' | 'notSaved' | 'unclear' }
   | { kind: 'appointment'; id: string; sessionId: number; day: string; time?: string }
   | { kind: 'refill'; id: string }
   | { kind: 'checkIn' | 'last' | 'test' }

@@ -3,11 +3,11 @@ import { t } from '@/shared/i18n'
 import { Banner, Button } from '@/shared/ui'
 import { useNotifier, useNotifierState } from '../model/notifier'
 
-/** Why reminders that are on may not ring, with the way to mend it. */
-export function AccessBanner() {
+/** Why reminders that are on may not ring, with the way to mend it. `silenceOnly` leaves out mere lateness. */
+export function AccessBanner({ silenceOnly }: { silenceOnly?: boolean }) {
   const { notifications } = useDevice()
   const { refresh } = useNotifier()
-  const trouble = useNotifierState(state => state.trouble)
+  const trouble = useNotifierState(state => (silenceOnly && state.trouble === 'inexact' ? undefined : state.trouble))
 
   const handleMend = async () => {
     if (trouble === 'inexact') {

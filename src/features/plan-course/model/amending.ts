@@ -1,7 +1,7 @@
 import * as z from 'zod'
 import { comesAfter, COURSE_LIMITS, courseStatus, timelinesOf, type Course, type Timeline } from '@/entities/course'
 import { t } from '@/shared/i18n'
-import { addDays, dayNumberOf, dayOfNumber, formatDay, numbersFrom, typed } from '@/shared/lib'
+import { addDays, dayNumberOf, dayOfNumber, formatDay, numbersFrom, sortBy, typed } from '@/shared/lib'
 import { cycleOn, dayOfCycle, placeFrom, type CyclePlace } from '@/shared/recurrence'
 
 const CYCLES_OFFERED = 12
@@ -16,6 +16,8 @@ export interface CourseSituation {
   today: string
   /** The last day on which a dose of the course was taken, or empty text. Nothing up to it can move. */
   lastTaken: string
+  /** Days up to today whose treatment at the clinic may not have been given, though tablets for it were taken. */
+  ungiven?: readonly string[]
 }
 
 type DatedPlace = CyclePlace & { day: string }
@@ -28,25 +30,28 @@ const dated = ({ cycles }: Timeline, place: CyclePlace): DatedPlace => ({
 const openHold = ({ holds }: Course) => holds.find(({ until }) => !until)
 
 /** The first place, from a day on, whose doses were not taken. */
-function firstUntaken({ timeline, lastTaken }: CourseSituation, from: string): DatedPlace {
-  return dated(timeline, placeFrom(timeline.cycles, dayNumberOf(lastTaken >= from ? addDays(lastTaken, 1) : from)))
+function firstUntaken({ timeline, lastTaken, ungiven }: CourseSituation, from: string): DatedPlace {
+  const day = lastTaken >= from ? addDays(lastTaken, ungiven?.includes(lastTaken) ? 0 : 1) : from
+  return dated(timeline, placeFrom(timeline.cycles, dayNumberOf(day)))
 }
 
-/** Whole cycles of which nothing was taken, and the rest of the one under way. */
+/** Whole cycles of which nothing was taken, the rest of the one under way, and a clinic day that was put off. */
 export function placesToDelay(situation: CourseSituation): DatedPlace[] {
-  const { timeline, today, lastTaken } = situation
+  const { timeline, today, lastTaken, ungiven = [] } = situation
   const { course, cycles } = timeline
   if (course.finished || openHold(course) || ['finished', 'waiting'].includes(courseStatus(timeline, today))) {
     return []
   }
   const current = Math.max(1, cycleOn(cycles, dayNumberOf(today)))
   const rest = firstUntaken(situation, today)
-  return numbersFrom(current, Math.min(cycles.count, current + CYCLES_OFFERED))
+  const putOff = ungiven.slice(-1).map(day => dated(timeline, placeFrom(cycles, dayNumberOf(day))))
+  const untaken = numbersFrom(current, Math.min(cycles.count, current + CYCLES_OFFERED))
     .flatMap(cycle => [
       dated(timeline, { cycle, cycleDay: 1 }),
       ...(cycle === rest.cycle && rest.cycleDay > 1 ? [rest] : []),
     ])
-    .filter(({ day }) => day > lastTaken)
+    .filter(({ day }) => day > lastTaken && day !== putOff[0]?.day)
+  return sortBy([...putOff, ...untaken], ({ day }) => day)
 }
 
 /** Where a held course can pick up on a day. Keeping the planned dates is always possible too. */
@@ -136,12 +141,10 @@ export function courseAmendmentRules(
 
   switch (kind) {
     case 'delay':
-      return fields
-        .extend({ days: typed.wholeNumber(1, COURSE_LIMITS.days) })
-        .transform(delay => ({
-          edited: [{ ...course, delays: delayedAt(placesToDelay(situation), () => delay) }],
-          from: values.place ?? day,
-        }))
+      return fields.extend({ days: typed.wholeNumber(1, COURSE_LIMITS.days) }).transform(delay => ({
+        edited: [{ ...course, delays: delayedAt(placesToDelay(situation), () => delay) }],
+        from: values.place ?? day,
+      }))
     case 'hold':
       return fields.transform(({ reason }) => ({
         edited: [{ ...course, holds: [...course.holds, { from: day, reason }] }],

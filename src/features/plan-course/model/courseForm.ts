@@ -1,7 +1,8 @@
 import * as z from 'zod'
 import { comesAfter, COURSE_LIMITS, timelinesOf, type Course } from '@/entities/course'
 import { t } from '@/shared/i18n'
-import { dayOf, isoOf, typed } from '@/shared/lib'
+import { addDays, dayOf, isoOf, typed } from '@/shared/lib'
+import type { CourseEdit } from './amending'
 
 export function courseValues(course: Partial<Course> = {}) {
   return {
@@ -21,6 +22,14 @@ export function possibleForerunners(id: string, all: readonly Course[]): Course[
   return timelinesOf(all)
     .filter(timeline => timeline.course.id !== id && timeline.cycles.count < Infinity && !comesAfter(timeline, id))
     .map(({ course }) => course)
+}
+
+/** A start that was wrong put the past in the wrong place too, back to the tests before day 1. */
+export function correctionOf(edited: Course, all: readonly Course[], today: string): CourseEdit {
+  const was = all.find(({ id }) => id === edited.id)?.startDate ?? edited.startDate
+  const starts = was === edited.startDate || edited.afterCourseId ? [] : [was, edited.startDate]
+  const [from = today] = [today, ...starts.map(day => addDays(day, -edited.cycleLength))].sort()
+  return { edited: [edited], from }
 }
 
 /** Gives the course as it would be saved. */

@@ -1,12 +1,12 @@
 import type { CountEntry, Counter } from '@/entities/count'
 import { cyclesUpTo, type Timeline } from '@/entities/course'
 import type { Measurement } from '@/entities/measurement'
-import type { LabResult, LabTest } from '@/entities/result'
+import { formatResult, testName, type LabResult, type LabTest } from '@/entities/result'
 import type { SymptomEntry, SymptomType } from '@/entities/symptom'
 import { chartByCycle, chartByDate, daysOfCycles, describeFigures, keyOf } from '@/shared/chart'
 import { happenedBy, type Entry } from '@/shared/entries'
 import { t } from '@/shared/i18n'
-import { dayOf, instantsOf, joinParts, sortBy, type DayRange } from '@/shared/lib'
+import { dayOf, formatDay, instantsOf, joinParts, sortBy, type DayRange } from '@/shared/lib'
 import { rowsSection, type DocumentItem, type DocumentSection } from '@/shared/printing'
 import { countTracks, measurementTracks, resultTracks, symptomTracks, type Track } from './tracks'
 
@@ -22,6 +22,8 @@ export interface LogSources {
   counts: readonly CountEntry[]
   readings: readonly Measurement[]
   results: readonly LabResult[]
+  /** Of each test, up to the end of the period. */
+  latestResults?: readonly LabResult[]
 }
 
 const MOST_NOTES = 20
@@ -82,6 +84,14 @@ function cycleSections(sources: LogSources, titles: ReadonlySet<string>): Docume
   ]
 }
 
+function earlierResults({ tests, latestResults = [], range }: LogSources): DocumentItem[] {
+  return tests.flatMap(test =>
+    latestResults
+      .filter(({ testId, day }) => testId === test.id && day < range.from)
+      .map(result => ({ title: testName(test), lines: [joinParts([formatResult(result), formatDay(result.day)])] })),
+  )
+}
+
 export function logSections(sources: LogSources): DocumentSection[] {
   const { range, now, types, counters, tests } = sources
   const { from } = instantsOf(range)
@@ -98,6 +108,7 @@ export function logSections(sources: LogSources): DocumentSection[] {
     chartSection(t('printouts.symptoms'), itemsOf(logged)),
     rowsSection(t('printouts.symptomNotes'), logged.flatMap(notesItem)),
     chartSection(t('printouts.results'), itemsOf(resultTracks(tests, sources.results, dayOf(now)))),
+    rowsSection(t('printouts.earlierResults'), earlierResults(sources)),
     ...cycleSections(sources, new Set(logged.map(({ title }) => title))),
   ]
 }

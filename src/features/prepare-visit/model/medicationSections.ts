@@ -47,10 +47,14 @@ export function medicationSections({ range, now, plans, doses }: MedicationSourc
   const today = dayOf(now)
   const isCurrent = range.to === today
   const byMedication = groupBy(doses, ({ medicationId }) => medicationId)
-  const all = plans.map(plan => ({
-    plan,
-    summary: describeDoses(doseRows(plan, byMedication.get(plan.id) ?? [], range), now),
-  }))
+  const all = plans.map(plan => {
+    const rows = doseRows(plan, byMedication.get(plan.id) ?? [], range)
+    // A dose from before the medication was entered could not have been marked.
+    const markable = rows.filter(({ logged, day }) => logged ?? day >= plan.medication.addedOn)
+    const earlier =
+      markable.length < rows.length && t('printouts.enteredOn', { day: formatDay(plan.medication.addedOn) })
+    return { plan, summary: joinParts([describeDoses(markable, now), earlier]) }
+  })
 
   function itemOf({ plan, summary }: (typeof all)[number]): DocumentItem {
     // Up to today, so that an earlier period's dose is not read as the present one.

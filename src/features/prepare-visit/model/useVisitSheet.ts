@@ -33,6 +33,7 @@ export function useVisitSheet(doctorId: string | undefined, range: DayRange) {
   const entries = useLog(symptomEntries, withCycles)
   const counts = useLog(countEntries, withCycles)
   const results = useLog(labResults, range)
+  const latestResults = useLog(labResults, { to: range.to, newest: 1 })
   const readings = useLog(measurements, instantsOf(range))
   const doses = useLog(doseLog, range)
   const others = {
@@ -43,7 +44,10 @@ export function useVisitSheet(doctorId: string | undefined, range: DayRange) {
     tests: useAll(labTests),
   }
 
-  return topIsShown && entries && counts && results && readings && doses
-    ? { build: () => visitSheet({ ...top.sources, ...others, entries, counts, results, readings, doses }) }
+  return topIsShown && entries && counts && results && latestResults && readings && doses
+    ? {
+        build: () =>
+          visitSheet({ ...top.sources, ...others, entries, counts, results, latestResults, readings, doses }),
+      }
     : { build: top.build, reading: true }
 }

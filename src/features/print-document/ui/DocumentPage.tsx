@@ -65,7 +65,7 @@ export const DocumentPage = memo(function DocumentPage({ build, reading, childre
       }
       groups={document?.sections.map(groupOf) ?? []}
       firstRows={5}
-      renderItem={({ item, section }) => <ItemCard item={item} section={section} />}
+      renderItem={({ item, section }) => <ItemCard item={item} section={section} language={language} />}
       empty={document ? nothing : loading}
       footer={reading ? loading : <Note>{printable && document.footnote}</Note>}
     />

@@ -1,6 +1,6 @@
 import { CORNER, SPACE, themedStyles } from '@/shared/appearance'
 import { LineChart } from '@/shared/chart'
-import { t } from '@/shared/i18n'
+import { inLanguage, t, type Language } from '@/shared/i18n'
 import { joinParts } from '@/shared/lib'
 import { linesOf, type DocumentItem, type DocumentSection } from '@/shared/printing'
 import { Card, Detail, Fact, Note, Row, Stack, Text } from '@/shared/ui'
@@ -23,8 +23,14 @@ function Cells({ item, section }: { item: DocumentItem; section: DocumentSection
   )
 }
 
+interface ItemCardProps {
+  item?: DocumentItem
+  section: DocumentSection
+  language: Language
+}
+
 /** One item of a printout, as the phone shows it. Without an item, the whole section's facts. */
-export function ItemCard({ item, section }: { item?: DocumentItem; section: DocumentSection }) {
+export function ItemCard({ item, section, language }: ItemCardProps) {
   if (!item) {
     return (
       <Card accent testID='document-facts'>
@@ -39,7 +45,7 @@ export function ItemCard({ item, section }: { item?: DocumentItem; section: Docu
   return (
     <Card testID='document-item'>
       <Detail icon='star-filled' color='brand'>
-        {item.starred ? t('printouts.mattersMost') : undefined}
+        {item.starred ? inLanguage(language, () => t('printouts.mattersMost')) : undefined}
       </Detail>
       <Note variant='label' color='brand'>
         {item.group}
@@ -49,7 +55,7 @@ export function ItemCard({ item, section }: { item?: DocumentItem; section: Docu
         <Text key={index}>{line}</Text>
       ))}
       {item.cells && <Cells item={item} section={section} />}
-      {item.chart && <LineChart data={item.chart} label={item.title} height={130} />}
+      {item.chart && <LineChart data={item.chart} label={item.title} height={130} language={language} />}
       <Note>{item.chart && section.note}</Note>
     </Card>
   )

@@ -16,7 +16,7 @@ import {
   useTimelines,
   type Timeline,
 } from '@/entities/course'
-import { milestonesOf, usePlans, type Plan } from '@/entities/medication'
+import { isOrWasInCourse, milestonesOf, usePlans, type Plan } from '@/entities/medication'
 import { describeTreatment, treatments, type Treatment } from '@/entities/treatment'
 import { useToday } from '@/shared/device'
 import { t } from '@/shared/i18n'
@@ -52,13 +52,21 @@ function describeDays({ from, to }: Partial<DayRange>, today: string): string | 
   return t(to > today ? 'printouts.plannedUntil' : 'dates.range', { from: formatDay(from), to: formatDay(to) })
 }
 
-function describeCourse(timeline: Timeline, today: string): string {
+/** The last day of a cycle that has treatment. Nothing when no drug is placed by cycle day. */
+function treatedUntil(drugs: readonly Plan[]): number | undefined {
+  const cycleDays = drugs.flatMap(({ lines }) =>
+    lines.flatMap(({ line: { days } }) => (days.kind === 'cycle' ? days.cycleDays : [])),
+  )
+  return cycleDays.length > 0 ? Math.max(1, ...cycleDays) : undefined
+}
+
+function describeCourse(timeline: Timeline, drugs: readonly Plan[], today: string): string {
   const { course } = timeline
   const status = courseStatus(timeline, today)
   if (status === 'planned' || status === 'waiting') {
     return joinParts([describeCycles(course), describePlace(timeline, today)])
   }
-  const [done, count] = [cyclesCompleted(timeline, today), course.cycleCount]
+  const [done, count] = [cyclesCompleted(timeline, today, treatedUntil(drugs)), course.cycleCount]
   return joinParts([
     count ? t('printouts.cyclesOfTotal', { done, count }) : t('printouts.cyclesDone', { count: done }),
     describeDays(courseDays(timeline), today),
@@ -81,12 +89,12 @@ function withDrugs(drugs: readonly Plan[], events: readonly { day: string; text:
 
 function courseEntry(timeline: Timeline, { plans, today }: HistorySources): HistoryEntry {
   const { id, name } = timeline.course
-  const drugs = plans.filter(({ medication }) => medication.courseId === id)
+  const drugs = plans.filter(({ medication }) => isOrWasInCourse(medication, id))
   return {
     id,
     source: 'course',
     title: name,
-    status: describeCourse(timeline, today),
+    status: describeCourse(timeline, drugs, today),
     ...withDrugs(drugs, courseEvents(timeline), today),
     firstDay: courseDays(timeline).from,
   }

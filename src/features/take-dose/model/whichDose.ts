@@ -1,8 +1,10 @@
 import { doseLog, doseRows, type DoseRow } from '@/entities/medication'
-import { addDays, daysBetween, sortBy, stampDay, type Stamp } from '@/shared/lib'
-import type { Records } from '@/shared/records'
+import { doseZoneOf } from '@/entities/reminder'
+import { addDays, daysBetween, instantAt, sortBy, stampAt, stampDay, type Stamp } from '@/shared/lib'
+import type { Records, Services } from '@/shared/records'
+import { wallClockIn } from '@/shared/zones'
 import { hasInfrequentDoses, isInfrequent } from './infrequent'
-import { extraRow } from './saveDoses'
+import { extraRow, logAsTaken } from './saveDoses'
 import { hoursLate } from './takenTime'
 
 /** In hours. Further from its dose than these, a time is questioned. */
@@ -64,4 +66,17 @@ export async function dosesMeant(records: Records, row: DoseRow, taken: Stamp): 
   const nearest = others.filter(other => distance(other) <= Math.min(LATE_NEXT_DAY, ...others.map(distance)))
   const possible = Math.abs(daysBetween(row.day, day)) <= POSSIBLE_DAYS || (isInfrequent(row) && day > row.day)
   return [...(nearest.length > 0 ? nearest : waiting), extraRow(plan, day), ...(possible ? [row] : [])]
+}
+
+/** Logs doses where nobody can be asked, as from a notification. False, with none logged, if any is in doubt. */
+export async function logIfClear(services: Services, rows: readonly DoseRow[]): Promise<boolean> {
+  // By the clock that the doses ring by, which for a traveller may be the one at home.
+  const { day, time } = wallClockIn(doseZoneOf(services), services.device.clock.now())
+  const taken = stampAt(instantAt(day, time))
+  const meant = await Promise.all(rows.map(row => dosesMeant(services.records, row, taken)))
+  const clear = meant.every(([first], index) => first === rows[index])
+  if (clear) {
+    await logAsTaken(services, rows)
+  }
+  return clear
 }

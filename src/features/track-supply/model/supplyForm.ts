@@ -56,6 +56,10 @@ const units = (whenEmpty: string) =>
 const strengthRule = (unit: Supply['unit'], dose: Amount) =>
   typed.read<Amount>(text => {
     const read = text.trim() ? readAmount(text, dose) : { problem: t('doses.enterStrength') }
+    // On a bottle, "10/5" is 10 mg in 5 mL, and not the two drugs of a combination.
+    if (unit === 'mL' && text.includes('/') && !formatAmount(dose).includes('/')) {
+      return { problem: t('doses.strengthPerMl') }
+    }
     const unusable = 'value' in read && (read.value.upTo ?? !unitsFor({ unit, strength: read.value }, dose))
     return unusable ? { problem: t('doses.strengthUnit', { dose: formatAmount(dose) }) } : read
   })

@@ -2,7 +2,7 @@ import { bookingOf, nextBookings, sessionOrder, type Appointment, type Booking }
 import { cyclesUpTo, type Timeline } from '@/entities/course'
 import { bookingFor, dueDayOf, isDueSoon, type FollowUp } from '@/entities/follow-up'
 import { dosesBetween, type Medication, type Plan } from '@/entities/medication'
-import { dayNumberOf, groupBy, sortBy, type DayRange } from '@/shared/lib'
+import { addDays, dayNumberOf, groupBy, sortBy, type DayRange } from '@/shared/lib'
 import { covers } from '@/shared/recurrence'
 
 export interface AgendaSources {
@@ -25,6 +25,7 @@ export type AgendaItem = { id: string; day: string } & (
   | { type: 'followUp'; followUp: FollowUp; awaitsTick?: boolean }
 )
 
+const TREATMENT_DAYS_AHEAD = 45
 const SHORT_AGENDA = 3
 
 const ofBooking = (booking: Booking): AgendaItem => ({
@@ -106,7 +107,11 @@ export function shortAgenda(sources: AgendaSources, week: readonly AgendaItem[],
   const booked = nextBookings(sources.appointments, today)
   const isBooked = (day: string) =>
     booked.some(({ appointment, session }) => session.day === day && appointment.kind === 'infusion')
-  const treatment = week.filter(item => item.type === 'treatment' && isEvent(item) && !isBooked(item.day))
+  const thisWeek = week.filter(item => item.type === 'treatment' && isEvent(item))
+  const later = () => inOrder(treatmentDays(sources, { from: today, to: addDays(today, TREATMENT_DAYS_AHEAD) }))
+  const treatment = (thisWeek.length > 0 ? thisWeek : later().filter(isEvent).slice(0, 1)).filter(
+    ({ day }) => !isBooked(day),
+  )
   const next = inOrder([...treatment, ...booked.map(ofBooking)]).filter(
     ({ day }, index) => index < SHORT_AGENDA || day === today,
   )

@@ -97,4 +97,5 @@ export const calendar = {
   ringsBothWays: 'Rings twice, since Fernway reminds you too',
   howToAdd: 'To put something there, open a medication, an appointment or a question and tap Add to calendar.',
   changed: 'Changed: {{names}}',
+  ringsAgain: 'The last dose of {{name}} is still ahead by local time. It would ring again unless it is marked.',
 } as const

@@ -87,4 +87,5 @@ export const courses = {
   bookingUnchanged: 'This changes only Fernway. The clinic’s booking has not changed.',
   correctTitle: 'Correct this course’s dates?',
   saveCorrection: 'Correct the dates',
+  plannedChange: 'Planned for {{day}}: {{change}}.',
 } as const

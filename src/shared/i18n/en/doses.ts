@@ -3,8 +3,8 @@ export const doses = {
   supplyRecords: 'supplies',
   lastTaken: 'Last taken: {{when}}, {{amount}}',
   noneLogged: 'No dose logged yet',
-  in24Hours_one: '1 dose in the last 24 hours',
-  in24Hours_other: '{{count}} doses in the last 24 hours',
+  in24Hours_one: '1 dose logged in the last 24 hours',
+  in24Hours_other: '{{count}} doses logged in the last 24 hours',
   totalIn24Hours_one: '1 dose in the last 24 hours, {{total}} in all',
   totalIn24Hours_other: '{{count}} doses in the last 24 hours, {{total}} in all',
   in7Days: '{{taken}} of {{planned}} taken in the last 7 days',
@@ -154,4 +154,5 @@ export const doses = {
   tileDays_other: 'Days',
   takenWhen: '{{name}}, taken: {{when}}',
   seePreparation: 'See how to prepare',
+  strengthPerMl: 'Enter the amount in 1 mL. For 10 mg in 5 mL, enter 2.',
 } as const

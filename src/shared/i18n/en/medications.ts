@@ -61,7 +61,7 @@ export const medications = {
   limitsHint: 'Copy these from the label. Fernway asks before you log past one, and never stops you.',
   hoursApart: 'Hours apart, at least',
   mostDoses: 'Most doses in 24 hours',
-  mostAmount: 'Most amount in 24 hours',
+  mostAmount: 'Most in 24 hours, in total',
   inUnit: 'In {{unit}}.',
   limitUnit: 'Enter one amount, in the same unit as the dose.',
   limitApart_one: 'At least {{hours}} hour apart.',
@@ -108,4 +108,7 @@ export const medications = {
   instructionsStillRight: 'Is “How to take it” still right?',
   instructionsUnchanged: 'The dose has changed, and each one will still show: {{instructions}}',
   stillRight: 'It is still right',
+  sinceChanged: 'The dose changed again on {{day}}.',
+  replaceLater: 'Replace that change',
+  keepLater: 'Keep that change',
 } as const

@@ -48,7 +48,7 @@ export const printouts = {
   useOnOneDay_one: '1 dose, on {{day}}',
   useOnOneDay_other: '{{count}} doses, all on {{day}}',
   use: '{{doses}} doses on {{days}} days, at most {{most}} in a day',
-  notTaken: 'Current, with no dose in this period',
+  notTaken: 'Current, with no dose logged in this period',
   sheetFootnote:
     'Logged by the patient or a caregiver in Fernway. Unmarked means not ticked in the app; it does not mean missed.',
   booked: 'Booked for {{day}}',
@@ -62,4 +62,6 @@ export const printouts = {
   notMade: 'The printout could not be made.',
   sessionsMoved_one: 'Session moved to {{day}}',
   sessionsMoved_other: '{{count}} sessions moved, the first to {{day}}',
+  enteredOn: 'Entered in Fernway on {{day}}',
+  earlierResults: 'Latest results from before this period',
 } as const

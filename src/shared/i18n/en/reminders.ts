@@ -68,4 +68,6 @@ export const reminders = {
   needCare: 'Something needs your attention',
   aheadOf: 'Ahead of {{name}}, on {{when}}',
   timeIn: '{{time}} ({{place}} time)',
+  'openBecause.unclear': 'That reminder was for an earlier dose. Open Fernway to choose the right one.',
+  'notLoggedBecause.unclear': 'That reminder was for the dose below. If you took a later one, mark it under Today.',
 } as const

@@ -83,4 +83,9 @@ export const results = {
   testSaved: 'Test saved',
   testDeleted: 'Test deleted',
   deleteTestMessage: 'All its results will be deleted with it. This cannot be undone.',
+  otherUnit:
+    'This test is usually in {{usual}}, not {{unit}}. Check the line on your report, or choose the unit under Unit.',
+  repeatTitle: '{{day}} has a result already',
+  repeatMessage: 'To correct it, open that report and edit it. Save this only if the test was done twice.',
+  saveRepeat: 'Save as a second result',
 } as const

@@ -165,4 +165,5 @@ export const schedule = {
   emptyTitle: 'This schedule has no doses',
   empty: 'Check its start, its end and its days.',
   noneUntilResumed: 'No doses from {{day}} until it is resumed.',
+  timesForReminders: 'Give it times here to be reminded.',
 } as const

@@ -102,7 +102,7 @@ export const appointments: Translation<'appointments'> = {
   madeUp: 'Sesión cancelada, y otra añadida al final',
   sessionsCancelled_one: 'Sesión cancelada',
   sessionsCancelled_other: '{{count}} sesiones canceladas',
-  cancelledByCourse: 'Su tratamiento está suspendido o terminó.',
+  cancelledByCourse: 'Su tratamiento está en pausa o terminó.',
   restore: 'Recuperarla',
   restoreTitle: '¿Recuperar esta fecha?',
   restored: 'Recuperada',

@@ -36,7 +36,7 @@ export const calendar: Translation<'calendar'> = {
   whenAreTaken: '¿Cuándo toma {{amounts}}?',
   inOrder: 'Las dosis, en orden: {{amounts}}',
   noDosesTitle: 'No quedan dosis que recordar',
-  noDosesMessage: 'Está suspendida, en pausa o terminada.',
+  noDosesMessage: 'Está en pausa o terminada.',
   noDatesTitle: 'No queda nada que recordar',
   noDatesMessage: 'Ya pasó, se hizo o se canceló.',
   ringsTwiceTitle: 'Cada dosis sonaría dos veces',
@@ -64,7 +64,7 @@ export const calendar: Translation<'calendar'> = {
     'Sigue sonando como antes, porque Fernway no pudo cambiar su calendario. Dé a Fernway permiso de calendario en los ajustes del teléfono, o cámbielo en su app de calendario.',
   noCalendarTitle: 'No hay ningún calendario',
   noCalendarMessage: 'Cree un calendario en la app de calendario del teléfono y vuelva a intentarlo.',
-  tooMany: 'Este horario necesita {{needed}} eventos de calendario. Fernway añade {{most}} como máximo.',
+  tooMany: 'Esta pauta necesita {{needed}} eventos de calendario. Fernway añade {{most}} como máximo.',
   notChanged: 'No se pudo cambiar el calendario. Vuelva a intentarlo.',
   oldOnesRemain: 'Quedan recordatorios antiguos en el calendario. Actualícelo otra vez.',
   notRemovedTitle: 'Sigue en su calendario',
@@ -98,4 +98,5 @@ export const calendar: Translation<'calendar'> = {
   ringsBothWays: 'Suena dos veces, porque Fernway también le avisa',
   howToAdd: 'Para poner algo allí, abra una medicina, una cita o una pregunta y toque Añadir al calendario.',
   changed: 'Cambió: {{names}}',
+  ringsAgain: 'La última dosis de {{name}} aún no llega en hora local. Sonaría de nuevo si no está marcada.',
 }

@@ -51,7 +51,7 @@ export const chart: Translation<'chart'> = {
   range: 'Periodo',
   noEntries: 'No hay registros en este periodo',
   reading: 'Leyendo los registros',
-  addEntry: 'Agregar registro',
+  addEntry: 'Añadir registro',
   showIn: 'Mostrar en',
   enteredAs: '{{shown}} (anotado como {{entered}})',
   'daily.highest': 'Cada punto es el valor máximo de ese día.',

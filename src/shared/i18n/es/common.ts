@@ -1,7 +1,7 @@
 import type { Translation } from '../catalogue'
 
 export const common: Translation<'common'> = {
-  add: 'Agregar',
+  add: 'Añadir',
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',

@@ -10,5 +10,5 @@ export const input: Translation<'input'> = {
   futureTime: 'No puede ser en el futuro. Revise la fecha y la hora.',
   futureDay: 'No puede ser en el futuro.',
   phone:
-    'Escriba un solo número de teléfono, en cifras. Para una extensión, agregue “ext. 12”. Ponga lo demás entre paréntesis.',
+    'Escriba un solo número de teléfono, en cifras. Para una extensión, añada “ext. 12”. Ponga lo demás entre paréntesis.',
 }

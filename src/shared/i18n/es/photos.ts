@@ -3,7 +3,7 @@ import type { Translation } from '../catalogue'
 export const photos: Translation<'photos'> = {
   photoRecords: 'listas de fotos',
   photo: 'Foto',
-  addPhoto: 'Agregar foto',
+  addPhoto: 'Añadir foto',
   takePhoto: 'Tomar una foto',
   fromLibrary: 'Elegir de la galería',
   photoLimit: 'Hasta {{limit}} fotos',
@@ -17,5 +17,5 @@ export const photos: Translation<'photos'> = {
   'allow.library': 'Para permitirlo, dé a Fernway permiso para las fotos en los ajustes del teléfono.',
   photoUnavailable: 'No está disponible en este momento.',
   notAPhoto: 'Ese archivo no se pudo leer como foto. Pruebe con otro.',
-  photoNotAdded: 'No se agregó la foto.',
+  photoNotAdded: 'No se añadió la foto.',
 }

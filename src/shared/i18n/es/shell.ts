@@ -11,7 +11,7 @@ export const shell: Translation<'shell'> = {
   opening: 'Abriendo Fernway',
   welcome: 'Le damos la bienvenida a Fernway',
   promiseGuides: 'Lea sobre su cáncer, incluso sin conexión.',
-  promiseLog: 'Tenga juntos sus preguntas, medicinas y síntomas.',
+  promiseLog: 'Tenga sus preguntas, medicinas y síntomas en un solo lugar.',
   promisePrivacy: 'Sin cuenta. Lo que escribe se queda en este teléfono.',
   accept: 'Entiendo',
   restore: 'Restaurar una copia de seguridad',

@@ -22,7 +22,9 @@ export function ScreenFrame({ aboveTabBar, children }: { aboveTabBar?: boolean; 
   return (
     <View style={styles.fill}>
       <View style={styles.fill}>
-        <AddButtonSlot value={setAdd}><RedrawsContext value={redraws}>{children}</RedrawsContext></AddButtonSlot>
+        <AddButtonSlot value={setAdd}>
+          <RedrawsContext value={redraws}>{children}</RedrawsContext>
+        </AddButtonSlot>
       </View>
       {focused && <ToastBar below={below} beside={add ? SIZE.addButton + SPACE.md : 0} />}
       {add && <IconButton icon='plus' look='filled' {...add} style={[styles.add, { marginBottom: below }]} />}
