@@ -45,10 +45,18 @@ test('only these kinds are left out of a backup', () => {
     'lastTab: device',
     'guideIndex: cache',
     'guides: cache',
-    'calendarLinks: device',
+    'guideIndexEs: cache',
+    'guidesEs: cache',
+    'guideServices: cache',
+    'startCard: device',
     'loosePhotos: device',
     'medicationDrafts: device',
+    'reportDrafts: device',
+    'chartUnits: device',
+    'calendarLinks: device',
+    'reminderSettings: device',
     'backupState: device',
+    'appLock: device',
   ])
 })
 

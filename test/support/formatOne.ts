@@ -3,7 +3,7 @@ import { createCalendar } from '@dev/standIns/calendar'
 import { memoryShelf } from '@dev/standIns/shelf'
 import { createTestDevice } from './testDevice'
 
-// These files are what version 1 wrote. They are never edited: every later release must open them whole.
+// These files are what each release wrote. They are never edited: every later release must open them whole.
 export const sampleFile = path => readFileSync(`${__dirname}/../formats/${path}`)
 const entriesOf = path => Object.entries(JSON.parse(sampleFile(path)))
 

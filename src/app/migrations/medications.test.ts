@@ -7,13 +7,16 @@ import { formatOnePhone, SHOWN } from '../../../test/support/formatOne'
 const storedUnder = ({ values }, kindKey) =>
   [...values].filter(([key]) => key.split('/')[0] === kindKey).flatMap(([, text]) => JSON.parse(text).records)
 
+// The first release had no plurals.
+const asShownThen = amount => formatAmount(amount).replace('capsules', 'capsule')
+
 test('every format 1 medication keeps its days, times and amounts', async () => {
   const services = await start(formatOnePhone())
   for (const [id, { scheduled }] of Object.entries(SHOWN.medications)) {
     const doses = dosesBetween(planFor(services, id), SHOWN.range)
     expect([
       id,
-      doses.map(({ day, time, number, amount }) => [day, time ?? String(number), formatAmount(amount)]),
+      doses.map(({ day, time, number, amount }) => [day, time ?? String(number), asShownThen(amount)]),
     ]).toEqual([id, scheduled.map(dose => dose.slice(0, 3))])
   }
   expect(services.records.status.getState().damage).toEqual([])
@@ -30,7 +33,7 @@ test('every marked dose keeps its day, time, amount and the dose that it stood f
     const shown = rows.map(({ day, planned, amount, logged }) => [
       day,
       planned ? (planned.time ?? String(planned.number)) : null,
-      formatAmount(amount),
+      asShownThen(amount),
       logged.taken?.at ?? 'skipped',
     ])
     expect([id, shown.sort()]).toEqual([

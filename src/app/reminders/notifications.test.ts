@@ -106,6 +106,12 @@ describe('Taken', () => {
     expect(await device.notifications.shown()).toMatchObject([{ title: 'Nothing was logged', actions: [] }])
   })
 
+  test('logs nothing a day later, when today’s dose may be meant', async () => {
+    device.clock.set('2027-03-11T20:05:00Z')
+    await answer(notification, 'taken')
+    expect([await logged(), notifier.store.getState().toShow.notLogged]).toEqual([[], 'unclear'])
+  })
+
   test('says so when it could not be saved', async () => {
     device.switches.setState({ storage: 'full' })
     await answer(notification, 'taken')

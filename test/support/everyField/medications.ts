@@ -60,6 +60,7 @@ export const MEDICATION_FIELDS = {
         {
           from: '2027-03-05',
           countsFrom: day,
+          formerCourseId: 'course',
           lines: [{ days: { kind: 'asNeeded' }, doses }],
           instructions: 'Private instructions',
           limits: { hoursApart: 2, mostDoses: 4, mostAmount: amount },

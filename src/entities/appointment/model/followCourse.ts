@@ -56,7 +56,7 @@ export function followCourse(appointment: Appointment, { before, after, keepBefo
     }
     // One that was put off by hand has had this delay already.
     const shifted = dayOfNumber(
-      session.movedFrom && shiftOf(place) > 0
+      session.movedFrom && session.movedFrom < day && shiftOf(place) > 0
         ? Math.max(dayNumberOf(day), dayOfCycle(after, place.cycle, place.cycleDay))
         : dayNumberOf(day) + shiftOf(place),
     )

@@ -215,7 +215,9 @@ test.each([
   await noteDoseZone(services)
   setTimeZone(away)
   await noteDoseZone(services)
-  expect(journeyOf(services).gaps).toEqual([{ name: 'drug', gap: hours * HOUR, usual: 12 * HOUR, alreadyPast: false }])
+  expect(journeyOf(services).gaps).toEqual([
+    { name: 'drug', gap: hours * HOUR, usual: 12 * HOUR, alreadyPast: false, ringsAgain: hours > 12 },
+  ])
 
   const onHomeTime = await times()
   await addToCalendar(services, 'drug')

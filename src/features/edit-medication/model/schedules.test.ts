@@ -12,7 +12,7 @@ import { dosesOf, rowsOf, takeDoses } from '../../../../test/support/schedules'
 import { createTestDevice } from '../../../../test/support/testDevice'
 import { amendMedication } from './actions'
 import { amendmentRules, amendmentsFor, dosesToDelay } from './amending'
-import { firstClash } from './prescribing'
+import { firstClash, usualTakeover, usualTakeoverDay } from './prescribing'
 
 const MARCH = { from: '2027-03-01', to: '2027-03-31' }
 
@@ -149,4 +149,39 @@ test('two lines that give a dose at the same moment are found, and each dose can
   const plan = planFor(await withDrug({}, { lines }), 'drug')
   expect(firstClash(plan, '2027-03-01').map(({ day }) => day)).toEqual(['2027-03-04', '2027-03-04'])
   expect(new Set(doseRows(plan, [], { from: '2027-03-04', to: '2027-03-04' }).map(({ id }) => id)).size).toBe(2)
+})
+
+test.each([
+  [
+    'two doses three weeks apart',
+    { often: 'weeks', every: '3', end: 'times', length: '2' },
+    '6',
+    ['03-01', '03-22', '04-12', '05-24'],
+  ],
+  ['a loading dose', { often: 'onceADay', end: 'times', length: '1' }, '3', ['03-01', '03-22', '04-12', '05-03']],
+])('the step after %s waits out the gap', async (_, first, every, days) => {
+  const services = await withDrug(first, { lines: [first, { often: 'weeks', every, start: 'afterPrevious' }] })
+  expect(dosesOf(services, 'drug', { ...MARCH, to: '2027-06-30' }).slice(0, 4)).toEqual(days)
+})
+
+test('a change to spaced-out doses starts with the next one, and more of them are not counted afresh', async () => {
+  const plan = planFor(await withDrug({ often: 'weeks', every: '3', end: 'times', length: '2' }), 'drug')
+  const [line] = plan.medication.prescriptions[0].lines
+  const longer = { lines: [{ ...line, end: { kind: 'times', count: 4 } }] }
+  expect([usualTakeoverDay(plan, '2027-03-10'), usualTakeoverDay(plan, '2027-03-01', '2027-03-01')]).toEqual([
+    '2027-03-22',
+    '2027-03-22',
+  ])
+  expect(['2027-03-10', '2027-06-01'].map(day => usualTakeover(plan, longer, day).countsAfresh)).toEqual([false, true])
+})
+
+test.each([
+  [false, /^25 mg/],
+  [true, /^20 mg/],
+])('a back-dated dose with keepsLater %s leaves today at %s', async (keepsLater, today) => {
+  const services = await withDrug({ often: 'onceADay' })
+  services.device.clock.set('2027-03-20T12:00:00Z')
+  await enterMedication(services, 'drug', { line: { amount: '20' }, takeover: { from: '2027-03-10' } })
+  await enterMedication(services, 'drug', { line: { amount: '25' }, takeover: { from: '2027-03-08', keepsLater } })
+  expect(describeDosing(planFor(services, 'drug'), '2027-03-20')).toMatch(today)
 })

@@ -198,6 +198,10 @@ describe('reports', () => {
       .map(each => `${each.day} ${shown(each)}`)
       .sort()
 
+  test('a unit of another test, typed after the number, is refused', () => {
+    expect(check('2027-03-01', ['45%', '']).error.issues[0].message).toContain('usually in g/dL, not %')
+  })
+
   test('a unit is never guessed, and an empty or future report is refused', () => {
     const problems = [check(undefined, ['148', '']), check(undefined, ['', ' ']), check('2027-03-11', ['', '1'])]
     expect(problems.map(({ error }) => error.issues.map(({ message }) => message))).toEqual([

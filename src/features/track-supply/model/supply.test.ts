@@ -88,6 +88,7 @@ test.each([
   [{ strength: '' }, 'Enter the strength'],
   [{ strength: '5 mL' }, 'same kind of unit as the dose, 10 mg'],
   [{ strength: '5-10' }, 'Enter one amount'],
+  [{ unit: 'mL', strength: '10/5' }, 'For 10 mg in 5 mL, enter 2.'],
   [{ count: '' }, 'Enter how many'],
   [{ count: '1,500' }, 'Do you mean 1500 or 1.5?'],
   [{ notice: '400' }, 'from 0 to 90'],
