@@ -58,6 +58,10 @@ export async function beginMedication(app, name, dose = '10') {
 
 export async function openMedication(app, name) {
   await app.tab('Medications')
+  // On a small screen, the day's doses push the medications too far down to be drawn.
+  if (app.page.viewportSize().height < 600 && app.options.sample) {
+    await app.tap('Full list')
+  }
   await app.openCard('medication', name)
 }
 

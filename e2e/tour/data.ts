@@ -31,6 +31,7 @@ export const DATA_LEGS = {
     await app.tap('App lock')
     await app.role('switch', 'Lock Fernway').click()
     await app.role('switch', 'Show emergency card while locked').click()
+    await app.page.getByRole('switch', { checked: true }).nth(1).waitFor()
     await stop('app lock')
     await app.restart()
     await app.see('Fernway is locked')

@@ -1,5 +1,5 @@
 export { COURSE_LIMITS, courses, type Course } from './model/course'
-export { courseDays, courseStatus, cyclesCompleted, cyclesUpTo, type CycleRange } from './model/progress'
+export { courseDays, courseStatus, cyclesCompleted, cyclesUpTo } from './model/progress'
 export { comesAfter, timelineOf, timelinesOf, useTimeline, useTimelines, type Timeline } from './model/timeline'
 export { courseEvents, describeCycles, describePlace, type CourseEvent } from './model/words'
 export { CourseBar } from './ui/CourseBar'

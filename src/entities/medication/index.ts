@@ -15,16 +15,7 @@ export { describeLimits } from './model/limitWords'
 export { canBeDelayed, isSpacedOut } from './model/lines'
 export { isOrWasInCourse, MEDICATION_LIMITS, medications, type Medication } from './model/medication'
 export { milestonesOf, useMilestoneLayer, type Milestone } from './model/milestones'
-export {
-  allPlans,
-  planContextOf,
-  planOf,
-  usePlan,
-  usePlanContext,
-  usePlans,
-  type Plan,
-  type PlanContext,
-} from './model/plan'
+export { allPlans, planContextOf, planOf, usePlan, usePlanContext, usePlans, type Plan } from './model/plan'
 export { hasSetDays, type Line, type Prescription } from './model/prescription'
 export { describeProgress } from './model/progress'
 export { hasLoggedDoses, keepPastDoses, putMedication } from './model/putMedication'
@@ -40,7 +31,6 @@ export {
   seriesOf,
   statusOn,
   unscheduledLineOn,
-  type PlannedDose,
 } from './model/schedule'
 export { dosesPerDay, timesProblem, untimedLines, weekdaysProblem, withTiming } from './model/timing'
 export { useLastTakenDay } from './model/useLastTakenDay'

@@ -1,4 +1,3 @@
-export { TREND_LENGTH } from '@/shared/chart'
 export { builtInSymptomName, findSymptomKey, suggestsFever, symptomName, symptomNames } from './model/names'
 export type { SymptomKey } from './model/names'
 export { describeSeverity, severityPoints, severitySeries } from './model/severity'

@@ -60,7 +60,7 @@ export function ResultTable({ tests, reports, results }: ResultTableProps) {
           </View>
           {cells.map((result, index) => (
             <View key={index} role='cell' style={[cell, styles.centered]}>
-              <Text variant={result?.words ? 'small' : 'strong'} color={result ? 'text' : 'quiet'} centered>
+              <Text variant={result?.words ? 'caption' : 'strong'} color={result ? 'text' : 'quiet'} centered>
                 {result ? formatValue(result) : results && NO_FIGURE}
               </Text>
               <Note variant='caption' centered>

@@ -9,7 +9,7 @@ import type { ScreenProps } from '@/shared/routes'
 import { AddButton, EmptyState, Note, Page, Stepper, Text } from '@/shared/ui'
 import { ResultTable } from './ResultTable'
 
-const WIDTH = { names: 140, column: 100 }
+const WIDTH = { names: 140, column: 80 }
 
 /** Tests down the side and dates across, the newest at the right. It turns by pages, since nothing needs a swipe. */
 export function ResultTableScreen({ navigation }: ScreenProps<'ResultTable'>) {

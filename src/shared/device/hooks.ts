@@ -39,11 +39,6 @@ export function useToday(): string {
   return useSyncExternalStore(watchClock, () => dayOf(clock.now()))
 }
 
-export function useTimeZone(): string {
-  const { clock } = useDevice()
-  return useSyncExternalStore(watchClock, () => clock.timeZone())
-}
-
 export function useOnline(): boolean {
   const { network } = useDevice()
   const subscribe = useCallback((onChange: () => void) => network.subscribe(onChange), [network])

@@ -3,16 +3,7 @@ export type * from './calendar'
 export { DeviceContext, useDevice } from './device'
 export type { ClockPort, Device, GuideService, LocalePort, NetworkPort, SystemPort } from './device'
 export type * from './documents'
-export {
-  useForeground,
-  useNow,
-  useOnline,
-  useTextRoom,
-  useTimeZone,
-  useToday,
-  watchClock,
-  watchForeground,
-} from './hooks'
+export { useForeground, useNow, useOnline, useTextRoom, useToday, watchClock, watchForeground } from './hooks'
 export type * from './lock'
 export type * from './notifications'
 export type * from './photos'

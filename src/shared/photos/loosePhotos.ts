@@ -1,5 +1,5 @@
 import * as z from 'zod'
-import { defineKind, Records, type Change, type RecordKind, type Services } from '@/shared/records'
+import { defineKind, type Records, type Change, type RecordKind, type Services } from '@/shared/records'
 
 export const photoPath = z.string().regex(/^photos\/[\w-]{1,60}\.jpg$/)
 

@@ -159,7 +159,7 @@ test.each([
     ['03-01', '03-22', '04-12', '05-24'],
   ],
   ['a loading dose', { often: 'onceADay', end: 'times', length: '1' }, '3', ['03-01', '03-22', '04-12', '05-03']],
-])('the step after %s waits out the gap', async (_, first, every, days) => {
+])('the step after %s waits out the gap', async (...[, first, every, days]) => {
   const services = await withDrug(first, { lines: [first, { often: 'weeks', every, start: 'afterPrevious' }] })
   expect(dosesOf(services, 'drug', { ...MARCH, to: '2027-06-30' }).slice(0, 4)).toEqual(days)
 })

@@ -86,7 +86,7 @@ export const schedule: Translation<'schedule'> = {
   title: 'Pauta',
   foldDetail: 'Opcional: horas, pasos y otras cantidades',
   previewPending: 'Cuando la dosis y la pauta estén completas, aparecerán aquí para que las revise.',
-  showMonth: 'Ver el mes',
+  showMonth: 'Ver en un calendario',
   howOften: '¿Cada cuánto?',
   'often.onceADay': 'Una vez al día',
   'often.twiceADay': 'Dos veces al día',

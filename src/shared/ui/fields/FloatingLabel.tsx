@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     top: LABEL_TOP,
     left: FIELD_PADDING,
     width: '80%',
-    transformOrigin: 'left center',
+    transformOrigin: 'left',
     pointerEvents: 'none',
   },
 })
