@@ -8,7 +8,7 @@ const storedUnder = ({ values }, kindKey) =>
   [...values].filter(([key]) => key.split('/')[0] === kindKey).flatMap(([, text]) => JSON.parse(text).records)
 
 // The first release had no plurals.
-const asShownThen = amount => formatAmount(amount).replace('capsules', 'capsule')
+const asShownThen = amount => formatAmount(amount).replace(/(capsule|drop|tablet)s$/, '$1')
 
 test('every format 1 medication keeps its days, times and amounts', async () => {
   const services = await start(formatOnePhone())

@@ -31,7 +31,9 @@ export function measurementSeries(all: readonly Measurement[], unit: Unit, now: 
       return { label: t('chart.first'), figure: shown(past[0]) }
     }
     const ranked = sortBy(past, valueOf)
-    return { label: t(`chart.${extreme}`), figure: shown(ranked.at(extreme === 'lowest' ? 0 : -1)) }
+    return extreme === 'lowest'
+      ? { label: t('chart.lowest'), figure: shown(ranked[0]) }
+      : { label: t('chart.highest'), figure: shown(ranked.at(-1)) }
   }
 
   return {

@@ -124,11 +124,12 @@ const known = new WeakMap<Medication, Plan>()
 
 export function planOf(medication: Medication, context: PlanContext): Plan {
   const before = known.get(medication)
+  const usesCourse = () => medication.courseId ?? medication.prescriptions.some(({ formerCourseId }) => formerCourseId)
   const usesSessions = () =>
     medication.prescriptions.some(({ lines }) => lines.some(({ days }) => days.kind === 'sessions'))
   const stale =
     !before ||
-    (before.context.courses !== context.courses && medication.courseId !== undefined) ||
+    (before.context.courses !== context.courses && usesCourse()) ||
     (before.context.appointments !== context.appointments && usesSessions())
   const plan = stale ? workOut(medication, context) : before
   known.set(medication, plan)

@@ -2,6 +2,8 @@ export const chart = {
   figure: '{{label}} {{figure}}',
   latest: 'Latest',
   first: 'First',
+  highest: 'Highest',
+  lowest: 'Lowest',
   entries: 'Entries',
   noEntriesYet: 'No entries yet',
   logScale: 'Log scale: each line is a multiple of the one below.',

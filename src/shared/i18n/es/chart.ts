@@ -4,6 +4,8 @@ export const chart: Translation<'chart'> = {
   figure: '{{label}} {{figure}}',
   latest: 'Último',
   first: 'Primero',
+  highest: 'Máximo',
+  lowest: 'Mínimo',
   entries: 'Registros',
   noEntriesYet: 'Aún no hay registros',
   logScale: 'Escala logarítmica: cada línea es un múltiplo de la anterior.',
