@@ -1,5 +1,5 @@
 import { useTemperatures } from '@/entities/measurement'
-import { useDeferredValue, useState } from 'react'
+import { useState } from 'react'
 import {
   CallButton,
   FeverBanner,
@@ -14,7 +14,7 @@ import {
 } from '@/features/call-team'
 import { t } from '@/shared/i18n'
 import type { ScreenProps } from '@/shared/routes'
-import { Button, ListPage, Section, SectionHeading, Stack } from '@/shared/ui'
+import { Button, ListPage, Section, SectionHeading, Stack, useOnceShown } from '@/shared/ui'
 import { MissingNumber } from './MissingNumber'
 import { ReportCard } from './ReportCard'
 
@@ -24,7 +24,7 @@ export function CallTeamScreen({ navigation }: ScreenProps<'CallTeam'>) {
   const temperatures = useTemperatures()
   const [readings, setReadings] = useState(0)
   const ready = sources && temperatures
-  const topIsShown = useDeferredValue(Boolean(ready), false)
+  const topIsShown = useOnceShown(Boolean(ready))
   const logs = useRecentLogs(topIsShown)
   const handleEdit = () => navigation.navigate('TeamEdit')
 

@@ -2,5 +2,5 @@ import { DocumentPage } from '@/features/print-document'
 import { useTreatmentSummary } from '@/features/summarise-treatment'
 
 export function TreatmentSummaryScreen() {
-  return <DocumentPage build={useTreatmentSummary()} />
+  return <DocumentPage {...useTreatmentSummary()} />
 }

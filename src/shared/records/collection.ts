@@ -100,7 +100,12 @@ export class Collection<T extends Stored = Stored> {
   }
 
   private hold(partKey: string, part: Part<T> | undefined) {
-    for (const record of this.parts.get(partKey)?.records ?? []) {
+    const [before, after] = [this.parts.get(partKey)?.records ?? [], part?.records ?? []]
+    let kept = 0
+    while (kept < before.length && before[kept] === after[kept]) {
+      kept++
+    }
+    for (const record of before.slice(kept)) {
       // A record that moved may already be held under its new part.
       if (this.byId.get(record.id) === record) {
         this.byId.delete(record.id)
@@ -111,7 +116,7 @@ export class Collection<T extends Stored = Stored> {
     this.damage.delete(partKey)
     if (part) {
       this.parts.set(partKey, part)
-      part.records.forEach(record => this.byId.set(record.id, record))
+      after.slice(kept).forEach(record => this.byId.set(record.id, record))
       const cause = damageOf(part)
       if (cause) {
         this.damage.set(partKey, cause)

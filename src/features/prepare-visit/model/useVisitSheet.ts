@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react'
+import { useMemo } from 'react'
 import { appointments } from '@/entities/appointment'
 import { carePlan } from '@/entities/care-plan'
 import { countEntries, counters } from '@/entities/count'
@@ -12,6 +12,7 @@ import { symptomEntries, useSymptomTypes } from '@/entities/symptom'
 import { useNow, useToday } from '@/shared/device'
 import { instantsOf, type DayRange } from '@/shared/lib'
 import { useAll, useLog, useRecord, useSingle } from '@/shared/records'
+import { useOnceShown } from '@/shared/ui'
 import { cycleViewOf } from './logSections'
 import { sheetTop, visitSheet } from './visitSheet'
 
@@ -28,7 +29,7 @@ function useTop(doctorId: string | undefined, range: DayRange) {
 /** With no doctor, the sheet has every question that is waiting. Its top is shown without waiting for the logs. */
 export function useVisitSheet(doctorId: string | undefined, range: DayRange) {
   const top = useTop(doctorId, range)
-  const topIsShown = useDeferredValue(true, false)
+  const topIsShown = useOnceShown()
   const withCycles = instantsOf(cycleViewOf(top.sources.timelines, range)?.days ?? range)
   const entries = useLog(symptomEntries, withCycles)
   const counts = useLog(countEntries, withCycles)

@@ -12,6 +12,7 @@ import { bookingFor, describeRepeat, dueDayOf, followUps, inDueOrder, type Follo
 import {
   describeLines,
   describeProgress,
+  isStopped,
   milestonesOf,
   statusOn,
   type Milestone,
@@ -21,6 +22,7 @@ import { t } from '@/shared/i18n'
 import { formatDay, groupBy, joinParts, sortBy } from '@/shared/lib'
 import { describeDated, factsOf, rowsSection, type DocumentItem, type PrintedDocument } from '@/shared/printing'
 import { useAll, useSingle } from '@/shared/records'
+import { useOnceShown } from '@/shared/ui'
 import { treatmentHistory, useHistorySources, type HistorySources } from './history'
 
 interface Sources extends HistorySources {
@@ -120,13 +122,15 @@ export function treatmentSummary(sources: Sources): PrintedDocument {
   }
 }
 
-/** Gives the builder, so that the summary can be made in either language. */
-export function useTreatmentSummary(): () => PrintedDocument {
+/** Gives the builder, so that the summary can be made in either language. Past medications come a frame later. */
+export function useTreatmentSummary() {
+  const reading = !useOnceShown()
   const sources = {
     ...useHistorySources(),
     carePlan: useSingle(carePlan),
     followUps: useAll(followUps),
     doctors: useAll(doctors),
   }
-  return () => treatmentSummary(sources)
+  const plans = sources.plans.filter(plan => !reading || plan.timeline !== undefined || !isStopped(plan, sources.today))
+  return { build: () => treatmentSummary({ ...sources, plans }), reading }
 }

@@ -1,15 +1,15 @@
-import { useDeferredValue, type ReactNode } from 'react'
+import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { countDoses, type DoseRow } from '@/entities/medication'
 import { useDoseClock } from '@/entities/reminder'
 import { SPACE, usePalette } from '@/shared/appearance'
 import { useTextRoom } from '@/shared/device'
 import { dayOf } from '@/shared/lib'
-import { Card } from '@/shared/ui'
+import { Card, useOnceShown } from '@/shared/ui'
 import { DoseLine } from './DoseLine'
 
 const SIDE_WIDTH = 76
-const FIRST_FRAME = 9
+const FIRST_FRAME = 8
 
 function standingOf(row: DoseRow, now: number) {
   if (row.day < dayOf(now)) {
@@ -38,7 +38,7 @@ export function DoseCard({ rows, named = false, renderSide, ...given }: DoseCard
   const now = useDoseClock(given.now)
   const palette = usePalette()
   const { cramped, fontScale } = useTextRoom()
-  const drawn = useDeferredValue(Infinity, rows.length > FIRST_FRAME ? FIRST_FRAME : undefined)
+  const drawn = useOnceShown(rows.length > FIRST_FRAME) ? Infinity : FIRST_FRAME
   const color = colorOf(rows, now)
   const side = cramped ? styles.above : [styles.beside, { width: SIDE_WIDTH * fontScale }]
   return (
