@@ -1,14 +1,20 @@
+import { availableParallelism } from 'node:os'
 import { defineConfig } from '@playwright/test'
 import { CHROMIUM } from './scripts/chromium'
 
 const port = process.env.E2E_PORT ?? '8190'
 
+/** With these, `npm test` would take over ten minutes on two cores. */
+const SLOW = ['access', 'slips', 'reminders', 'printouts', 'guides-refresh'].map(name => `${name}.spec.ts`)
+
+const suite = process.env.E2E_SUITE ?? 'spec'
+
 export default defineConfig({
   testDir: 'e2e',
-  testMatch: `*.${process.env.E2E_SUITE ?? 'spec'}.ts`,
+  ...(suite === 'slow' ? { testMatch: SLOW } : { testMatch: `*.${suite}.ts`, testIgnore: SLOW }),
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
-  workers: 2,
+  workers: Math.min(4, Math.max(2, availableParallelism() - 1)),
   timeout: 90_000,
   expect: { timeout: 10_000 },
   reporter: 'list',

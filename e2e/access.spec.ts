@@ -24,7 +24,7 @@ async function violations(page) {
 }
 
 for (const [name, setup] of Object.entries(SETUPS)) {
-  test.describe(name, { tag: '@tour' }, () => {
+  test.describe(name, () => {
     test.use(setup)
 
     for (const [leg, walk] of Object.entries(TOUR)) {
