@@ -11,6 +11,8 @@ const shared = {
 
 module.exports = {
   testTimeout: 60_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: Math.min(3, require('node:os').availableParallelism()),
   projects: [
     {
       ...shared,
