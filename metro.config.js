@@ -1,3 +1,10 @@
 const { getDefaultConfig } = require('expo/metro-config')
 
-module.exports = getDefaultConfig(__dirname)
+const config = getDefaultConfig(__dirname)
+
+// Babel's handling of imports, React Native's own default, gives 200 KB less bytecode than Expo's.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: false, inlineRequires: false },
+})
+
+module.exports = config
