@@ -2,7 +2,7 @@ import { test } from './support/test'
 import { SAMPLE_DAY, TOUR } from './support/tour'
 
 const SHOTS = {
-  light: { guides: 'guide', medications: 'medications', questions: 'questions' },
+  light: { guides: 'guide', today: 'today', questions: 'questions' },
   dark: { symptoms: 'chart' },
 }
 
