@@ -191,6 +191,7 @@ test('over five years the medication lines are thinned, and the axis names its y
   await expect(app.role('img', /^Fatigue chart/)).toContainText(/Mar 2022.*10 Mar 2027/)
   await app.role('switch', 'Show medication changes').click()
   await app.see('Days that lie close together share one line')
+  await expect(page.getByTestId('chart-event').nth(3)).toBeAttached()
 
   const places = await page.getByTestId('chart-event').evaluateAll(lines => lines.map(line => line.x1.baseVal.value))
   expect(places.length).toBeGreaterThan(3)
