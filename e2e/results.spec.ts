@@ -181,10 +181,10 @@ test('one tap adds one, with Undo, and a day with no taps is not known to be zer
   await expect(card).toContainText('2 today')
 
   await app.setClock('2027-03-13T18:00:00+01:00')
-  await expect(card).toContainText('Not logged todayLast logged 3 days ago')
+  await expect(card).toContainText('Not logged todayLast one logged 3 days ago')
   await app.openCard('count', 'Bowel movements')
   await app.tap('None so far today')
-  await expect(app.card('count-today')).toContainText('None todayLast logged 3 days ago')
+  await expect(app.card('count-today')).toContainText('None todayLast one logged 3 days ago')
   await expect(app.role('img', 'Bowel movements chart. Most in a day 2 · Days logged 2.')).toBeVisible()
 
   await app.tap('Add entry')

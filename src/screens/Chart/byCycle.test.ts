@@ -56,7 +56,7 @@ test('a count adds up each day, and no line crosses a day that was not logged', 
   expect(linesOf(view).at(-1)).toBe('1:3 2:0 4:1')
   expect(view.chart.points.map(({ afterGap }) => afterGap)).toEqual([false, false, true])
   expect([taps[2], taps[3]].map(tap => describeSince(tap, now))).toEqual([
-    'Last logged 3 days ago',
+    'Last one logged 3 days ago',
     'Last one 34 hours ago',
   ])
 })
