@@ -21,7 +21,7 @@ export {
   sessionOrder,
   type Booking,
 } from './model/bookings'
-export { followCourse, placesIn } from './model/followCourse'
+export { followCourse, placesIn, type CourseMove } from './model/followCourse'
 export { followsAppointment } from './model/followers'
 export {
   addSessions,

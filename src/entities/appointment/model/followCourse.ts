@@ -30,7 +30,7 @@ export function placesIn(cycles: Cycles, repeat: CycleRecurrence): { place: Cycl
   )
 }
 
-interface CourseMove {
+export interface CourseMove {
   before: Cycles
   after: Cycles
   /** Sessions before this day have happened, and stay. */

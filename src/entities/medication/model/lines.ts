@@ -67,6 +67,8 @@ function countedFromLast(start: number, recurrence: CalendarRecurrence, { restar
   )
 }
 
+export const isTimed = ({ line }: DatedLine) => line.doses[0]?.time !== undefined
+
 export const isSpacedOut = ({ days }: Line) => days.kind === 'months' || (days.kind === 'interval' && days.every > 1)
 
 /** True for doses far enough apart that one can be put off, with the rest following. */
@@ -85,7 +87,6 @@ function runsOf(line: Line, start: number, { medication, appointments }: Setting
       return canBeDelayed(line) ? withDelays(runsFrom(start, days), start, medication) : runsFrom(start, days)
     case 'weekdays':
       return runsFrom(start, days)
-
     case 'sessions':
       return appointments
         .filter(({ id }) => id === days.appointmentId)

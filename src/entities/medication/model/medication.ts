@@ -16,7 +16,7 @@ const schema = z.object({
   courseId: stored.id.optional(),
   /** `until` is the first day back on the medication. */
   pauses: z.array(z.object({ from: stored.day, until: stored.day.optional(), reason })),
-  /** Outside a course: the dose first planned for `due`, and those after it, come so many days later. */
+  /** For spaced-out doses: the one first planned for `due`, and those after it, come so many days later. */
   delays: z.array(z.object({ due: stored.day, days: z.int().min(1), reason })),
   /** For a line that counts from the last one, as the dose log gives it: doses after `after` count from `taken`. */
   restarts: z.array(z.object({ after: stored.day, taken: stored.day })).optional(),
@@ -38,6 +38,10 @@ const schema = z.object({
 })
 
 export type Medication = z.infer<typeof schema>
+
+/** The days of its lines that are placed by cycle day. */
+export const cycleDaysOf = ({ prescriptions }: Medication) =>
+  prescriptions.flatMap(({ lines }) => lines.flatMap(({ days }) => (days.kind === 'cycle' ? days : [])))
 
 export function isOrWasInCourse({ courseId, prescriptions }: Medication, id: string): boolean {
   return courseId === id || prescriptions.some(({ formerCourseId }) => formerCourseId === id)

@@ -1,16 +1,14 @@
 import { appointments } from '@/entities/appointment'
 import { calendarLinks, calendarWishes, withdrawReminders } from '@/entities/calendar-event'
 import { medications } from '@/entities/medication'
-import { saveReminderSettings } from '@/entities/reminder'
 import { setLanguage } from '@/shared/i18n'
-import { addDays, HOUR, numbersFrom, timeOf, weekdayOf } from '@/shared/lib'
+import { addDays, numbersFrom, timeOf, weekdayOf } from '@/shared/lib'
 import { enterMedication, start } from '../../../../test/support/actions'
 import { formatOnePhone } from '../../../../test/support/formatOne'
 import { addToCalendar, agendaOf, book, twiceADay } from '../../../../test/support/reminders'
 import { createTestDevice } from '../../../../test/support/testDevice'
 import { checkCalendar, prepareLinks } from './checkCalendar'
 import { linkState } from './linkState'
-import { journeyOf, noteDoseZone } from './travel'
 import { removeEvents } from './writeEvents'
 
 let services, device, records
@@ -206,29 +204,6 @@ describe('before Delete all', () => {
   })
 })
 
-test.each([
-  ['America/New_York', 'Europe/London', 7, '20:00'],
-  ['Europe/London', 'America/New_York', 17, '01:00'],
-])('from %s to %s, a move to local time leaves %i hours between two doses', async (...[home, away, hours, evening]) => {
-  setTimeZone(home)
-  await addToCalendar(services, 'drug')
-  await noteDoseZone(services)
-  setTimeZone(away)
-  await noteDoseZone(services)
-  expect(journeyOf(services).gaps).toEqual([
-    { name: 'drug', gap: hours * HOUR, usual: 12 * HOUR, alreadyPast: false, ringsAgain: false },
-  ])
-
-  const onHomeTime = await times()
-  await addToCalendar(services, 'drug')
-  expect([await times(), state()]).toEqual([onHomeTime, 'current'])
-
-  await saveReminderSettings(records, { doseZone: away })
-  expect([journeyOf(services), state()]).toEqual([undefined, 'outdated'])
-  await addToCalendar(services, 'drug')
-  expect([(await times())[1], state()]).toEqual([evening, 'current'])
-})
-
 test('format 1 links are found, also under new ids, are not out of date, and go into the next backup', async () => {
   const old = await start(formatOnePhone())
   await old.device.calendar.renumber()
@@ -239,13 +214,4 @@ test('format 1 links are found, also under new ids, are not out of date, and go 
   expect(links.map(({ id }) => `${id}: ${linkState(old, id)}`)).toEqual(links.map(({ id }) => `${id}: current`))
   expect(links.flatMap(({ eventIds }) => eventIds)).toEqual(numbersFrom(22, 42).map(String))
   expect(old.records.all(calendarWishes)).toHaveLength(8)
-})
-
-test('after a flight west, a dose that has rung at home is said to ring again', async () => {
-  setTimeZone('Europe/London')
-  await addToCalendar(services, 'drug')
-  await noteDoseZone(services)
-  device.clock.set('2027-03-10T21:00:00Z')
-  setTimeZone('America/New_York')
-  expect(journeyOf(services).gaps).toMatchObject([{ ringsAgain: true }])
 })

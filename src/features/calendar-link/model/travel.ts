@@ -1,5 +1,5 @@
 import { calendarLinks } from '@/entities/calendar-event'
-import { allPlans, dosesBetween, lastDoseDay, nextDoseDay, type Plan } from '@/entities/medication'
+import { allPlans, dosesBetween, isTimed, lastDoseDay, nextDoseDay, type Plan } from '@/entities/medication'
 import { isUnreadable, reminderSettings, saveReminderSettings } from '@/entities/reminder'
 import { t } from '@/shared/i18n'
 import { addDays, dayNumberOf, dayOf, formatTime, sortBy, timeOf } from '@/shared/lib'
@@ -11,8 +11,7 @@ import { CALENDAR_SOURCES, stillRings } from './linkState'
 function ringingPlans({ records, device }: Services): Plan[] {
   const now = device.clock.now()
   const { notifies } = records.single(reminderSettings)
-  const hasTimes = ({ lines }: Plan) =>
-    lines.some(({ line, until }) => line.doses[0]?.time && until > dayNumberOf(dayOf(now)))
+  const hasTimes = ({ lines }: Plan) => lines.some(line => isTimed(line) && line.until > dayNumberOf(dayOf(now)))
   const rings = ({ id, medication }: Plan) => {
     const link = records.get(calendarLinks, id)
     return (notifies && !medication.atClinic) || (link && stillRings(link, now))

@@ -2,6 +2,7 @@ import { CourseField, courses } from '@/entities/course'
 import {
   describeSchedule,
   isScheduled,
+  isTimed,
   MEDICATION_LIMITS,
   SchedulePreview,
   unitName,
@@ -92,7 +93,7 @@ export function ScheduleFields({ form, plan, on, dated }: ScheduleFieldsProps) {
   const anyCourse = useAll(courses).length > 0
   const courseFirst = first.values.often === 'cycle'
   const courseField = (anyCourse || lines.some(needsCourse)) && <CourseField {...form.field('courseId')} />
-  const untimed = plan && isScheduled(plan) && !plan.timeline && !plan.lines.some(({ line }) => line.doses[0]?.time)
+  const untimed = plan && isScheduled(plan) && !plan.timeline && !plan.lines.some(isTimed)
   const add = (start: 'afterPrevious' | 'withPrevious') =>
     form.set(() => ({ lines: [...lines, nextLine(last, start)] }))
 

@@ -1,5 +1,5 @@
 import { appointments, hasPassed, keptSessions } from '@/entities/appointment'
-import { medications, nextDoseDay, planContextOf, planOf, type Medication } from '@/entities/medication'
+import { isTimed, medications, nextDoseDay, planContextOf, planOf, type Medication } from '@/entities/medication'
 import { dayOf } from '@/shared/lib'
 import type { RecordKind, Records, Services, Stored } from '@/shared/records'
 
@@ -25,7 +25,7 @@ export function watchForTimedSave({ records, device }: Services) {
     const today = dayOf(device.clock.now())
     const couldRing = (medication: Medication) => {
       const plan = planOf(medication, planContextOf(records))
-      const timed = plan.lines.filter(({ line }) => line.doses[0]?.time)
+      const timed = plan.lines.filter(isTimed)
       return !medication.atClinic && nextDoseDay({ ...plan, lines: timed }, today) !== undefined
     }
     const sessions = savedAppointments().flatMap(keptSessions)

@@ -1,7 +1,16 @@
 import { appointments, bookingsBetween, hasPassed, keptSessions } from '@/entities/appointment'
 import { courses } from '@/entities/course'
 import { doctors } from '@/entities/doctor'
-import { allPlans, doseLog, doseRows, isStopped, medications, nextDoseDay, type DoseRow } from '@/entities/medication'
+import {
+  allPlans,
+  doseLog,
+  doseRows,
+  isStopped,
+  isTimed,
+  medications,
+  nextDoseDay,
+  type DoseRow,
+} from '@/entities/medication'
 import { doseZoneOf, reminderSettings } from '@/entities/reminder'
 import { refillNotices, supplies } from '@/entities/supply'
 import { symptomEntries } from '@/entities/symptom'
@@ -19,9 +28,7 @@ const REACHES = [7, 70, 700]
 const MIDDAY = '12:00'
 
 const plansAtHome = (records: Records, from: string) =>
-  allPlans(records).filter(
-    plan => !plan.medication.atClinic && !isStopped(plan, from) && plan.lines.some(({ line }) => line.doses[0]?.time),
-  )
+  allPlans(records).filter(plan => !plan.medication.atClinic && !isStopped(plan, from) && plan.lines.some(isTimed))
 
 /** The doses that the user takes at a set time, answered or not. */
 export async function timedRows(records: Records, range: DayRange): Promise<DoseRow[]> {

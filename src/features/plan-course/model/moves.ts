@@ -1,6 +1,14 @@
 import { appointmentName, followCourse, keptSessions, type Appointment } from '@/entities/appointment'
 import { courseDays, timelineOf } from '@/entities/course'
-import { allPlans, dosesBetween, medications, milestonesOf, planContextOf, planOf } from '@/entities/medication'
+import {
+  allPlans,
+  cycleDaysOf,
+  dosesBetween,
+  medications,
+  milestonesOf,
+  planContextOf,
+  planOf,
+} from '@/entities/medication'
 import { t } from '@/shared/i18n'
 import { addDays, formatBriefDay, joinParts } from '@/shared/lib'
 import type { Records } from '@/shared/records'
@@ -27,8 +35,7 @@ export function outcomeOf(records: Records, { edited, from }: CourseEdit, today:
     )
   }
   const redated = records.all(medications).flatMap(medication => {
-    const byCycleDay = medication.prescriptions.some(({ lines }) => lines.some(({ days }) => days.kind === 'cycle'))
-    const move = byCycleDay && moveOf(medication.courseId)
+    const move = cycleDaysOf(medication).length > 0 && moveOf(medication.courseId)
     const next = move && withChangesMoved(medication, move)
     return next && JSON.stringify(next) !== JSON.stringify(medication) ? [next] : []
   })

@@ -1,12 +1,10 @@
+import type { CourseMove } from '@/entities/appointment'
 import type { Medication } from '@/entities/medication'
 import { dayNumberOf, dayOfNumber, sortBy } from '@/shared/lib'
-import { cycleOn, dayOfCycle, type Cycles } from '@/shared/recurrence'
+import { cycleOn, dayOfCycle } from '@/shared/recurrence'
 
 /** A new dose, pause or stop planned for a cycle's first day belongs to that cycle, and moves with it. */
-export function withChangesMoved(
-  medication: Medication,
-  { before, after, keepBefore }: { before: Cycles; after: Cycles; keepBefore: string },
-): Medication {
+export function withChangesMoved(medication: Medication, { before, after, keepBefore }: CourseMove): Medication {
   function follow(day: string): string {
     const cycle = cycleOn(before, dayNumberOf(day))
     const startsCycle = cycle > 0 && dayOfCycle(before, cycle) === dayNumberOf(day)

@@ -1,13 +1,10 @@
 import { courses, useTimeline } from '@/entities/course'
-import { medications, useLastTakenDay, type Medication } from '@/entities/medication'
+import { cycleDaysOf, medications, useLastTakenDay } from '@/entities/medication'
 import { useToday } from '@/shared/device'
 import { dayNumberOf, dayOfNumber } from '@/shared/lib'
 import { useAll } from '@/shared/records'
 import { daysOf, runsInCycles, within } from '@/shared/recurrence'
 import type { CourseSituation } from './amending'
-
-const cycleDaysOf = ({ prescriptions }: Medication) =>
-  prescriptions.flatMap(({ lines }) => lines.flatMap(({ days }) => (days.kind === 'cycle' ? days : [])))
 
 /** Nothing while the course's doses are being read, or once it is deleted. */
 export function useCourseSituation(id: string): CourseSituation | undefined {

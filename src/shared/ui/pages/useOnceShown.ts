@@ -4,8 +4,11 @@ import { startTransition, useEffect, useState } from 'react'
 export function useOnceShown(ready = true): boolean {
   const [shown, setShown] = useState(false)
   useEffect(() => {
+    if (!ready) {
+      return undefined
+    }
     let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => ready && startTransition(() => setShown(true)))
+      frame = requestAnimationFrame(() => startTransition(() => setShown(true)))
     })
     return () => cancelAnimationFrame(frame)
   }, [ready])
